@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import type { Row, RowsByTable } from './records.ts';
+import { LARGEST_PUSH, TABLES, type Table } from './terms.ts';
+
+/** What a write sets. A field that it omits keeps its value. */
+export type Payload<T extends Table = Table> = Partial<Row<T>> & { id: string; updated_at: string };
+
+export interface PushItem<T extends Table = Table> {
+  id: string;
+  table: T;
+  op: 'upsert' | 'delete';
+  payload: Payload<T>;
+}
+
+/** Items are parsed one by one, so that a malformed one never blocks the rest. */
+export const pushRequestSchema = z.object({
+  items: z.array(z.unknown()).max(LARGEST_PUSH, `Push at most ${LARGEST_PUSH} items at a time`),
+});
+
+export type PushResult =
+  | { id: string; status: 'applied'; row?: Row }
+  | { id: string; status: 'superseded'; row?: Row }
+  | { id: string; status: 'refused'; code: string; message: string; field?: string };
+
+export interface PushAnswer {
+  results: PushResult[];
+}
+
+export const pullQuerySchema = z.object({
+  since: z.iso.datetime({ offset: true }).or(z.literal('')).optional(),
+  table: z.enum(TABLES).optional(),
+});
+export type PullQuery = z.infer<typeof pullQuerySchema>;
+
+export interface PullAnswer {
+  tables: Partial<RowsByTable>;
+  cursor: string;
+  more: boolean;
+  /** Names what this member may see. When it changes, a device starts its pull again. */
+  scope: string;
+  /** The cursor came from a history that the database no longer has: start again. */
+  restart?: boolean;
+  /** On the first of several pages from the start: about how many rows there are in all. */
+  total?: number;
+}

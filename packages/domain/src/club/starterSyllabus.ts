@@ -1,0 +1,71 @@
+type StarterExercise = string | [title: string, requiredGrade: 'M'];
+
+/** The way to the European sailplane licence. No launch exercise names a method, so that any club can finish. */
+export const STARTER_PHASES: { letter: string; title: string; exercises: StarterExercise[] }[] = [
+  {
+    letter: 'A',
+    title: 'Handling',
+    exercises: [
+      'Lookout',
+      'Cockpit checks and ground handling',
+      'Effects of the controls',
+      'Speed control and trimming',
+      'Straight flight',
+      'Rolling with coordinated rudder',
+      'Medium turns',
+      'Slow flight',
+    ],
+  },
+  {
+    letter: 'B',
+    title: 'Launch, circuit, landing',
+    exercises: [
+      'Ground run and lift-off',
+      'Climb and release',
+      ['Launch failure, high', 'M'],
+      ['Launch failure, low', 'M'],
+      'Circuit planning',
+      'Approach control',
+      'Round-out and hold-off',
+      'Crosswind landing',
+      ['Stall recognition and recovery', 'M'],
+      'Stalling in a turn',
+      'Spin avoidance and recovery',
+      'Spiral dive recovery',
+      'Running out of height in the circuit',
+      'Flying without instruments',
+      'Right of way and radio calls',
+      'Emergency drills and bailing out',
+    ],
+  },
+  {
+    letter: 'C',
+    title: 'Early solo and soaring',
+    exercises: [
+      'First solo flights',
+      'Spot landings',
+      'Steep turns',
+      'Sideslipping',
+      'Strong wind and turbulence',
+      'Finding and centring thermals',
+      'Sharing a thermal',
+      'Ridge and wave awareness',
+      'Converting to a new type',
+      'Daily inspection and rigging',
+    ],
+  },
+  {
+    letter: 'D',
+    title: 'Cross-country',
+    exercises: [
+      'Weather and airspace briefing',
+      'Planning a task',
+      'Navigating by map',
+      'Speed to fly and final glide',
+      'Choosing a field',
+      'Field landing circuit',
+      'Theory exam',
+      'Cross-country flight',
+    ],
+  },
+];

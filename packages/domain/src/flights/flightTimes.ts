@@ -1,0 +1,38 @@
+import type { Flight } from '@yawstring/contract';
+import { HOUR_MS, MINUTE_MS, toIso, toMillis, type Instant } from '@yawstring/format';
+import { compareText } from '../ordering.ts';
+
+export const SHORTEST_FLIGHT_MS = MINUTE_MS;
+export const LONGEST_FLIGHT_MS = 14 * HOUR_MS;
+export const CLOCK_ERROR_MS = 5 * MINUTE_MS;
+
+export type LandedFlight = Flight & { landing_at: string; duration_min: number };
+
+/** Only such a flight counts in totals, badges and the traffic light. */
+export const hasLanded = (flight: Flight): flight is LandedFlight =>
+  !flight.deleted && flight.landing_at !== null;
+
+export const isInTheAir = (flight: Flight): boolean =>
+  !flight.deleted && flight.landing_at === null;
+
+export const byTakeoff = (a: Flight, b: Flight): number =>
+  compareText(a.takeoff_at, b.takeoff_at) || compareText(a.id, b.id);
+
+export const minutesBetween = (takeoff: Instant, landing: Instant): number =>
+  Math.round((toMillis(landing) - toMillis(takeoff)) / MINUTE_MS);
+
+/** A cable break can be over in 40 s. It is recorded as the shortest flight there can be. */
+export function recordedLanding(
+  takeoff: Instant,
+  touchdown: Instant,
+): { landing_at: string; lengthened: boolean } {
+  const earliest = toMillis(takeoff) + SHORTEST_FLIGHT_MS;
+  return {
+    landing_at: toIso(Math.max(earliest, toMillis(touchdown))),
+    lengthened: toMillis(touchdown) < earliest,
+  };
+}
+
+/** The instructor who answers for this flight, on board or on the ground. */
+export const responsibleInstructor = (flight: Flight): string | null =>
+  flight.instructor_id ?? flight.supervisor_id;

@@ -1,0 +1,86 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** ISO 8601 text, or milliseconds since the epoch. */
+export type Instant = string | number;
+
+export const toMillis = (instant: Instant): number =>
+  typeof instant === 'number' ? instant : Date.parse(instant);
+
+/** Records hold instants only in this spelling, so they compare as text. */
+export const toIso = (instant: Instant): string => new Date(instant).toISOString();
+
+// dayjs' time-zone plugin builds a formatter per call and re-parses locale text, which Hermes
+// cannot read. One cached Intl formatter per zone gives the offset instead.
+const zones = new Map<string, { clock: Intl.DateTimeFormat; offsets: Map<number, number> }>();
+
+function measuredOffset(millis: number, timeZone: string): number {
+  let zone = zones.get(timeZone);
+  if (!zone) {
+    const clock = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    zones.set(timeZone, (zone = { clock, offsets: new Map() }));
+  }
+  let offset = zone.offsets.get(millis);
+  if (offset === undefined) {
+    const numbers = zone.clock.format(millis).match(/\d+/g) ?? [];
+    const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = numbers.map(Number);
+    offset = Date.UTC(year, month - 1, day, hour % 24, minute) - millis;
+    zone.offsets.set(millis, offset);
+  }
+  return offset;
+}
+
+function offsetAt(millis: number, zone: string): number {
+  const startOf = (step: number) => Math.floor(millis / step) * step;
+  const atMidnight = measuredOffset(startOf(DAY_MS), zone);
+  if (atMidnight === measuredOffset(startOf(DAY_MS) + DAY_MS, zone)) return atMidnight;
+  // Clocks change on this day, always on a quarter hour.
+  return measuredOffset(startOf(15 * MINUTE_MS), zone);
+}
+
+/** What a clock on the clubhouse wall shows at that instant. */
+export function wallClock(instant: Instant, zone: string): Dayjs {
+  const millis = toMillis(instant);
+  return dayjs.utc(millis + offsetAt(millis, zone));
+}
+
+/** A `YYYY-MM-DD` date, free of the device's time zone. */
+export const calendarDay = (date: string): Dayjs => dayjs.utc(date);
+
+const dateOf = (day: Dayjs) => day.toISOString().slice(0, 10);
+
+export const clubDate = (instant: Instant, zone: string): string =>
+  dateOf(wallClock(instant, zone));
+
+export const clubTime = (instant: Instant, zone: string): string =>
+  wallClock(instant, zone).toISOString().slice(11, 16);
+
+/** The instant at which the club's clock shows `time` (`HH:mm`) on `date`. */
+export function instantAt(date: string, time: string, zone: string): string {
+  const asIfUtc = Date.parse(`${date}T${time}Z`);
+  const nearby = asIfUtc - offsetAt(asIfUtc, zone);
+  return toIso(asIfUtc - offsetAt(nearby, zone));
+}
+
+export const addDays = (date: string, days: number): string =>
+  dateOf(calendarDay(date).add(days, 'day'));
+
+export const daysBetween = (from: string, to: string): number =>
+  Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
+
+export const mondayOf = (date: string): string =>
+  addDays(date, -((calendarDay(date).day() + 6) % 7));

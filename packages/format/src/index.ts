@@ -1,0 +1,5 @@
+export * from './calendar.ts';
+export * from './dates.ts';
+export * from './durations.ts';
+export * from './typedTime.ts';
+export * from './words.ts';

@@ -1,0 +1,3 @@
+export * from './geometry.ts';
+export * from './palettes.ts';
+export * from './typeScale.ts';
