@@ -16,3 +16,7 @@ export function recentMoment(instant: Instant, zone: string, today: string): str
   const date = clubDate(instant, zone);
   return date === today ? `today ${clubTime(instant, zone)}` : shortDate(date, today);
 }
+
+/** A date box passes through empty text and years such as 0002 while its date is typed. */
+export const isWholeDate = (text: string): boolean =>
+  /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && calendarDay(text).format('YYYY-MM-DD') === text;

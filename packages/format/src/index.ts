@@ -1,4 +1,5 @@
 export * from './calendar.ts';
+export * from './coordinates.ts';
 export * from './dates.ts';
 export * from './durations.ts';
 export * from './typedTime.ts';

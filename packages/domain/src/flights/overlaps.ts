@@ -1,30 +1,43 @@
 import type { Flight } from '@yawstring/contract';
+import { toMillis } from '@yawstring/format';
+import { CLOCK_ERROR_MS } from './flightTimes.ts';
 
 export interface Overlap {
   other: Flight;
   /** The member who is on both flights; absent when they share only the aircraft. */
   memberId: string | undefined;
-  /** The other flight took off earlier and has no landing yet: most likely nobody noted it. */
-  landingMissing: boolean;
+  /**
+   * `duplicate`: two phones logged one launch. `landing_missing`: the other flight took off earlier
+   * and nobody noted its landing.
+   */
+  cause: 'duplicate' | 'landing_missing' | 'unknown';
 }
 
-const startsBeforeEndOf = (a: Flight, b: Flight) =>
+type Timed = Pick<
+  Flight,
+  'id' | 'pilot_id' | 'instructor_id' | 'aircraft_id' | 'takeoff_at' | 'landing_at'
+>;
+
+const startsBeforeEndOf = (a: Timed, b: Timed) =>
   b.landing_at === null || a.takeoff_at < b.landing_at;
 
-const crewOf = (flight: Flight) =>
+const crewOf = (flight: Timed) =>
   flight.instructor_id ? [flight.pilot_id, flight.instructor_id] : [flight.pilot_id];
 
+function likelyCause(flight: Timed, other: Flight): Overlap['cause'] {
+  const sameSeat = flight.pilot_id === other.pilot_id && flight.aircraft_id === other.aircraft_id;
+  const later = toMillis(flight.takeoff_at) - toMillis(other.takeoff_at);
+  if (sameSeat && Math.abs(later) <= CLOCK_ERROR_MS) return 'duplicate';
+  return other.landing_at === null && later > 0 ? 'landing_missing' : 'unknown';
+}
+
 /** Flights that need this one's aircraft or crew at the same time. A warning, never a refusal. */
-export function overlapsOf(flight: Flight, others: readonly Flight[]): Overlap[] {
+export function overlapsOf(flight: Timed, others: readonly Flight[]): Overlap[] {
   return others.flatMap((other) => {
     if (other.deleted || other.id === flight.id) return [];
     if (!startsBeforeEndOf(flight, other) || !startsBeforeEndOf(other, flight)) return [];
     const memberId = crewOf(flight).find((id) => crewOf(other).includes(id));
     if (!memberId && other.aircraft_id !== flight.aircraft_id) return [];
-    return {
-      other,
-      memberId,
-      landingMissing: other.landing_at === null && other.takeoff_at < flight.takeoff_at,
-    };
+    return { other, memberId, cause: likelyCause(flight, other) };
   });
 }

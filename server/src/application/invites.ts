@@ -1,0 +1,170 @@
+import { randomUUID } from 'node:crypto';
+import {
+  INVITE_CODE_LENGTH,
+  type Club,
+  type Invite,
+  type InviteRequest,
+  type JoinRequest,
+  type Member,
+  type Membership,
+  type User,
+} from '@yawstring/contract';
+import { RowSet, seenBy, survivorOf } from '@yawstring/domain';
+import { DAY_MS, toIso } from '@yawstring/format';
+import { customAlphabet } from 'nanoid';
+import { commit } from '../infrastructure/postgres/commit.ts';
+import { inTransaction } from '../infrastructure/postgres/database.ts';
+import {
+  insertInvite,
+  lockInvite,
+  markInviteRevoked,
+  markInviteUsed,
+} from '../infrastructure/postgres/invites.ts';
+import { lockLedger } from '../infrastructure/postgres/ledgers.ts';
+import { selectClub, selectRows } from '../infrastructure/postgres/records.ts';
+import type { ClubCaller } from './callers.ts';
+import { limitingFailures, perNetworkAddress, spend } from './limits.ts';
+import { deliver, inviteMail } from './mails.ts';
+import type { Services } from './ports.ts';
+import { Refusal, type RefusalKind } from './refusal.ts';
+
+const INVITE_DAYS = 14;
+
+// No 0, O, 1, I or L: codes are read aloud and copied from whiteboards.
+const newCode = customAlphabet('ABCDEFGHJKMNPQRSTUVWXYZ23456789', INVITE_CODE_LENGTH);
+const asStored = (typedCode: string) => typedCode.replace(/[\s-]/g, '').toUpperCase();
+const badCode = (kind: RefusalKind, code: string, message: string) =>
+  new Refusal(kind, code, message, { field: 'code' });
+
+export async function createInvite(
+  services: Services,
+  { user, member: head }: ClubCaller,
+  { role, member_id = null, email = null }: InviteRequest,
+): Promise<Invite> {
+  const { database } = services;
+  if (member_id) {
+    const [invited] = await selectRows(database, 'members', head.club_id, 'id = $2', [member_id]);
+    if (!invited?.active || invited.user_id)
+      throw new Refusal(
+        'invalid',
+        'cannot_invite',
+        'Choose an active member who has no account yet.',
+      );
+  }
+  const invite = {
+    code: newCode(),
+    role,
+    member_id,
+    email,
+    expires_at: toIso(Date.now() + INVITE_DAYS * DAY_MS),
+    used_by: null,
+  };
+  if (email) {
+    await spend(services, { key: `invite mails by ${user.id}`, times: 200, minutes: 24 * 60 });
+    const club = await selectClub(database, head.club_id);
+    const link = `${services.publicUrl}/join?code=${invite.code}`;
+    await deliver(
+      services,
+      inviteMail(email, {
+        from: head.display_name,
+        clubName: club.name,
+        link,
+        code: invite.code,
+        days: INVITE_DAYS,
+      }),
+      'Share a code or link instead.',
+    );
+  }
+  await insertInvite(database, head.club_id, invite);
+  return invite;
+}
+
+export async function revokeInvite(
+  { database }: Services,
+  clubId: string,
+  code: string,
+): Promise<void> {
+  if (!(await markInviteRevoked(database, clubId, asStored(code))))
+    throw new Refusal('missing', 'not_found', 'That invite has been used or does not exist.');
+}
+
+function joiningMember(
+  invite: Invite & { club_id: string },
+  members: Member[],
+  user: User,
+  displayName: string,
+): Member {
+  const own = members.find((member) => member.user_id === user.id);
+  if (own && (own.active || invite.member_id))
+    throw badCode('conflict', 'already_member', 'You already have a record in this club.');
+
+  const now = toIso(Date.now());
+  const account = { user_id: user.id, email: user.email };
+  if (invite.member_id) {
+    const handedOver = survivorOf(invite.member_id, (id) =>
+      members.find((member) => member.id === id),
+    );
+    if (!handedOver?.active || handedOver.user_id)
+      throw badCode('gone', 'invite_revoked', 'This invite no longer holds. Ask for a new one.');
+    return { ...handedOver, ...account };
+  }
+  const record = own ?? {
+    id: randomUUID(),
+    club_id: invite.club_id,
+    joined_at: now,
+    earlier_experience: null,
+    merged_into: null,
+  };
+  return {
+    ...record,
+    ...account,
+    display_name: displayName,
+    roles: invite.role ? [invite.role] : [],
+    active: true,
+    deleted: false,
+    updated_at: now,
+  };
+}
+
+export function joinClub(
+  services: Services,
+  user: User,
+  request: JoinRequest,
+  ip: string,
+): Promise<Membership> {
+  const limits = [
+    { key: `invite codes by ${user.id}`, times: 10, minutes: 15 },
+    perNetworkAddress('invite codes', ip),
+  ];
+  return limitingFailures(services, limits, () =>
+    inTransaction(services.database, async (sql) => {
+      const invite = await lockInvite(sql, asStored(request.code));
+      if (!invite)
+        throw badCode('missing', 'invite_unknown', 'No invite has this code. Check it for a typo.');
+      if (invite.used_by)
+        throw badCode(
+          'conflict',
+          'invite_used',
+          'This code has already been used. Ask for a new one.',
+        );
+      if (invite.revoked)
+        throw badCode('gone', 'invite_revoked', 'This invite was withdrawn. Ask for a new one.');
+      if (invite.expires_at < toIso(Date.now()))
+        throw badCode('gone', 'invite_expired', 'This code has expired. Ask for a new one.');
+
+      const ledger = await lockLedger(sql, invite.club_id);
+      const member = joiningMember(
+        invite,
+        await selectRows(sql, 'members', invite.club_id),
+        user,
+        request.display_name,
+      );
+      await commit(sql, ledger, { rows: new RowSet({ members: [member] }) });
+      await markInviteUsed(sql, invite.code, member.id);
+      return {
+        club: seenBy(member, 'clubs', await selectClub(sql, invite.club_id)) as Club,
+        member,
+      };
+    }),
+  );
+}

@@ -1,0 +1,84 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import { SERVER_TIME_HEADER } from '@yawstring/contract';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Ports, Services } from './application/ports.ts';
+import { guardRoutes } from './http/access.ts';
+import { serveBrowserBuild } from './http/browserBuild.ts';
+import { answerErrors } from './http/errors.ts';
+import { accountRoutes } from './http/routes/accounts.ts';
+import { clubRoutes } from './http/routes/clubs.ts';
+import { describeApi, serviceRoutes } from './http/routes/service.ts';
+import { syncRoutes } from './http/routes/sync.ts';
+import { addSecurityHeaders } from './http/securityHeaders.ts';
+import { openDatabase } from './infrastructure/postgres/database.ts';
+
+export interface ServerOptions extends Ports {
+  databaseUrl: string;
+  /** Where people open the app; mailed links point there. */
+  publicUrl: string;
+  /** The folder of the exported browser build, when this server is to serve it. */
+  browserBuild?: string;
+  trustedProxies?: string;
+  log?: { level: string; stream?: { write(line: string): void } };
+}
+
+const USUAL_BODY_BYTES = 16 * 1024;
+
+/** The one place where the server is wired. Production, development and tests all call it. */
+export async function createServer({
+  databaseUrl,
+  browserBuild,
+  trustedProxies,
+  log,
+  ...rest
+}: ServerOptions): Promise<FastifyInstance> {
+  const server = Fastify({
+    bodyLimit: USUAL_BODY_BYTES,
+    requestTimeout: 300_000,
+    trustProxy: trustedProxies,
+    logger: log && {
+      ...log,
+      // Sign-in tokens and invite codes travel in query strings.
+      serializers: {
+        req: ({ method, url, ip }: FastifyRequest) => ({ method, url: url.split('?')[0], ip }),
+      },
+    },
+  }).withTypeProvider<ZodTypeProvider>();
+
+  const database = await openDatabase(databaseUrl, (error) =>
+    server.log.warn(`Lost a database connection: ${error.message}`),
+  );
+  server.addHook('onClose', () => database.end());
+  const services: Services = { ...rest, database };
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, Date.now());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+  await addSecurityHeaders(server, services.publicUrl);
+  await server.register(cors, {
+    origin: services.publicUrl,
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER],
+    maxAge: 7200,
+  });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    threshold: 8 * 1024,
+    globalDecompression: false,
+  });
+  await describeApi(server);
+  answerErrors(server);
+
+  await server.register(async (api) => {
+    guardRoutes(api, services);
+    for (const addRoutes of [serviceRoutes, accountRoutes, clubRoutes, syncRoutes])
+      addRoutes(api.withTypeProvider<ZodTypeProvider>(), services);
+  });
+  await serveBrowserBuild(server, browserBuild);
+  return server;
+}

@@ -1,0 +1,49 @@
+import type { Invite } from '@yawstring/contract';
+import { run, type Sql } from './database.ts';
+import { asIsoText } from './records.ts';
+
+const COLUMNS = `code, role, member_id, email, used_by, ${asIsoText('expires_at')} as expires_at`;
+
+export async function insertInvite(sql: Sql, clubId: string, invite: Invite): Promise<void> {
+  await run(
+    sql,
+    'insert into invites (code, club_id, role, member_id, email, expires_at) values ($1, $2, $3, $4, $5, $6)',
+    [invite.code, clubId, invite.role, invite.member_id, invite.email, invite.expires_at],
+  );
+}
+
+/** Of two people racing for one code, the second waits here and then finds it used. */
+export async function lockInvite(
+  sql: Sql,
+  code: string,
+): Promise<(Invite & { club_id: string; revoked: boolean }) | undefined> {
+  const [invite] = await run<Invite & { club_id: string; revoked: boolean }>(
+    sql,
+    `select ${COLUMNS}, club_id, revoked from invites where code = $1 for update`,
+    [code],
+  );
+  return invite;
+}
+
+/** Newest first. An expired invite stays listed for a month, so that the head sees who never came. */
+export const selectOpenInvites = (sql: Sql, clubId: string): Promise<Invite[]> =>
+  run(
+    sql,
+    `select ${COLUMNS} from invites
+     where club_id = $1 and used_by is null and not revoked and expires_at > now() - interval '30 days'
+     order by invites.expires_at desc`,
+    [clubId],
+  );
+
+export async function markInviteUsed(sql: Sql, code: string, memberId: string): Promise<void> {
+  await run(sql, 'update invites set used_by = $2, email = null where code = $1', [code, memberId]);
+}
+
+export async function markInviteRevoked(sql: Sql, clubId: string, code: string): Promise<boolean> {
+  const revoked = await run(
+    sql,
+    'update invites set revoked = true, email = null where club_id = $1 and code = $2 and used_by is null returning code',
+    [clubId, code],
+  );
+  return revoked.length > 0;
+}
