@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+
+const NIGHT = '#0D0F0E';
+const APP_ID = process.env.APP_ID ?? 'org.yawstring.app';
+
+/** Android's default of 6 MB holds only a small club. */
+const withRoomForLargeClubs = (config: ExpoConfig) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradle.modResults = gradle.modResults.filter(
+      (item) => item.type !== 'property' || item.key !== key,
+    );
+    gradle.modResults.push({ type: 'property', key, value: '1024' });
+    return gradle;
+  });
+
+export default withRoomForLargeClubs({
+  name: 'Yawstring',
+  slug: 'yawstring',
+  description: 'The training record for gliding clubs',
+  version: '1.0.0',
+  scheme: 'yawstring',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APP_ID,
+    // Students' records stay out of the phone vendor's cloud.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: NIGHT,
+    },
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'VIBRATE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { favicon: './assets/icon.png', themeColor: NIGHT },
+  plugins: [
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NIGHT }],
+  ],
+});

@@ -1,0 +1,207 @@
+import type {
+  JoinRequest,
+  Membership,
+  NewClubRequest,
+  Profile,
+  SignedIn,
+  VerifyRequest,
+} from '@yawstring/contract';
+import { createStore } from 'zustand/vanilla';
+import { Backend } from './backend.ts';
+import { clearCachedRecords, ClubSpace } from './clubSpace.ts';
+import type { Device, Unsubscribe } from './ports.ts';
+import { checkStorageFormat } from './storageFormat.ts';
+import { ignoreFailure, readJson, writeJson } from './storedJson.ts';
+
+const KEY = 'account';
+
+interface SavedAccount extends Profile {
+  clubId: string | undefined;
+}
+
+export interface AccountState {
+  /** Absent while signed out. */
+  profile?: Profile;
+  /** The open club; absent until the account has one. */
+  space?: ClubSpace;
+  /** The address whose sign-in the server ended, for the Sign-in screen to say so. */
+  expiredEmail?: string;
+  offersPassword?: boolean;
+}
+
+/** Who is signed in on this device, and which of their clubs is open. */
+export class Account {
+  readonly store = createStore<AccountState>(() => ({}));
+  readonly backend: Backend;
+  private stopListening: Unsubscribe | undefined;
+
+  constructor(private readonly device: Device) {
+    this.backend = new Backend(
+      device,
+      () => void ignoreFailure(this.forget(this.store.getState().profile?.user.email)),
+    );
+  }
+
+  /** Opens what this device has stored. It needs no network. */
+  async start(): Promise<void> {
+    await Promise.all([checkStorageFormat(this.device.storage), this.backend.restoreClock()]);
+    this.stopListening = this.device.siblings.onAnnounced(KEY, () => void this.restore());
+    await this.restore();
+    if (this.backend.token) void ignoreFailure(this.refreshProfile());
+  }
+
+  async stop(): Promise<void> {
+    this.stopListening?.();
+    await this.store.getState().space?.close();
+  }
+
+  async requestLink(email: string): Promise<void> {
+    await this.backend.call({ method: 'POST', path: '/auth/link', json: { email } });
+  }
+
+  verify(request: VerifyRequest): Promise<void> {
+    return this.signInAt('/auth/verify', request);
+  }
+
+  signIn(email: string, password: string): Promise<void> {
+    return this.signInAt('/auth/sign-in', { email, password });
+  }
+
+  async setPassword(password: string): Promise<void> {
+    await this.backend.call({ method: 'PUT', path: '/me/password', json: { password } });
+    await this.change((saved) => ({ ...saved, user: { ...saved.user, has_password: true } }));
+    this.dismissPasswordOffer();
+  }
+
+  dismissPasswordOffer(): void {
+    this.store.setState({ offersPassword: false });
+  }
+
+  createClub(request: NewClubRequest): Promise<Membership> {
+    return this.backend.call({ method: 'POST', path: '/clubs', json: request });
+  }
+
+  joinClub(request: JoinRequest): Promise<Membership> {
+    return this.backend.call({ method: 'POST', path: '/clubs/join', json: request });
+  }
+
+  /** Opens a club that was just created or joined. */
+  enterClub(joined: Membership): Promise<void> {
+    return this.change((saved) => ({
+      ...saved,
+      memberships: [...saved.memberships.filter(({ club }) => club.id !== joined.club.id), joined],
+      clubId: joined.club.id,
+    }));
+  }
+
+  switchClub(clubId: string): Promise<void> {
+    return this.change((saved) => ({ ...saved, clubId }));
+  }
+
+  async refreshProfile(): Promise<void> {
+    const known = this.store.getState().profile;
+    const profile = await this.backend.call<Profile>({ method: 'GET', path: '/me' });
+    // An answer from before a club was joined must not take that club away again.
+    await this.change((saved) =>
+      known === this.store.getState().profile ? { ...saved, ...profile } : saved,
+    );
+  }
+
+  /** Clears the cached records. Unsent writes stay on the device until this account signs in again. */
+  async signOut(): Promise<void> {
+    void ignoreFailure(this.backend.call({ method: 'POST', path: '/auth/sign-out', json: {} }));
+    await this.forget();
+  }
+
+  private async signInAt(path: string, json: unknown): Promise<void> {
+    const { token } = await this.backend.call<SignedIn>({ method: 'POST', path, json });
+    const profile = await this.backend.call<Profile>({ method: 'GET', path: '/me', token });
+    await this.alone(async () => {
+      const { storage, tokenVault } = this.device;
+      // The club that was open last may still have writes to send.
+      const last = await readJson<Pick<SavedAccount, 'clubId'>>(storage, KEY);
+      const saved = { ...profile, clubId: last?.clubId };
+      await writeJson(storage, KEY, saved);
+      await tokenVault.write(token);
+      this.backend.token = token;
+      await this.show(saved, {
+        offersPassword: !profile.user.has_password && profile.memberships.length === 0,
+        expiredEmail: undefined,
+      });
+    });
+    this.device.siblings.announce(KEY);
+  }
+
+  private async forget(expiredEmail?: string): Promise<void> {
+    this.backend.token = undefined;
+    await this.alone(async () => {
+      const clubId = this.store.getState().space?.clubId;
+      await this.device.tokenVault.clear();
+      this.device.siblings.announce(KEY);
+      await this.show(undefined, { expiredEmail });
+      await clearCachedRecords(this.device);
+      await writeJson(this.device.storage, KEY, { clubId });
+    });
+  }
+
+  private async change(edit: (saved: SavedAccount) => SavedAccount): Promise<void> {
+    await this.alone(async () => {
+      const { profile, space } = this.store.getState();
+      // The token is gone when another tab has just signed out.
+      if (!profile || !(await this.device.tokenVault.read())) return;
+      const saved = edit({ ...profile, clubId: space?.clubId });
+      await writeJson(this.device.storage, KEY, saved);
+      await this.show(saved);
+      for (const { club } of profile.memberships) {
+        if (!saved.memberships.some((kept) => kept.club.id === club.id))
+          await clearCachedRecords(this.device, profile.user.id, club.id);
+      }
+    });
+    this.device.siblings.announce(KEY);
+  }
+
+  private restore(): Promise<void> {
+    return this.alone(async () => {
+      const [token, saved] = await Promise.all([
+        this.device.tokenVault.read(),
+        readJson<SavedAccount>(this.device.storage, KEY),
+      ]);
+      // The iOS keychain keeps a token after the app and its storage are removed.
+      this.backend.token = saved?.user && token;
+      await this.show(this.backend.token ? saved : undefined);
+    });
+  }
+
+  private async show(
+    saved: SavedAccount | undefined,
+    notices: Partial<AccountState> = {},
+  ): Promise<void> {
+    const previous = this.store.getState().space;
+    const membership =
+      saved?.memberships.find(({ club }) => club.id === saved.clubId) ?? saved?.memberships[0];
+    let space: ClubSpace | undefined;
+    if (saved && membership) {
+      const unchanged =
+        previous?.userId === saved.user.id && previous.clubId === membership.club.id;
+      space = unchanged
+        ? previous
+        : await ClubSpace.open(
+            this.device,
+            this.backend,
+            saved.user.id,
+            membership,
+            () => void ignoreFailure(this.refreshProfile()),
+          );
+    }
+    this.store.setState({
+      ...notices,
+      profile: saved && { user: saved.user, memberships: saved.memberships },
+      space,
+    });
+    if (previous !== space) await previous?.close();
+  }
+
+  private alone(work: () => Promise<void>): Promise<void> {
+    return this.device.siblings.exclusively(KEY, work);
+  }
+}

@@ -1,0 +1,77 @@
+import type { PushAnswer, PushItem, PushResult, Row } from '@yawstring/contract';
+import { LARGEST_PUSH } from '@yawstring/contract/terms';
+import type { Problem } from '@yawstring/domain';
+import { dequal } from 'dequal/lite';
+import type { ClubSpace } from '../clubSpace.ts';
+import { ignoreFailure } from '../storedJson.ts';
+
+/** Keeps a push under 1 MB in any script, which a weak signal and a proxy's default both pass. */
+const MOST_CHARACTERS = 300_000;
+
+export const LOST_TO_LATER_EDIT: Problem = {
+  code: 'superseded',
+  message: 'Someone changed this after you did, so their version stands.',
+};
+
+function nextBatch(queue: PushItem[]): PushItem[] {
+  const batch: PushItem[] = [];
+  let characters = 0;
+  for (const { id, table, op, payload } of queue.slice(0, LARGEST_PUSH)) {
+    characters += JSON.stringify(payload).length;
+    if (batch.length > 0 && characters > MOST_CHARACTERS) break;
+    batch.push({ id, table, op, payload });
+  }
+  return batch;
+}
+
+/** Nothing was lost when the winning version says the same. */
+function agreesWith({ op, payload }: PushItem, winner: Row): boolean {
+  const { updated_at, created_at, ...wanted } = (
+    op === 'delete' ? { deleted: true } : payload
+  ) as Record<string, unknown>;
+  return Object.entries(wanted).every(([field, value]) =>
+    dequal(value, winner[field as keyof Row]),
+  );
+}
+
+function problemWith(item: PushItem, result: PushResult | undefined): Problem | undefined {
+  if (!result) throw new Error('The server left an item unanswered');
+  if (result.status === 'refused')
+    return { code: result.code, message: result.message, field: result.field };
+  return result.status === 'superseded' && !(result.row && agreesWith(item, result.row))
+    ? LOST_TO_LATER_EDIT
+    : undefined;
+}
+
+/**
+ * Sends the waiting writes in order, parks those that did not get through, and adds the others'
+ * ids to `accepted`. They stay in the outbox until a pull has brought their rows.
+ */
+export async function pushWrites(space: ClubSpace, accepted: Set<string>): Promise<void> {
+  const { outbox } = space;
+  const queue = outbox.waiting.filter((item) => !accepted.has(item.id));
+  while (queue.length > 0) {
+    const items = nextBatch(queue);
+    queue.splice(0, items.length);
+    const { results } = await space
+      .call<PushAnswer>({ method: 'POST', path: '/push', json: { items } })
+      .catch(async (error: unknown) => {
+        // The rest only wait behind the first, so a long queue is not rewritten at every try.
+        await ignoreFailure(
+          outbox.update(
+            items.slice(0, 1).map(({ id }) => id),
+            (item) => ({ ...item, attempts: item.attempts + 1 }),
+          ),
+        );
+        throw error;
+      });
+
+    const problems = new Map<string, Problem>();
+    items.forEach((item, index) => {
+      const problem = problemWith(item, results[index]);
+      if (problem) problems.set(item.id, problem);
+      else accepted.add(item.id);
+    });
+    await outbox.update(problems.keys(), (item) => ({ ...item, problem: problems.get(item.id) }));
+  }
+}

@@ -1,0 +1,60 @@
+import type { Row } from '@yawstring/contract';
+import { applyPayload, referencesOf } from '@yawstring/domain';
+import type { ClubSpace } from '../clubSpace.ts';
+import type { SaveResult } from '../records/save.ts';
+import { pilotShelf } from '../records/shelves.ts';
+import { editing, type Write } from '../records/writes.ts';
+import type { OutboxItem } from './outbox.ts';
+
+/** The row as the item's author meant it to be. */
+export const intendedRow = (item: OutboxItem, clubId: string): Row =>
+  applyPayload(item, item.before, { id: item.author_id, club_id: clubId });
+
+/** Sends again what was parked because this row was missing. */
+export async function releaseDependants(space: ClubSpace, rowId: string): Promise<void> {
+  const depends = (item: OutboxItem) =>
+    item.problem?.code !== 'superseded' &&
+    ((item.payload.id === rowId && item.problem?.code === 'incomplete') ||
+      referencesOf(item.table, intendedRow(item, space.clubId)).some(([, id]) => id === rowId));
+  for (const { id } of space.outbox.parked.filter(depends)) {
+    // An earlier one may have released it already.
+    const item = space.outbox.parked.find((parked) => parked.id === id);
+    if (item) await sendAgain(space, item);
+  }
+  for (const upload of space.uploads.entries.values()) {
+    if (upload.problem && upload.flight_id === rowId) await space.uploads.retry(upload.id);
+  }
+}
+
+/** Saves a parked write anew, as the latest edit, after any writes that clear its way. */
+export async function sendAgain(
+  space: ClubSpace,
+  item: OutboxItem,
+  ...first: Write[]
+): Promise<SaveResult> {
+  const result = await space.save(...first, {
+    table: item.table,
+    op: item.op,
+    seen: item.before,
+    fields: item.payload,
+  });
+  if (result.saved) {
+    await space.outbox.remove([item.id]);
+    for (const { id } of [...first.map((write) => write.fields), item.payload])
+      await releaseDependants(space, id);
+  }
+  return result;
+}
+
+/** For a grade or comment that arrived after its flight was deleted. */
+export async function restoreFlightOf(space: ClubSpace, item: OutboxItem): Promise<SaveResult> {
+  const { student_id, flight_id } = intendedRow(item, space.clubId) as Row<'grades' | 'comments'>;
+  const flights = await space.records.read(pilotShelf(student_id, 'flights'));
+  return sendAgain(
+    space,
+    item,
+    ...flights
+      .filter((flight) => flight.id === flight_id)
+      .map((flight) => editing('flights', flight, { deleted: false })),
+  );
+}

@@ -1,0 +1,129 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  useIsFocused,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { isHead } from '@yawstring/domain';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { CrashBoundary } from '../components/layout/CrashBoundary.tsx';
+import { useApp } from '../state/app.ts';
+import { ClubContext, useClub, useClubView, type ClubView } from '../state/records.ts';
+import { useIsDesk, usePalette } from '../theme/theme.ts';
+import type { Routes, TabName } from './routes.ts';
+import { SCREENS, type ScreenName } from './screenTable.ts';
+import { TabBar } from './TabBar.tsx';
+import { TABS, tabsFor } from './tabTable.ts';
+
+const Stack = createNativeStackNavigator<Routes>();
+const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
+
+const pathsOf = (table: Record<string, { path: string }>) =>
+  Object.fromEntries(Object.entries(table).map(([name, { path }]) => [name, path]));
+
+/** A head whose club has no aircraft yet starts where it is set up. */
+const firstTab = ({ me, club, aircraft }: ClubView) =>
+  isHead(me) && aircraft.length === 0 && !club.syllabus_checked ? 'Club' : tabsFor(me)[0];
+
+// A browser keeps the other tabs behind this one, where the keyboard would still reach them.
+function TabScene({ children }: { children: ReactNode }) {
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={[styles.fill, hidden && ({ visibility: 'hidden' } as ViewStyle)]}>
+      <CrashBoundary>{children}</CrashBoundary>
+    </View>
+  );
+}
+
+function Home() {
+  const club = useClub();
+  const isDesk = useIsDesk();
+  return (
+    <Tabs.Navigator
+      initialRouteName={firstTab(club)}
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={({ state, navigation }) =>
+        !isDesk && (
+          <TabBar
+            place="bottom"
+            current={state.routeNames[state.index]}
+            onOpen={(tab) => navigation.navigate(tab)}
+          />
+        )
+      }
+    >
+      {tabsFor(club.me).map((name) => (
+        <Tabs.Screen key={name} name={name} component={TABS[name].component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function ClubNavigator() {
+  const { appUrl } = useApp().services;
+  const club = useClubView();
+  const { canvas } = usePalette();
+  const isDesk = useIsDesk();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }),
+    [canvas],
+  );
+  const linking = useMemo<LinkingOptions<Routes>>(
+    () => ({
+      prefixes: ['yawstring://', appUrl],
+      config: {
+        initialRouteName: 'Home',
+        screens: { Home: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) },
+      },
+    }),
+    [appUrl],
+  );
+  const screenNames = (Object.keys(SCREENS) as ScreenName[]).filter(
+    (name) => SCREENS[name].openTo?.(club.me) ?? true,
+  );
+
+  return (
+    <ClubContext value={club}>
+      <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children, navigation }) => (
+            <CrashBoundary onBack={navigation.goBack}>{children}</CrashBoundary>
+          )}
+          layout={({ children, state, navigation }) => (
+            <View style={styles.desk}>
+              {isDesk && (
+                <TabBar
+                  place="side"
+                  current={
+                    (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ??
+                    firstTab(club)
+                  }
+                  onOpen={(screen) => navigation.navigate('Home', { screen }, { pop: true })}
+                />
+              )}
+              <View style={styles.fill}>{children}</View>
+            </View>
+          )}
+        >
+          <Stack.Screen name="Home" component={Home} />
+          {screenNames.map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={SCREENS[name].component as ComponentType}
+            />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ClubContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, desk: { flex: 1, flexDirection: 'row' } });

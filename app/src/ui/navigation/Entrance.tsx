@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { Linking, Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { FirstClubScreen } from '../screens/account/FirstClubScreen.tsx';
+import { MailedLinkScreen } from '../screens/account/MailedLinkScreen.tsx';
+import { PasswordOfferScreen } from '../screens/account/PasswordOfferScreen.tsx';
+import { SignInScreen } from '../screens/account/SignInScreen.tsx';
+import { SpaceContext, useApp } from '../state/app.ts';
+import { say } from '../state/messages.ts';
+import { ClubNavigator } from './ClubNavigator.tsx';
+
+/** Leads from signing in, through joining or creating a club, to the club's screens. */
+export function Entrance() {
+  const { account, preferences } = useApp();
+  const { profile, space, offersPassword } = useStore(account.store);
+  const [linkToken, setLinkToken] = useState<string>();
+
+  useEffect(() => {
+    const follow = (url: string | null) => {
+      const query = new URLSearchParams(url?.split('?')[1]);
+      const state = account.store.getState();
+      if (!state.profile) setLinkToken(query.get('token') ?? undefined);
+      const inviteCode = query.get('code');
+      if (inviteCode && !state.space) preferences.set({ inviteCode });
+    };
+    void Linking.getInitialURL().then(follow);
+    const subscription = Linking.addEventListener('url', ({ url }) => follow(url));
+    return () => subscription.remove();
+  }, [account, preferences]);
+
+  // Neither an Undo nor a screen's address may outlive the club that it belongs to.
+  useEffect(
+    () =>
+      account.store.subscribe((state, before) => {
+        if (state.space === before.space) return;
+        say(undefined);
+        if (Platform.OS === 'web' && before.profile) history.replaceState(null, '', '/');
+      }),
+    [account],
+  );
+
+  if (!profile)
+    return linkToken ? (
+      <MailedLinkScreen token={linkToken} onDone={() => setLinkToken(undefined)} />
+    ) : (
+      <SignInScreen />
+    );
+  if (offersPassword) return <PasswordOfferScreen />;
+  if (!space) return <FirstClubScreen />;
+  return (
+    <SpaceContext value={space}>
+      <ClubNavigator key={space.userId + space.clubId} />
+    </SpaceContext>
+  );
+}

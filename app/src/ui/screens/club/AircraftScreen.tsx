@@ -1,0 +1,104 @@
+import { TEXT_LIMITS } from '@yawstring/contract/terms';
+import { useState } from 'react';
+import { adding, editing } from '../../../application/records/writes.ts';
+import { Button, Options, Panel, Section, TextField } from '../../components/index.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
+import { useSpace } from '../../state/app.ts';
+import { fieldProblems } from '../../state/attempts.ts';
+import { useForm } from '../../state/forms.ts';
+import { useClub } from '../../state/records.ts';
+
+const SEATS = [
+  { value: 2, label: 'Two seats' },
+  { value: 1, label: 'One seat' },
+];
+
+export function AircraftScreen({ route }: ScreenProps<'Aircraft'>) {
+  const space = useSpace();
+  const { aircraft: fleet, club } = useClub();
+  const [newId] = useState(space.device.newId);
+  const wantedId = route.params?.aircraftId;
+  const aircraft = fleet.find(({ id }) => id === wantedId);
+  const form = useForm(`aircraft/${wantedId ?? 'new'}`, {
+    registration: aircraft?.registration ?? '',
+    type: aircraft?.type ?? '',
+    seats: aircraft?.seats ?? 2,
+  });
+  if (wantedId && !aircraft) return <AbsentScreen title="Aircraft" />;
+
+  const fields = {
+    ...form.values,
+    registration: form.values.registration.trim().toUpperCase(),
+    type: form.values.type.trim(),
+  };
+  const taken = fleet.some(
+    ({ id, registration }) => id !== (wantedId ?? newId) && registration === fields.registration,
+  );
+  const save = () =>
+    form.submit({
+      problems: fieldProblems({
+        registration: taken && `${fields.registration} is already in the fleet.`,
+      }),
+      writes: [
+        aircraft
+          ? editing('aircraft', aircraft, fields)
+          : adding('aircraft', { id: newId, ...fields }),
+      ],
+      text: `${fields.registration} saved`,
+    });
+
+  return (
+    <Screen
+      title={aircraft?.registration ?? 'New aircraft'}
+      context={aircraft?.active === false ? 'Retired' : club.name}
+      draft={form}
+      action={{ label: 'Save aircraft', onPress: save }}
+      failure={form.failureBeyond('registration', 'type')}
+    >
+      <Panel>
+        <Section>
+          <TextField
+            {...form.textField('registration')}
+            label="Registration"
+            as="code"
+            maxLength={TEXT_LIMITS.code}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </Section>
+        <Section>
+          <TextField
+            {...form.textField('type')}
+            label="Type"
+            maxLength={TEXT_LIMITS.name}
+            autoCorrect={false}
+            hint="Such as ASK 21."
+          />
+        </Section>
+        <Section>
+          <Options
+            labelled
+            label="Seats"
+            options={SEATS}
+            value={fields.seats}
+            onChoose={(seats) => form.change({ seats })}
+          />
+        </Section>
+      </Panel>
+      {aircraft && (
+        <Button
+          look={aircraft.active ? 'danger' : 'outline'}
+          label={aircraft.active ? 'Retire aircraft' : 'Return to service'}
+          onPress={() =>
+            form.submit({
+              writes: [editing('aircraft', aircraft, { active: !aircraft.active })],
+              text: `${aircraft.registration} ${aircraft.active ? 'retired. Its flights stay.' : 'is back in service'}`,
+              undoable: true,
+            })
+          }
+        />
+      )}
+    </Screen>
+  );
+}

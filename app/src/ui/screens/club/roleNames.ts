@@ -1,0 +1,16 @@
+import type { Role } from '@yawstring/contract';
+import { ROLES } from '@yawstring/contract/terms';
+
+export const ROLE_NAMES: Record<Role, string> = {
+  student: 'Student',
+  instructor: 'Instructor',
+  head: 'Training head',
+};
+
+export const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_NAMES[value] }));
+
+export const rolesText = (roles: readonly Role[]): string =>
+  ROLES.filter((role) => roles.includes(role))
+    .reverse()
+    .map((role) => ROLE_NAMES[role])
+    .join(' · ') || 'Licensed pilot';

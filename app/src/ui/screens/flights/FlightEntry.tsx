@@ -1,0 +1,158 @@
+import type { Flight } from '@yawstring/contract';
+import { TEXT_LIMITS } from '@yawstring/contract/terms';
+import { mayGrade, overlapsOf, type Overlap } from '@yawstring/domain';
+import { clubDate, isWholeDate, weekdayDate } from '@yawstring/format';
+import { useState } from 'react';
+import { adding, editing } from '../../../application/records/writes.ts';
+import { Notice, Panel, Section, TextField } from '../../components/index.ts';
+import { useRoutes } from '../../navigation/routes.ts';
+import { Screen } from '../../navigation/Screen.tsx';
+import { useSpace } from '../../state/app.ts';
+import { useDay, useFlightsOn } from '../../state/days.ts';
+import { useForm } from '../../state/forms.ts';
+import { useClub } from '../../state/records.ts';
+import { AircraftPanel } from './AircraftPanel.tsx';
+import { CrewPanel } from './CrewPanel.tsx';
+import { readFlightForm, type FlightForm } from './flightForm.ts';
+import { registrationOf, timesText } from './flightWords.ts';
+import { rememberLaunch } from './lastLaunch.ts';
+import { LandingField, TimesPanel } from './TimesPanel.tsx';
+
+const FIELDS_WITH_OWN_ERROR = [
+  'pilot_id',
+  'instructor_id',
+  'supervisor_id',
+  'aircraft_id',
+  'date',
+  'takeoff_at',
+  'landing_at',
+];
+
+function OverlapNotice({ overlap: { other, memberId, cause } }: { overlap: Overlap }) {
+  const club = useClub();
+  const shared = memberId ? club.nameOf(memberId) : registrationOf(club, other);
+  const title = {
+    duplicate: 'This launch may be logged already',
+    landing_missing: `${shared} has not landed yet`,
+    unknown: `${shared} is on another flight then`,
+  }[cause];
+  return (
+    <Notice
+      ink="caution"
+      title={title}
+      text={`${club.nameOf(other.pilot_id)} · ${registrationOf(club, other)} · ${timesText(club, other)}`}
+    />
+  );
+}
+
+interface Props {
+  draftName: string;
+  initial: FlightForm;
+  /** The flight being edited. */
+  stored?: Flight;
+  /** Says why only the landing time and remarks are offered. */
+  landingOnly?: { title: string; text?: string };
+  onSaved?: () => Promise<void>;
+}
+
+export function FlightEntry({ draftName, initial, stored, landingOnly, onSaved }: Props) {
+  const space = useSpace();
+  const club = useClub();
+  const routes = useRoutes();
+  const [wasLanded] = useState(!!stored?.landing_at);
+  // A new flight's draft keeps its id and its takeoff, which would otherwise be made anew on reopening.
+  const form = useForm(draftName, initial, stored ? [] : ['id', 'date', 'takeoff_at']);
+  const { date: typedDate, takeoff_at } = form.values;
+
+  const date = isWholeDate(typedDate) ? typedDate : club.today;
+  const { flight, problems } = readFlightForm(form.values, club.zone, useDay(date));
+  const others = useFlightsOn(date);
+  const overlaps = flight && others && !landingOnly ? overlapsOf(flight, others) : [];
+
+  function save() {
+    if (!flight) return form.submit({ problems, writes: [] });
+    const staysOnItsDay =
+      stored && clubDate(stored.takeoff_at, club.zone) === date && stored.place === flight.place;
+    const grades =
+      !wasLanded &&
+      !landingOnly &&
+      !!flight.landing_at &&
+      !!(flight.instructor_id ?? flight.supervisor_id) &&
+      mayGrade(club.me, flight.pilot_id);
+    return form.submit({
+      writes: [
+        stored
+          ? editing('flights', stored, {
+              ...flight,
+              day_id: staysOnItsDay ? undefined : flight.day_id,
+            })
+          : adding('flights', flight),
+      ],
+      text: grades
+        ? undefined
+        : flight.landing_at
+          ? 'Flight saved'
+          : `${club.nameOf(flight.pilot_id)} is in the air`,
+      undoable: true,
+      async next() {
+        if (!stored) rememberLaunch(space, flight);
+        await onSaved?.();
+        if (grades) routes.replace('Grades', { studentId: flight.pilot_id, flightId: flight.id });
+        else routes.goBack();
+      },
+    });
+  }
+
+  return (
+    <Screen
+      title={landingOnly ? 'Landing' : stored ? 'Edit flight' : 'New flight'}
+      context={`${weekdayDate(date, club.today)} · Club time`}
+      draft={form}
+      action={{
+        label: form.values.landing_at.text === '' ? 'Save as in the air' : 'Save flight',
+        onPress: save,
+      }}
+      failure={form.failureBeyond(...(landingOnly ? ['landing_at'] : FIELDS_WITH_OWN_ERROR))}
+    >
+      {landingOnly && stored ? (
+        <>
+          <Notice ink="info" {...landingOnly} />
+          <Panel
+            title={`${club.nameOf(stored.pilot_id)} · ${registrationOf(club, stored)}`}
+            note={`Takeoff ${takeoff_at.text}`}
+          >
+            <LandingField form={form} entered={flight} />
+          </Panel>
+        </>
+      ) : (
+        <>
+          <CrewPanel form={form} isNew={!stored} />
+          <AircraftPanel form={form} />
+          <TimesPanel form={form} entered={flight} />
+        </>
+      )}
+      {overlaps.slice(0, 2).map((overlap) => (
+        <OverlapNotice key={overlap.other.id} overlap={overlap} />
+      ))}
+      <Panel>
+        <Section>
+          <TextField
+            {...form.textField('remarks')}
+            label="Remarks"
+            multiline
+            maxLength={TEXT_LIMITS.remarks}
+          />
+        </Section>
+        {!landingOnly && (
+          <Section>
+            <TextField
+              {...form.textField('place')}
+              label="Airfield, if not at home"
+              maxLength={TEXT_LIMITS.name}
+            />
+          </Section>
+        )}
+      </Panel>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import type { Flight } from '@yawstring/contract';
+import { useState } from 'react';
+import { intendedRow, releaseDependants } from '../../../application/sync/repair.ts';
+import { EmptyState } from '../../components/index.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
+import { useSpace } from '../../state/app.ts';
+import { useFlightsOn } from '../../state/days.ts';
+import { useClub } from '../../state/records.ts';
+import { FlightEntry } from './FlightEntry.tsx';
+import { blankFlightForm, formOfFlight } from './flightForm.ts';
+import { lastLaunch } from './lastLaunch.ts';
+import { useFlight } from './useFlight.ts';
+
+export function NewFlightScreen({ route }: ScreenProps<'NewFlight'>) {
+  const { pilotId, date, repairs } = route.params ?? {};
+  const space = useSpace();
+  const club = useClub();
+  const [opened] = useState(() => ({
+    id: space.device.newId(),
+    now: space.backend.now(),
+    refused: space.outbox.parked.find(({ id }) => id === repairs),
+  }));
+  const flownToday = useFlightsOn(club.today);
+
+  const { refused } = opened;
+  if (refused) {
+    const replaceRefused = () =>
+      space.outbox.remove([refused.id]).then(() => releaseDependants(space, refused.payload.id));
+    return (
+      <FlightEntry
+        draftName={`flight/${refused.id}`}
+        initial={formOfFlight(intendedRow(refused, space.clubId) as Flight, club.zone)}
+        onSaved={replaceRefused}
+      />
+    );
+  }
+  const initial = blankFlightForm(club, {
+    ...opened,
+    pilotId,
+    date,
+    last: lastLaunch(space) ?? flownToday?.at(-1),
+  });
+  return (
+    <FlightEntry
+      draftName={`flight/new/${initial.pilot_id ?? 'anyone'}${initial.date === club.today ? '' : initial.date}`}
+      initial={initial}
+    />
+  );
+}
+
+export function EditFlightScreen({ route }: ScreenProps<'EditFlight'>) {
+  const { pilotId, flightId, asks } = route.params;
+  const { zone } = useClub();
+  const found = useFlight(pilotId, flightId);
+  if (!found || found.flight.deleted)
+    return <AbsentScreen title="Edit flight" loading={found === undefined} />;
+
+  const { flight, rights } = found;
+  if (rights.edit === 'none')
+    return (
+      <Screen title="Edit flight">
+        <EmptyState icon="lock" title="Not yours to change" text={rights.reason ?? ''} />
+      </Screen>
+    );
+  const asked = asks && {
+    title: 'When did this flight land?',
+    text: 'It has no landing time yet.',
+  };
+  const limited =
+    rights.edit === 'landing'
+      ? { title: 'Landing time and remarks only', text: rights.reason }
+      : undefined;
+  return (
+    <FlightEntry
+      draftName={`flight/${flight.id}`}
+      initial={formOfFlight(flight, zone)}
+      stored={flight}
+      landingOnly={asked ?? limited}
+    />
+  );
+}

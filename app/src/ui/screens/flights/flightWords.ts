@@ -1,0 +1,29 @@
+import type { Flight } from '@yawstring/contract';
+import { LAUNCH_METHODS } from '@yawstring/contract/terms';
+import { capitalised, clubTime, shortName, spokenDuration } from '@yawstring/format';
+import type { ClubView } from '../../state/records.ts';
+
+export const LAUNCH_OPTIONS = LAUNCH_METHODS.map((value) => ({ value, label: capitalised(value) }));
+
+export const registrationOf = ({ rows }: ClubView, flight: Pick<Flight, 'aircraft_id'>): string =>
+  rows.find('aircraft', flight.aircraft_id)?.registration ?? 'Unknown';
+
+/** "with R. Hale", "solo · watched by P. Brandt". */
+export function crewText({ nameOf }: ClubView, flight: Flight): string {
+  if (flight.instructor_id) return `with ${shortName(nameOf(flight.instructor_id))}`;
+  if (flight.guest_name) return `guest: ${flight.guest_name}`;
+  return flight.supervisor_id
+    ? `solo · watched by ${shortName(nameOf(flight.supervisor_id))}`
+    : 'solo';
+}
+
+/** "10:42–10:47 · 5 min". */
+export function timesText(
+  { zone }: ClubView,
+  { takeoff_at, landing_at, duration_min }: Flight,
+): string {
+  const takeoff = clubTime(takeoff_at, zone);
+  return landing_at
+    ? `${takeoff}–${clubTime(landing_at, zone)} · ${spokenDuration(duration_min ?? 0)}`
+    : `${takeoff} · in the air`;
+}

@@ -1,0 +1,24 @@
+import type { Flight } from '@yawstring/contract';
+import { flightRights, survivorOf, type FlightRights } from '@yawstring/domain';
+import { clubDate } from '@yawstring/format';
+import { useDay } from '../../state/days.ts';
+import { useClub, usePilotRecord, type PilotRecord } from '../../state/records.ts';
+
+/** A flight with what this member may do to it: undefined while it loads, null when there is none. */
+export function useFlight(
+  pilotId: string,
+  flightId: string,
+): { flight: Flight; rights: FlightRights; record: PilotRecord } | null | undefined {
+  const { me, zone, today } = useClub();
+  const record = usePilotRecord(pilotId);
+  const flight = survivorOf(flightId, (id) => record?.flights.find((each) => each.id === id));
+  const day = useDay(flight ? clubDate(flight.takeoff_at, zone) : today);
+  if (!record || day === undefined) return undefined;
+  if (!flight) return null;
+  const graded = record.grades.some((grade) => grade.flight_id === flight.id && !grade.deleted);
+  return {
+    flight,
+    record,
+    rights: flightRights(me, flight, { day: day?.id === flight.day_id ? day : undefined, graded }),
+  };
+}

@@ -1,0 +1,139 @@
+import type { Exercise } from '@yawstring/contract';
+import { hasLanded, mayGrade, survivorOf, whyWriteUpIsLocked } from '@yawstring/domain';
+import { clubTime, counted, spokenDuration } from '@yawstring/format';
+import { useMemo } from 'react';
+import { EmptyState, Panel } from '../../components/index.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
+import { useSpace } from '../../state/app.ts';
+import { useForm } from '../../state/forms.ts';
+import { useClub, usePilotRecord } from '../../state/records.ts';
+import { SyllabusTree } from '../progress/SyllabusTree.tsx';
+import { CommentPanel } from './CommentPanel.tsx';
+import { GradeRow } from './GradeButtons.tsx';
+import {
+  chosenGrade,
+  gradeSheet,
+  writesOfWriteUp,
+  type GradeSheet,
+  type WriteUp,
+} from './gradeSheet.ts';
+
+const TITLE = 'Grade exercises';
+
+function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
+  const space = useSpace();
+  const { me, syllabus, nameOf, zone } = useClub();
+  const { studentId, flight, ownComment, briefed, given } = sheet;
+  const form = useForm<WriteUp>(`write-up/${flight?.id ?? studentId}`, {
+    grades: {},
+    comment: ownComment?.text ?? '',
+    raw_transcript: ownComment?.raw_transcript ?? null,
+  });
+  const writeUp = form.values;
+
+  const chosen = Object.fromEntries(
+    syllabus.flatMap(({ id }) => {
+      const grade = chosenGrade(sheet, writeUp, id);
+      return grade ? [[id, grade]] : [];
+    }),
+  );
+  const count = Object.keys(chosen).length;
+  const alsoGraded = syllabus.filter(
+    (exercise) => given.has(exercise.id) && !briefed.includes(exercise),
+  );
+  const label =
+    count > 0
+      ? `Save ${counted(count, 'grade')}`
+      : writeUp.comment.trim()
+        ? 'Save comment'
+        : given.size > 0 || ownComment
+          ? 'Save'
+          : 'Grade later';
+
+  const save = () => {
+    const writes = writesOfWriteUp(sheet, writeUp, space.backend.now(), space.device.newId);
+    return form.submit({
+      writes,
+      text: writes.length > 0 ? `Saved for ${nameOf(studentId)}` : undefined,
+    });
+  };
+  const row = (exercise: Exercise) => {
+    const grade = given.get(exercise.id);
+    return (
+      <GradeRow
+        key={exercise.id}
+        exercise={exercise}
+        was={sheet.before[exercise.id]}
+        chosen={chosen[exercise.id]}
+        lockedBecause={grade && whyWriteUpIsLocked(me, grade, space.backend.now())}
+        onChoose={(letter) => form.change({ grades: { ...writeUp.grades, [exercise.id]: letter } })}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title={flight ? TITLE : 'Ground lesson'}
+      context={[
+        nameOf(studentId),
+        ...(flight
+          ? [clubTime(flight.takeoff_at, zone), spokenDuration(flight.duration_min ?? 0)]
+          : []),
+      ].join(' · ')}
+      draft={form}
+      action={{ label, onPress: save }}
+      failure={form.failureBeyond()}
+    >
+      {briefed.length > 0 && (
+        <Panel
+          title={flight ? 'Briefed for this flight' : 'Practise next'}
+          note={`${count} graded`}
+        >
+          {briefed.map(row)}
+        </Panel>
+      )}
+      {alsoGraded.length > 0 && <Panel title="Also graded">{alsoGraded.map(row)}</Panel>}
+      <CommentPanel sheet={sheet} form={form} />
+      <SyllabusTree grades={{ ...sheet.before, ...chosen }} draw={row} />
+    </Screen>
+  );
+}
+
+export function GradesScreen({ route }: ScreenProps<'Grades'>) {
+  const { studentId, flightId } = route.params;
+  const { backend } = useSpace();
+  const club = useClub();
+  const record = usePilotRecord(studentId);
+  const flight = flightId
+    ? survivorOf(flightId, (id) => record?.flights.find((each) => each.id === id))
+    : undefined;
+  const sheet = useMemo(
+    () => record && gradeSheet(studentId, flight, record, club, backend.now()),
+    [studentId, flight, record, club, backend],
+  );
+
+  if (!sheet || !club.rows.find('members', studentId) || (flightId && (!flight || flight.deleted)))
+    return <AbsentScreen title={TITLE} loading={!sheet} />;
+  if (!mayGrade(club.me, studentId))
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          icon="lock"
+          title="Not your own"
+          text="Another instructor grades your flying."
+        />
+      </Screen>
+    );
+  if (flight && !hasLanded(flight))
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          icon="wind"
+          title="Still in the air"
+          text="A flight is graded once it has a landing time."
+        />
+      </Screen>
+    );
+  return <WriteUpForm sheet={sheet} />;
+}

@@ -1,0 +1,183 @@
+import type { Problem } from '@yawstring/domain';
+import { counted, recentMoment } from '@yawstring/format';
+import type { SaveResult } from '../../../application/records/save.ts';
+import type { OutboxItem } from '../../../application/sync/outbox.ts';
+import { intendedRow, restoreFlightOf, sendAgain } from '../../../application/sync/repair.ts';
+import type { Upload } from '../../../application/sync/uploads.ts';
+import {
+  Button,
+  ButtonRow,
+  EmptyState,
+  ListRow,
+  Notice,
+  Panel,
+  Remark,
+  Section,
+  Text,
+  type Action,
+} from '../../components/index.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { Screen } from '../../navigation/Screen.tsx';
+import { useSpace } from '../../state/app.ts';
+import { say } from '../../state/messages.ts';
+import { useClub } from '../../state/records.ts';
+import { describeRecord } from './describeRecord.ts';
+import { useUnsent } from './useUnsent.ts';
+
+const MOST_LISTED = 100;
+
+function ParkedRow({
+  title,
+  detail,
+  problem,
+  repair,
+  onDiscard,
+}: {
+  title: string;
+  detail: string;
+  problem?: Problem;
+  repair: Action;
+  onDiscard: () => unknown;
+}) {
+  return (
+    <Section>
+      <Text as="strong">{title}</Text>
+      {!!detail && (
+        <Text as="secondary" selectable>
+          {detail}
+        </Text>
+      )}
+      <Text as="option" ink="alert">
+        {problem?.message}
+      </Text>
+      <ButtonRow>
+        <Button {...repair} />
+        <Button look="danger" label="Discard" onPress={onDiscard} />
+      </ButtonRow>
+    </Section>
+  );
+}
+
+const report = (result: SaveResult) =>
+  say(
+    result.saved
+      ? { text: 'Saved again' }
+      : { text: result.problems[0]?.message ?? '', failed: true },
+  );
+
+export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
+  const space = useSpace();
+  const club = useClub();
+  const { outcome, waiting, parked, files, waitingCount, parkedCount } = useUnsent();
+
+  const describe = (item: OutboxItem) => {
+    const { title, detail } = describeRecord(club, intendedRow(item, space.clubId));
+    return { title: item.op === 'delete' ? `Delete: ${title}` : title, detail };
+  };
+  const describeFile = ({ kind, pilot_id, created_at }: Upload) => ({
+    title: `${kind === 'track' ? 'GPS track' : 'Recording'} · ${club.nameOf(pilot_id)}`,
+    detail: `From ${recentMoment(created_at, club.zone, club.today)}`,
+  });
+  const repairOf = (item: OutboxItem): Action => {
+    if (item.problem?.code === 'flight_deleted')
+      return { label: 'Restore flight', onPress: () => restoreFlightOf(space, item).then(report) };
+    if (item.table === 'flights' && !item.before)
+      return {
+        label: 'Correct it',
+        onPress: () => navigation.navigate('NewFlight', { repairs: item.id }),
+      };
+    return {
+      label: item.problem?.code === 'superseded' ? 'Use mine' : 'Try again',
+      onPress: () => sendAgain(space, item).then(report),
+    };
+  };
+  const discard = async (item: OutboxItem) => {
+    await space.outbox.remove([item.id]);
+    say({ text: 'Discarded', undo: () => space.outbox.add([item]) });
+  };
+
+  return (
+    <Screen
+      title="Sync"
+      context={club.club.name}
+      action={
+        (waitingCount > 0 || outcome !== 'synced') && {
+          label: 'Sync now',
+          icon: 'refresh-cw',
+          onPress: space.sync.now,
+        }
+      }
+    >
+      {outcome === 'unreachable' && (
+        <Notice
+          ink="caution"
+          title="No connection"
+          text="Carry on as usual. What you save stays on this device and is sent by itself."
+        />
+      )}
+      {outcome === 'storage_failed' && (
+        <Notice
+          ink="alert"
+          title="This device's storage is full"
+          text="Free some space to get the club's latest records."
+        />
+      )}
+      {parkedCount > 0 && (
+        <Panel title="Not saved for the club" note={parkedCount}>
+          {parked.slice(0, MOST_LISTED).map((item) => (
+            <ParkedRow
+              key={item.id}
+              {...describe(item)}
+              problem={item.problem}
+              repair={repairOf(item)}
+              onDiscard={() => discard(item)}
+            />
+          ))}
+          {files
+            .filter((file) => file.problem)
+            .map((file) => (
+              <ParkedRow
+                key={file.id}
+                {...describeFile(file)}
+                problem={file.problem}
+                repair={{
+                  label: 'Try again',
+                  onPress: () => space.uploads.retry(file.id).then(space.sync.now),
+                }}
+                onDiscard={() => space.uploads.discard(file.id)}
+              />
+            ))}
+        </Panel>
+      )}
+      {waitingCount > 0 && (
+        <Panel
+          title="Waiting to be sent"
+          note={
+            waiting[0]?.attempts
+              ? `${waitingCount} · ${counted(waiting[0].attempts, 'try', 'tries')}`
+              : waitingCount
+          }
+        >
+          {waiting.slice(0, MOST_LISTED).map((item) => (
+            <ListRow key={item.id} {...describe(item)} />
+          ))}
+          {waiting.length > MOST_LISTED && (
+            <Remark>And {waiting.length - MOST_LISTED} more.</Remark>
+          )}
+          {files
+            .filter((file) => !file.problem)
+            .map((file) => (
+              <ListRow key={file.id} {...describeFile(file)} />
+            ))}
+        </Panel>
+      )}
+      {waitingCount + parkedCount === 0 && (
+        <EmptyState
+          icon="check-circle"
+          title="Nothing is waiting"
+          text="Everything you saved has reached the club."
+        />
+      )}
+    </Screen>
+  );
+}
