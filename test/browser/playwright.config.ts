@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from '../../dev/chromium.ts';
+
+export default defineConfig({
+  outputDir: '../../test-results',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 15_000,
+    launchOptions: chromiumOptions(),
+    screenshot: 'only-on-failure',
+  },
+});

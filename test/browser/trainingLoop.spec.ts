@@ -1,0 +1,203 @@
+import { clubTime } from '@yawstring/format';
+import { daysAgo, upsert } from '../support/testClub.ts';
+import {
+  button,
+  choose,
+  enterTimes,
+  expect,
+  expectEmptyOutbox,
+  field,
+  figure,
+  giveGrade,
+  panel,
+  row,
+  signIn,
+  storedKeys,
+  test,
+  text,
+  title,
+} from './fixtures.ts';
+
+async function startFlightWithTom(page, club) {
+  await signIn(page, club.ruth);
+  await row(page, 'Tom Okafor').click();
+  await button(page, 'Start flight').click();
+}
+
+test('acceptance check 3: reject bad flight times', async ({ page, club }) => {
+  await startFlightWithTom(page, club);
+  await enterTimes(page, '1042', '1030');
+  await field(page, 'Remarks').fill('Gusty');
+  await button(page, 'Save flight').click();
+
+  await expect(text(page, 'Landing must be after takeoff.')).toBeInViewport();
+  await expect(field(page, 'Remarks')).toHaveValue('Gusty');
+  expect(await storedKeys(page, /^outbox\//)).toEqual([]);
+  expect(await club.head.rows('flights')).toEqual([]);
+});
+
+test('acceptance check 4: grade and briefing card', async ({ page, otherPage, club }) => {
+  await signIn(otherPage, club.tom);
+  await startFlightWithTom(page, club);
+  await enterTimes(page, '1042', '1047');
+  await button(page, 'Save flight').click();
+  await giveGrade(page, 'A1', 'U');
+  await field(page, 'Comment').fill('Look out before every turn. <b>Every</b> one.');
+  await button(page, 'Save 1 grade').click();
+
+  await expect(title(page)).toHaveText('Tom Okafor');
+  for (const device of [page, otherPage]) {
+    await expect(panel(device, 'Practise next')).toHaveText(/^Practise nextA1 LookoutUnsure.*A2 /);
+    await expect(panel(device, /comments/i)).toContainText(
+      /Ruth Hale.*Look out before every turn. <b>Every<\/b> one./,
+    );
+  }
+});
+
+test('acceptance check 5: traffic light red', async ({ page, club }) => {
+  const mara = upsert('members', { display_name: 'Mara Lind' });
+  const ines = upsert('members', { display_name: 'Inês Duarte' });
+  await club.ruth.write([
+    mara,
+    ines,
+    club.flight(),
+    club.flight({ pilot_id: mara.payload.id, takeoff_at: daysAgo(22) }),
+    club.flight({ pilot_id: ines.payload.id, takeoff_at: daysAgo(21) }),
+  ]);
+  await signIn(page, club.ruth);
+
+  await expect(row(page, /^Red Mara Lind no flight 22 days 22 d/)).toBeVisible();
+  await expect(row(page, /^Amber Inês Duarte no flight 21 days/)).toBeVisible();
+  await expect(row(page, /^Green Tom Okafor on track today/)).toBeVisible();
+
+  await field(page, 'Find a student').fill('ines');
+  await expect(row(page, /Level/)).toHaveText([/Inês/]);
+  await field(page, 'Find a student').clear();
+  await choose(page, 'Red 1');
+  await expect(row(page, /Level/)).toHaveText([/Mara/]);
+});
+
+test('acceptance check 7: offline sync', async ({ page, context, club }) => {
+  await signIn(page, club.ruth);
+  await context.setOffline(true);
+  await row(page, 'Tom Okafor').click();
+  for (const [takeoff, landing] of [
+    ['1100', '1105'],
+    ['0900', '0906'],
+    ['1000', '1007'],
+  ]) {
+    await button(page, 'Start flight').click();
+    await enterTimes(page, takeoff, landing);
+    await button(page, 'Save flight').click();
+    await button(page, 'Grade later').click();
+  }
+  await expect(button(page, 'Offline · 3')).toBeVisible();
+  await expect(figure(page, 'Launches 3')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(row(page, 'Offline')).toBeHidden();
+  await expectEmptyOutbox(page);
+  expect(
+    (await club.head.rows('flights')).map((flight) => clubTime(flight.takeoff_at, club.zone)),
+  ).toEqual(['11:00', '09:00', '10:00']);
+});
+
+test('a supervisor grades a 6-minute solo, which counts as solo time', async ({ page, club }) => {
+  await startFlightWithTom(page, club);
+  await choose(page, 'Solo');
+  await expect(row(page, 'Supervised by Ruth Hale')).toBeVisible();
+  await choose(page, 'D-5678');
+  await enterTimes(page, '1000', '1006');
+  await button(page, 'Save flight').click();
+  await giveGrade(page, 'A1', 'S');
+  await button(page, 'Save 1 grade').click();
+  await expect(figure(page, 'Solo 0:06')).toBeVisible();
+  await expect(figure(page, 'Dual 0:00')).toBeVisible();
+  await expectEmptyOutbox(page);
+});
+
+test('a dual flight with a comment and no grade counts, and Save tapped twice saves it once', async ({
+  page,
+  club,
+}) => {
+  await startFlightWithTom(page, club);
+  await enterTimes(page, '1000', '1005');
+  await button(page, 'Save flight').evaluate((save) => [save.click(), save.click()]);
+  await field(page, 'Comment').fill('Just a look around.');
+  await button(page, 'Save comment').click();
+  await expect(figure(page, 'Dual 0:05')).toBeVisible();
+  await expect(panel(page, 'Latest comments')).toContainText('Just a look around.');
+  await expectEmptyOutbox(page);
+  expect(await club.head.rows('flights')).toHaveLength(1);
+});
+
+test('one member as pilot and instructor is refused, and equal times offer one minute', async ({
+  page,
+  club,
+}) => {
+  await signIn(page, club.ruth, `/new-flight?pilotId=${club.ruth.member.id}`);
+  await choose(page, 'Dual');
+  await row(page, /^Instructor/).click();
+  await choose(page, 'Ruth Hale');
+  await enterTimes(page, '1000', '1000');
+  await button(page, 'Save flight').click();
+  await expect(text(page, 'One person cannot be both pilot and instructor.')).toBeVisible();
+  await button(page, 'Record it as 1 minute').click();
+  await expect(field(page, 'Landing')).toHaveValue('10:01');
+});
+
+test('grades saved with no comment can be reopened and edited', async ({ page, club }) => {
+  const flight = club.flight();
+  await club.ruth.write([flight, club.grade(flight, 'A1', 'U'), club.grade(flight, 'A5', 'D')]);
+  await signIn(page, club.ruth, `/students/${club.tom.member.id}/grade/${flight.payload.id}`);
+  await giveGrade(page, 'A1', 'S');
+  await giveGrade(page, 'A5', 'D');
+  await button(page, 'Save 1 grade').click();
+  await expect(title(page)).toHaveText('Students');
+  await expectEmptyOutbox(page);
+  expect(await club.tom.rows('grades')).toMatchObject([
+    { grade: 'S', deleted: false },
+    { grade: 'D', deleted: true },
+  ]);
+});
+
+test('a half-filled form survives the app being closed', async ({ page, club }) => {
+  await startFlightWithTom(page, club);
+  await choose(page, 'Aerotow');
+  await field(page, 'Takeoff').fill('905');
+  await field(page, 'Remarks').fill('Rope break drill');
+  await expect.poll(() => storedKeys(page, /draft/).then(String)).toContain('Rope break drill');
+  await page.reload();
+
+  await expect(field(page, 'Takeoff')).toHaveValue('9:05');
+  await expect(field(page, 'Remarks')).toHaveValue('Rope break drill');
+  await expect(page.getByRole('radio', { name: 'Aerotow' })).toBeChecked();
+  await button(page, 'Start over').click();
+  await expect(field(page, 'Remarks')).toHaveValue('');
+});
+
+test('a refused flight is shown with its reason, and correcting it sends its grades too', async ({
+  page,
+  context,
+  club,
+}) => {
+  await startFlightWithTom(page, club);
+  await context.setOffline(true);
+  await row(page, /^Instructor/).click();
+  await choose(page, 'Peter Brandt');
+  await enterTimes(page, '1000', '1005');
+  await button(page, 'Save flight').click();
+  await giveGrade(page, 'A1', 'S');
+  await button(page, 'Save 1 grade').click();
+  await club.head.write([upsert('members', { id: club.peter.member.id, active: false })]);
+  await context.setOffline(false);
+
+  await button(page, 'Not saved · 2').click();
+  await expect(text(page, 'Peter Brandt is not an active member.')).toBeVisible();
+  await button(page, 'Correct it').click();
+  await row(page, /^Instructor/).click();
+  await choose(page, 'Ruth Hale');
+  await button(page, 'Save flight').click();
+  await expectEmptyOutbox(page);
+  expect(await club.tom.rows('grades')).toMatchObject([{ grade: 'S' }]);
+});
