@@ -9,6 +9,8 @@ const IN_PARTS = 'parts:';
 
 const partKey = (key: string, index: number) => `part:${key}#${index}`;
 
+const ownerOfPart = (key: string) => /^part:(.*)#\d+$/.exec(key)?.[1] ?? '';
+
 const partKeysOf = (key: string, stored: string | null | undefined) =>
   stored?.startsWith(IN_PARTS)
     ? Array.from({ length: Number(stored.slice(IN_PARTS.length)) }, (_, index) =>
@@ -47,11 +49,10 @@ export const phoneStorage: Storage = {
     if (entries.length > 0) await AsyncStorage.multiSet(entries.flatMap(split));
   },
   async remove(keys) {
-    const stored = await readRaw(keys);
-    if (keys.length > 0)
-      await AsyncStorage.multiRemove(
-        keys.flatMap((key, index) => [key, ...partKeysOf(key, stored[index])]),
-      );
+    // Parts are looked up by name, so that those left by a value that has since shrunk go too.
+    const owners = new Set(keys);
+    const parts = (await AsyncStorage.getAllKeys()).filter((key) => owners.has(ownerOfPart(key)));
+    if (keys.length > 0) await AsyncStorage.multiRemove([...keys, ...parts]);
   },
   keysUnder: async (prefix) =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),

@@ -1,0 +1,202 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE_MS, toIso, toMillis } from '@yawstring/format';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { Account } from '../../app/src/application/account.ts';
+import { instructorShelves, pilotShelf } from '../../app/src/application/records/shelves.ts';
+import { adding, editing, removing } from '../../app/src/application/records/writes.ts';
+import { sendAgain } from '../../app/src/application/sync/repair.ts';
+import { clubInMemory, NOW } from '../support/clubInMemory.ts';
+import { MemoryBackend } from '../support/memoryBackend.ts';
+import { memoryDevice } from '../support/memoryDevice.ts';
+
+let club, backend, device, account;
+
+const wait = (milliseconds = 10) => vi.advanceTimersByTimeAsync(milliseconds);
+const space = () => account.store.getState().space;
+const log = (fields = {}) =>
+  space().save(adding('flights', { id: randomUUID(), ...club.flightFields(fields) }));
+const shownFlights = () => space().records.read(pilotShelf(club.tom.id, 'flights'));
+const signIn = () => account.signIn(club.ruth.email, 'any').then(() => wait());
+
+async function restart() {
+  await account?.stop();
+  account = new Account(device);
+  await account.start();
+}
+
+function reconnect() {
+  backend.fault = undefined;
+  device.wake();
+  return wait();
+}
+
+beforeEach(async () => {
+  vi.useFakeTimers({ now: NOW });
+  club = clubInMemory();
+  backend = new MemoryBackend(club);
+  device = memoryDevice(backend.transport);
+  await restart();
+  await signIn();
+});
+afterEach(() => account.stop().then(() => vi.useRealTimers()));
+
+test('a save is confirmed and shown while the server is still thinking', async () => {
+  backend.delayMs = 20_000;
+  expect(await log()).toMatchObject({ saved: true });
+  await wait();
+  expect(await shownFlights()).toHaveLength(1);
+  expect(space().records.summaries()(club.tom.id).last_takeoff_at).not.toBeNull();
+  expect(club.rows.all('flights')).toEqual([]);
+});
+
+test.each(['offline', 'hotspot', 500, 429])(
+  '%s: tries again after 5 s, 30 s and then every 2 minutes',
+  async (fault) => {
+    backend.fault = fault;
+    await log();
+    const triedAt = [];
+    for (let second = 0; second < 300; second++) {
+      backend.requests = [];
+      await wait(second === 0 ? 10 : 1000);
+      if (backend.requests.length > 0) triedAt.push(second);
+    }
+    expect(triedAt).toEqual([0, 5, 35, 155, 275]);
+    expect(space().outbox.waiting).toMatchObject([{ attempts: 5 }]);
+    await reconnect();
+    expect([space().outbox.waiting.length, club.rows.all('flights').length]).toEqual([0, 1]);
+  },
+);
+
+test('the second of three writes is refused: it is kept with its reason, and the third syncs', async () => {
+  backend.fault = 'offline';
+  for (const pilot of [club.tom, club.mara, club.tom]) await log({ pilot_id: pilot.id });
+  club.seed('members', { id: club.mara.id, active: false });
+  await reconnect();
+  await restart();
+  expect(club.rows.all('flights')).toHaveLength(2);
+  expect(space().outbox.waiting).toEqual([]);
+  expect(space().outbox.parked).toMatchObject([
+    { problem: { message: 'Mara Lind is not an active member.' } },
+  ]);
+});
+
+test('a push whose answer is lost is sent again after a restart, and makes one flight', async () => {
+  backend.fault = 'lost answer';
+  await log();
+  await wait();
+  await restart();
+  await reconnect();
+  expect([
+    club.rows.all('flights').length,
+    (await shownFlights()).length,
+    space().outbox.waiting.length,
+  ]).toEqual([1, 1, 0]);
+});
+
+test('a 401 signs out and clears the records; the queue waits for its own user', async () => {
+  backend.fault = 401;
+  await log();
+  await wait();
+  expect(account.store.getState()).toMatchObject({
+    profile: undefined,
+    expiredEmail: club.ruth.email,
+  });
+  expect([...device.values.keys()].filter((key) => key.startsWith('cache/'))).toEqual([]);
+
+  backend.fault = undefined;
+  await account.signIn(club.peter.email, 'any');
+  await wait();
+  expect(club.rows.all('flights')).toEqual([]);
+  await account.signOut();
+  await signIn();
+  expect(club.rows.all('flights')).toMatchObject([{ logged_by: club.ruth.id }]);
+});
+
+test("a stale phone's remark does not undo a landing", async () => {
+  const seen = club.flight({ landing_at: null });
+  await reconnect();
+  club.seed('flights', { id: seen.id, landing_at: toIso(NOW) });
+  await space().save(editing('flights', seen, { ...seen, remarks: 'Bumpy' }));
+  await wait();
+  expect(await shownFlights()).toMatchObject([{ remarks: 'Bumpy', duration_min: 60 }]);
+});
+
+test('an edit that lost is shown to its author, who can make it stand', async () => {
+  const seen = club.flight();
+  await reconnect();
+  backend.fault = 'offline';
+  await space().save(editing('flights', seen, { remarks: 'Mine' }));
+  await wait(1000);
+  club.seed('flights', { id: seen.id, remarks: 'Theirs', updated_at: toIso(Date.now()) });
+  await reconnect();
+  expect(await shownFlights()).toMatchObject([{ remarks: 'Theirs' }]);
+
+  await sendAgain(space(), space().outbox.parked[0]);
+  await wait();
+  expect([club.rows.find('flights', seen.id).remarks, space().outbox.parked]).toEqual(['Mine', []]);
+});
+
+test('a wrong clock is corrected, and stays so offline after a restart', async () => {
+  device.clockErrorMs = 90 * MINUTE_MS;
+  await reconnect();
+  backend.fault = 'offline';
+  await restart();
+  await log();
+  expect(toMillis(space().outbox.waiting[0].payload.updated_at)).toBe(Date.now());
+});
+
+test("a flight that changes instructor leaves the first one's logbook", async () => {
+  const { id } = club.flight();
+  await reconnect();
+  club.seed('flights', { id, instructor_id: club.peter.id });
+  await reconnect();
+  const logbooks = await Promise.all(
+    [club.ruth, club.peter].map((each) => space().records.read(...instructorShelves(each.id))),
+  );
+  expect(logbooks.map((flights) => flights.length)).toEqual([0, 1]);
+});
+
+test("losing the instructor role drops other students' records from the device", async () => {
+  club.seed('comments', { student_id: club.tom.id, text: 'Private words' });
+  const holdsComment = () =>
+    [...device.values.values()].some((text) => text.includes('Private words'));
+  await reconnect();
+  expect(holdsComment()).toBe(true);
+  club.seed('members', { id: club.ruth.id, roles: [] });
+  await reconnect();
+  expect(holdsComment()).toBe(false);
+});
+
+test('with storage full of cache a save still fits, and one that cannot says so', async () => {
+  backend.fault = 'offline';
+  device.capacity = device.used();
+  expect(await log()).toMatchObject({ saved: true });
+  device.capacity = device.used();
+  expect(await log()).toMatchObject({ saved: false, problems: [{ code: 'storage_full' }] });
+  expect(await shownFlights()).toHaveLength(1);
+});
+
+test('adding, editing and deleting can each be undone', async () => {
+  const flight = club.flight();
+  await reconnect();
+  for (const saving of [
+    log,
+    () => space().save(editing('flights', flight, { remarks: 'Oops' })),
+    () => space().save(removing('flights', flight)),
+  ]) {
+    await space().save(...(await saving()).undo);
+    await wait();
+    expect(club.rows.all('flights').filter(({ deleted }) => !deleted)).toMatchObject([
+      { id: flight.id, remarks: '' },
+    ]);
+  }
+});
+
+test('starting reads no history', async () => {
+  club.grade(club.flight(), 'A1', 'U');
+  await reconnect();
+  const read = vi.spyOn(device.storage, 'read');
+  await restart();
+  expect(read.mock.calls.flat(2).filter((key) => /flights|grades|comments/.test(key))).toEqual([]);
+  expect(Object.values(space().records.summaries()(club.tom.id).grades)).toEqual(['U']);
+});

@@ -1,0 +1,211 @@
+import { recordedLanding } from '@yawstring/domain';
+import { DAY_MS, MINUTE_MS, toIso } from '@yawstring/format';
+import fc from 'fast-check';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { clubInMemory, NOW } from '../support/clubInMemory.ts';
+import { holds } from '../support/properties.ts';
+
+let club, head, ruth, peter, tom, mara, write;
+beforeEach(() => void ({ head, ruth, peter, tom, mara, write } = club = clubInMemory()));
+
+const log = (fields, actor = ruth) => write(actor, 'flights', club.flightFields(fields));
+const inMinutes = (minutes) => toIso(NOW + minutes * MINUTE_MS);
+const deleting = { op: 'delete' };
+
+describe('a flight', () => {
+  test('is taken exactly when it lasts 1 minute to 14 hours', () => {
+    const seconds = fc.oneof(
+      fc.constantFrom(0, 59, 60, 50_400, 50_401),
+      fc.integer({ min: -600, max: 60_000 }),
+    );
+    holds(
+      fc.property(seconds, (length) => {
+        expect(log({ takeoff_at: inMinutes(-2000), minutes: length / 60 }) === 'applied').toBe(
+          length >= 60 && length <= 50_400,
+        );
+      }),
+    );
+  });
+
+  test('may be 5 minutes ahead of the clock, and no more', () => {
+    expect(log({ takeoff_at: inMinutes(5), landing_at: null })).toBe('applied');
+    expect(log({ takeoff_at: inMinutes(6), landing_at: null })).toBe('in_future');
+    expect(log({ takeoff_at: inMinutes(0), minutes: 6 })).toBe('in_future');
+  });
+
+  test('reports all its problems together', () => {
+    expect(log({ pilot_id: ruth.id, aircraft_id: club.singleSeater.id, minutes: -1 })).toBe(
+      'same_person,too_few_seats,landing_before_takeoff',
+    );
+  });
+
+  test('needs an instructor role, which the head role passes for', () => {
+    club.seed('members', { id: head.id, roles: ['head'] });
+    expect([mara, head].map(({ id }) => log({ instructor_id: id }))).toEqual([
+      'not_an_instructor',
+      'applied',
+    ]);
+  });
+
+  test('has no room for a guest beside an instructor', () => {
+    expect(log({ guest_name: 'Gran' })).toBe('too_few_seats');
+  });
+
+  test('stays editable after its pilot has left, who can be put on no new one', () => {
+    const { id } = club.flight();
+    club.seed('members', { id: tom.id, active: false });
+    expect([write(ruth, 'flights', { id, remarks: 'Gusty' }), log({})]).toEqual([
+      'applied',
+      'inactive_member',
+    ]);
+  });
+
+  test('keeps its pilot until its grades are removed', () => {
+    const flight = club.flight();
+    const grade = club.grade(flight, 'A1', 'S');
+    expect(write(head, 'flights', { id: flight.id, pilot_id: mara.id })).toBe('graded');
+    write(head, 'grades', { id: grade.id }, deleting);
+    expect(write(head, 'flights', { id: flight.id, pilot_id: mara.id })).toBe('applied');
+  });
+
+  test('of 40 s is recorded as one minute', () => {
+    expect(recordedLanding(NOW, NOW + 40_000)).toEqual({
+      landing_at: inMinutes(1),
+      lengthened: true,
+    });
+  });
+});
+
+describe('a student', () => {
+  test('logs and changes only their own flights', () => {
+    expect([log({}, tom), log({}, mara)]).toEqual(['applied', 'forbidden']);
+    expect(write(mara, 'flights', { id: club.flight().id, pilot_id: mara.id })).toBe('forbidden');
+  });
+
+  test('changes only the landing and remarks of a graded flight', () => {
+    const { flight_id: id } = club.grade(club.flight(), 'A1', 'U');
+    expect(write(tom, 'flights', { id, landing_at: inMinutes(-50), remarks: 'Longer' })).toBe(
+      'applied',
+    );
+    expect([
+      write(tom, 'flights', { id, launch: 'aerotow' }),
+      write(tom, 'flights', { id }, deleting),
+    ]).toEqual(['forbidden', 'forbidden']);
+  });
+
+  test('can land or discard a GPS flight in the air, and not change it afterwards', () => {
+    const [first, second] = [1, 2].map(() => club.flight({ source: 'gps', landing_at: null }).id);
+    expect(write(tom, 'flights', { id: first }, deleting)).toBe('applied');
+    expect(
+      [-10, -5].map((minutes) =>
+        write(tom, 'flights', { id: second, landing_at: inMinutes(minutes) }),
+      ),
+    ).toEqual(['applied', 'forbidden']);
+  });
+
+  test('changes their name but not their roles', () => {
+    expect(write(tom, 'members', { id: tom.id, display_name: 'Thomas' })).toBe('applied');
+    expect(write(tom, 'members', { id: tom.id, roles: ['head'] })).toBe('forbidden');
+  });
+});
+
+describe('an instructor', () => {
+  test("edits another's flight only while its day is open", () => {
+    const day = club.seed('flight_days', { date: '2026-05-16', state: 'debrief' });
+    const edit = { id: club.flight({ day_id: day.id }).id, remarks: 'Checked' };
+    expect(write(peter, 'flights', edit)).toBe('applied');
+    club.seed('flight_days', { id: day.id, state: 'closed' });
+    expect([peter, ruth].map((actor) => write(actor, 'flights', edit))).toEqual([
+      'forbidden',
+      'applied',
+    ]);
+  });
+
+  test('edits own grades for 7 days, if the edit arrives within 30', () => {
+    const { id } = club.grade(club.flight(), 'A1', 'U');
+    const edit = (actor, madeDay, arrivalDay) =>
+      write(
+        actor,
+        'grades',
+        {
+          id,
+          grade: 'S',
+          created_at: toIso(NOW + madeDay * DAY_MS),
+          updated_at: toIso(NOW + madeDay * DAY_MS),
+        },
+        { at: NOW + arrivalDay * DAY_MS },
+      );
+    expect([
+      edit(peter, 0, 0),
+      edit(ruth, 7, 30),
+      edit(ruth, 7, 31),
+      edit(ruth, 8, 8),
+      edit(head, 99, 99),
+    ]).toEqual(['forbidden', 'applied', 'forbidden', 'forbidden', 'applied']);
+  });
+
+  test('writes as themself and never about themself', () => {
+    expect(write(ruth, 'comments', { student_id: ruth.id, text: 'Superb' })).toBe('forbidden');
+    write(ruth, 'comments', { student_id: tom.id, text: 'Fine', author_id: peter.id });
+    expect(club.rows.all('comments')).toMatchObject([{ author_id: ruth.id }]);
+  });
+
+  test("pins any comment, and the author's earlier offline edit still counts", () => {
+    const { id } = club.seed('comments', { student_id: tom.id, text: 'Low turn' }, ruth);
+    expect(write(peter, 'comments', { id, pinned: true }, { at: NOW + 9000 })).toBe('applied');
+    expect(write(peter, 'comments', { id, pinned: false, text: 'Fine' })).toBe('forbidden');
+    write(ruth, 'comments', { id, text: 'Very low turn' }, { at: NOW + 1000 });
+    expect(club.rows.find('comments', id)).toMatchObject({ pinned: true, text: 'Very low turn' });
+  });
+
+  test('starts and attends a day that they are assigned to, and no more', () => {
+    const { id } = club.seed('flight_days', { date: '2026-05-16', instructor_ids: [ruth.id] });
+    expect(
+      [peter, ruth].map((actor) =>
+        write(actor, 'flight_days', { id, state: 'active', student_ids: [tom.id] }),
+      ),
+    ).toEqual(['forbidden', 'applied']);
+    expect(write(ruth, 'flight_days', { id, state: 'closed' })).toBe('forbidden');
+  });
+
+  test('can restore the deleted flight that their grade was refused for', () => {
+    const flight = club.flight({ deleted: true });
+    const grade = () =>
+      write(peter, 'grades', {
+        flight_id: flight.id,
+        student_id: tom.id,
+        exercise_id: club.exercise('A1').id,
+        grade: 'S',
+      });
+    expect([grade(), write(peter, 'flights', { id: flight.id, deleted: false }), grade()]).toEqual([
+      'flight_deleted',
+      'applied',
+      'applied',
+    ]);
+  });
+});
+
+describe('a club', () => {
+  test('keeps one active head with an account', () => {
+    club.seed('members', { display_name: 'No phone', roles: ['head'] });
+    expect([
+      write(head, 'members', { id: head.id, roles: [] }),
+      write(head, 'members', { id: head.id }, deleting),
+    ]).toEqual(['last_head', 'last_head']);
+    write(head, 'members', { id: ruth.id, roles: ['head'] });
+    expect(write(head, 'members', { id: head.id, active: false })).toBe('applied');
+  });
+
+  test('has one day per date, which keeps its date and is deleted only while planned', () => {
+    const { id, date } = club.seed('flight_days', { date: '2026-05-16', state: 'active' });
+    expect([
+      write(head, 'flight_days', { date }),
+      write(head, 'flight_days', { id, date: '2026-05-17' }),
+      write(head, 'flight_days', { id }, deleting),
+    ]).toEqual(['date_taken', 'fixed', 'not_planned']);
+  });
+
+  test('awards its own badges', () => {
+    expect(write(head, 'badges', { student_id: tom.id, kind: 'first_solo' })).toBe('forbidden');
+  });
+});
