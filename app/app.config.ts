@@ -49,6 +49,15 @@ export default withRoomForLargeClubs({
   },
   web: { favicon: './assets/icon.png', themeColor: NIGHT },
   plugins: [
+    [
+      'expo-audio',
+      {
+        microphonePermission:
+          "Yawstring records your debrief and sends it only to your club's own server, which turns it into a comment.",
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NIGHT }],
   ],

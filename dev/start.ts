@@ -2,7 +2,9 @@ import { spawn } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { createServer } from '@yawstring/server/src/createServer.ts';
 import { smtpMailer } from '@yawstring/server/src/infrastructure/smtpMailer.ts';
+import { weatherStation } from '@yawstring/server/src/infrastructure/weatherStation.ts';
 import getPort, { portNumbers } from 'get-port';
+import { fixedWeather } from './fixedWeather.ts';
 import { Inbox } from './inbox.ts';
 import { startLocalServer } from './localServer.ts';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './logins.ts';
@@ -42,6 +44,9 @@ async function start(): Promise<void> {
     publicUrl: `http://localhost:${appPort}`,
     log: { level: 'warn' },
     sendMail: smtpMailer((await inbox.listen()).smtpUrl, 'Yawstring <dev@yawstring.example>'),
+    readWeatherStation: process.env.WEATHER_URL
+      ? weatherStation(process.env.WEATHER_URL)
+      : fixedWeather,
   });
   await server.listen({ host: process.env.HOST ?? 'localhost', port: apiPort });
 

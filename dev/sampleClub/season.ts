@@ -106,23 +106,21 @@ export function planSeason(setting: Setting): {
 
         const flight = { id: randomUUID(), pilot_id: student_id };
         const common = { flight_id: flight.id, student_id, created_at };
-        byInstructor
-          .get(instructorId)
-          ?.push(
-            upsert('flights', {
-              ...flight,
-              day_id: clubDate(takeoff, ZONE) === date ? dayIdFor(clubId, date) : null,
-              [solo ? 'supervisor_id' : 'instructor_id']: instructorId,
-              aircraft_id: aircraft.id,
-              launch,
-              takeoff_at: toIso(takeoff),
-              landing_at: created_at,
-            }),
-            ...grades.map(([{ id }, grade]) =>
-              upsert('grades', { ...common, id: gradeIdFor(flight, id), exercise_id: id, grade }),
-            ),
-            ...(comment ? [upsert('comments', { ...common, text: comment })] : []),
-          );
+        byInstructor.get(instructorId)?.push(
+          upsert('flights', {
+            ...flight,
+            day_id: clubDate(takeoff, ZONE) === date ? dayIdFor(clubId, date) : null,
+            [solo ? 'supervisor_id' : 'instructor_id']: instructorId,
+            aircraft_id: aircraft.id,
+            launch,
+            takeoff_at: toIso(takeoff),
+            landing_at: created_at,
+          }),
+          ...grades.map(([{ id }, grade]) =>
+            upsert('grades', { ...common, id: gradeIdFor(flight, id), exercise_id: id, grade }),
+          ),
+          ...(comment ? [upsert('comments', { ...common, text: comment })] : []),
+        );
       }
     });
 

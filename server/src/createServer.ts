@@ -9,8 +9,14 @@ import { serveBrowserBuild } from './http/browserBuild.ts';
 import { answerErrors } from './http/errors.ts';
 import { accountRoutes } from './http/routes/accounts.ts';
 import { clubRoutes } from './http/routes/clubs.ts';
+import { dictationRoutes } from './http/routes/dictation.ts';
+import { fileRoutes } from './http/routes/files.ts';
+import { historyRoutes } from './http/routes/history.ts';
 import { describeApi, serviceRoutes } from './http/routes/service.ts';
+import { statsRoutes } from './http/routes/stats.ts';
 import { syncRoutes } from './http/routes/sync.ts';
+import { trackRoutes } from './http/routes/tracks.ts';
+import { weatherRoutes } from './http/routes/weather.ts';
 import { addSecurityHeaders } from './http/securityHeaders.ts';
 import { openDatabase } from './infrastructure/postgres/database.ts';
 
@@ -23,6 +29,19 @@ export interface ServerOptions extends Ports {
   trustedProxies?: string;
   log?: { level: string; stream?: { write(line: string): void } };
 }
+
+const ROUTES = [
+  serviceRoutes,
+  accountRoutes,
+  clubRoutes,
+  syncRoutes,
+  historyRoutes,
+  weatherRoutes,
+  statsRoutes,
+  dictationRoutes,
+  trackRoutes,
+  fileRoutes,
+];
 
 const USUAL_BODY_BYTES = 16 * 1024;
 
@@ -76,8 +95,8 @@ export async function createServer({
 
   await server.register(async (api) => {
     guardRoutes(api, services);
-    for (const addRoutes of [serviceRoutes, accountRoutes, clubRoutes, syncRoutes])
-      addRoutes(api.withTypeProvider<ZodTypeProvider>(), services);
+    for (const addRoutes of ROUTES)
+      await addRoutes(api.withTypeProvider<ZodTypeProvider>(), services);
   });
   await serveBrowserBuild(server, browserBuild);
   return server;

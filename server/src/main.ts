@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { createServer } from './createServer.ts';
 import { smtpMailer } from './infrastructure/smtpMailer.ts';
+import { weatherStation } from './infrastructure/weatherStation.ts';
 import { readSettings } from './settings.ts';
 
 try {
@@ -12,6 +13,7 @@ try {
     log: { level: settings.LOG_LEVEL },
     browserBuild: fileURLToPath(new URL('../../app/dist', import.meta.url)),
     sendMail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    readWeatherStation: settings.WEATHER_URL ? weatherStation(settings.WEATHER_URL) : undefined,
   });
   await server.listen({ host: settings.HOST, port: settings.PORT });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());

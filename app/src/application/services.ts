@@ -1,7 +1,11 @@
+import type { Microphone } from './dictation/microphone.ts';
+import type { Documents } from './documents.ts';
 import type { Device } from './ports.ts';
 
 /** Everything that an entry point hands to the app. */
 export interface Services extends Device {
   /** Where a browser opens the app; invite links begin with it. */
   appUrl: string;
+  documents: Documents;
+  microphone: Microphone;
 }

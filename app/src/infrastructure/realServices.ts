@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { Services } from '../application/services.ts';
 import { browserDevice } from './browser/browserDevice.ts';
+import { realMicrophone } from './microphone.ts';
 import { presence } from './presence.ts';
 
 /** The real adapters for this platform. A browser build talks to the server that served it. */
@@ -18,6 +19,7 @@ export async function realServices(configuredUrl: string | undefined): Promise<S
   return {
     ...device,
     presence,
+    microphone: await realMicrophone(),
     now: () => Date.now(),
     newId: randomUUID,
     appUrl: inBrowser ? location.origin : serverUrl,

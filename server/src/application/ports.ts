@@ -10,6 +10,8 @@ export interface Mail {
 /** The server's edges. An entry point hands in what stands behind each. */
 export interface Ports {
   sendMail(mail: Mail): Promise<void>;
+  /** Gives a METAR as text. Absent where the operator has no station. */
+  readWeatherStation?: () => Promise<string>;
 }
 
 export interface Services extends Ports {

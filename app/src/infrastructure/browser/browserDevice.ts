@@ -10,6 +10,7 @@ import {
 } from 'idb-keyval';
 import type { Files, Siblings, Storage, TokenVault } from '../../application/ports.ts';
 import { axiosTransport, type FormPart } from '../axiosTransport.ts';
+import { browserDocuments } from './browserDocuments.ts';
 
 const TOKEN_KEY = 'token';
 
@@ -63,6 +64,7 @@ export function browserDevice(serverUrl: string) {
     storage,
     files,
     tokenVault,
+    documents: browserDocuments,
     siblings: otherTabs(),
     transport: axiosTransport(serverUrl, files, formPart),
   };

@@ -3,6 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import { onlyCopy } from '../../application/onlyCopy.ts';
 import type { Files, TokenVault } from '../../application/ports.ts';
 import { axiosTransport, type FormPart } from '../axiosTransport.ts';
+import { phoneDocuments } from './phoneDocuments.ts';
 import { phoneStorage } from './phoneStorage.ts';
 
 const TOKEN_KEY = 'token';
@@ -36,6 +37,7 @@ export const phoneDevice = (serverUrl: string) => ({
   storage: phoneStorage,
   files,
   tokenVault,
+  documents: phoneDocuments,
   siblings: onlyCopy(),
   transport: axiosTransport(serverUrl, files, formPart),
 });

@@ -14,6 +14,7 @@ export * from './layout/Fold.tsx';
 export * from './layout/Frame.tsx';
 export * from './layout/ListRow.tsx';
 export * from './layout/LongList.tsx';
+export * from './layout/onDemand.tsx';
 export * from './layout/Panel.tsx';
 export * from './readouts/EmptyState.tsx';
 export * from './readouts/Figures.tsx';

@@ -9,8 +9,10 @@ import {
   Notice,
   type FrameProps,
 } from '../components/index.ts';
+import { TranscriptBar } from '../screens/dictation/TranscriptBar.tsx';
 import { AwaitingClub, HistoryProgress } from '../screens/sync/FirstSync.tsx';
 import { SyncPill } from '../screens/sync/SyncPill.tsx';
+import { RecordingBar } from '../screens/tracks/RecordingBar.tsx';
 import { useSpace } from '../state/app.ts';
 import type { Draft } from '../state/drafts.ts';
 import { say, useMessage } from '../state/messages.ts';
@@ -56,7 +58,15 @@ export function Screen({ tools, draft, worksWithoutClub, children, ...frame }: P
       {...frame}
       aboveTabs={!useIsDesk() && isTab}
       action={ready && frame.action}
-      banner={hasClub && !hasHistory && <HistoryProgress />}
+      banner={
+        isFocused && (
+          <>
+            <RecordingBar />
+            <TranscriptBar />
+            {hasClub && !hasHistory && <HistoryProgress />}
+          </>
+        )
+      }
       hidden={!isFocused}
       floating={isFocused && <PassingMessage />}
       tools={

@@ -4,21 +4,40 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Member } from '@yawstring/contract';
+import type { ComponentType } from 'react';
+import type { TrackRoutes } from '../screens/tracks/routes.ts';
+import type { FileRoutes } from '../screens/files/routes.ts';
+import type { HistoryRoutes } from '../screens/history/routes.ts';
+import type { DictationRoutes } from '../screens/dictation/routes.ts';
+
 export type TabName = 'Students' | 'MyProgress' | 'Club';
 
-export type Routes = {
-  Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
-  Briefing: { studentId: string };
-  NewFlight: { pilotId?: string; date?: string; repairs?: string } | undefined;
-  EditFlight: { pilotId: string; flightId: string; asks?: 'landing' };
-  Grades: { studentId: string; flightId?: string };
-  Aircraft: { aircraftId?: string } | undefined;
-  Invites: { memberId?: string } | undefined;
-  JoinClub: { code?: string } | undefined;
-  Outbox: undefined;
-  Settings: undefined;
-};
+export type Routes = DictationRoutes &
+  HistoryRoutes &
+  FileRoutes &
+  TrackRoutes & {
+    Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+    Briefing: { studentId: string };
+    NewFlight: { pilotId?: string; date?: string; repairs?: string } | undefined;
+    EditFlight: { pilotId: string; flightId: string; asks?: 'landing' };
+    Grades: { studentId: string; flightId?: string };
+    Aircraft: { aircraftId?: string } | undefined;
+    Invites: { memberId?: string } | undefined;
+    JoinClub: { code?: string } | undefined;
+    Outbox: undefined;
+    Settings: undefined;
+  };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 export const useRoutes = () => useNavigation<NativeStackNavigationProp<Routes>>();
+
+export type ScreenTable<Names extends keyof Routes> = {
+  [Name in Names]: {
+    /** Its address in the browser. It must not be one of the server's own routes. */
+    path: string;
+    component: ComponentType<ScreenProps<Name>>;
+    openTo?: (me: Member) => boolean;
+  };
+};

@@ -1,6 +1,4 @@
-import type { Member } from '@yawstring/contract';
 import { instructs, isHead } from '@yawstring/domain';
-import type { ComponentType } from 'react';
 import { AnotherClubScreen } from '../screens/account/AnotherClubScreen.tsx';
 import { AircraftScreen } from '../screens/club/AircraftScreen.tsx';
 import { InvitesScreen } from '../screens/club/InvitesScreen.tsx';
@@ -9,19 +7,20 @@ import { GradesScreen } from '../screens/grading/GradesScreen.tsx';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
 import { BriefingScreen } from '../screens/students/BriefingScreen.tsx';
 import { OutboxScreen } from '../screens/sync/OutboxScreen.tsx';
-import type { Routes, ScreenProps } from './routes.ts';
+import { TRACK_SCREENS } from '../screens/tracks/screens.ts';
+import { FILE_SCREENS } from '../screens/files/screens.ts';
+import { HISTORY_SCREENS } from '../screens/history/screens.ts';
+import { DICTATION_SCREENS } from '../screens/dictation/screens.ts';
+import type { Routes, ScreenTable } from './routes.ts';
 
 export type ScreenName = Exclude<keyof Routes, 'Home'>;
 
-interface Entry<Name extends ScreenName> {
-  /** Its address in the browser. It must not be one of the server's own routes. */
-  path: string;
-  component: ComponentType<ScreenProps<Name>>;
-  openTo?: (me: Member) => boolean;
-}
-
 /** Every screen that opens over the tabs. */
-export const SCREENS: { [Name in ScreenName]: Entry<Name> } = {
+export const SCREENS: ScreenTable<ScreenName> = {
+  ...TRACK_SCREENS,
+  ...FILE_SCREENS,
+  ...HISTORY_SCREENS,
+  ...DICTATION_SCREENS,
   Briefing: { path: 'students/:studentId', component: BriefingScreen, openTo: instructs },
   NewFlight: { path: 'new-flight', component: NewFlightScreen },
   EditFlight: { path: 'pilots/:pilotId/flights/:flightId/edit', component: EditFlightScreen },

@@ -1,0 +1,3 @@
+import type { Microphone } from '../application/dictation/microphone.ts';
+
+export const realMicrophone = async (): Promise<Microphone> => ({});

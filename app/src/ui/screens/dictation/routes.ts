@@ -1,0 +1,1 @@
+export type DictationRoutes = Record<never, never>;

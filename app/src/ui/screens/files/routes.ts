@@ -1,0 +1,1 @@
+export type FileRoutes = Record<never, never>;

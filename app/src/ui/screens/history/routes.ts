@@ -1,0 +1,1 @@
+export type HistoryRoutes = Record<never, never>;

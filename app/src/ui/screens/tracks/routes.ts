@@ -1,0 +1,1 @@
+export type TrackRoutes = Record<never, never>;
