@@ -1,5 +1,6 @@
 -- Every key and reference includes club_id, so no row can point into another club.
 -- `stamp` orders pulls: microseconds since the epoch, unique and rising within a club.
+-- `first_stamp` is the one that the row arrived with; its commit says who sent it.
 
 create table clubs (
   id uuid primary key,
@@ -7,6 +8,7 @@ create table clubs (
   deleted boolean not null check (not deleted),
   updated_at timestamptz not null,
   stamp bigint not null,
+  first_stamp bigint,
   name text not null check (name <> ''),
   airfield_icao text not null check (airfield_icao ~ '^[A-Z0-9]{4}$'),
   lat double precision not null check (lat between -90 and 90),
@@ -27,6 +29,7 @@ create table members (
   deleted boolean not null,
   updated_at timestamptz not null,
   stamp bigint not null,
+  first_stamp bigint,
   user_id uuid references users,
   email text,
   display_name text not null check (display_name <> ''),
@@ -47,6 +50,7 @@ create table aircraft (
   deleted boolean not null,
   updated_at timestamptz not null,
   stamp bigint not null,
+  first_stamp bigint,
   registration text not null check (registration <> ''),
   type text not null,
   seats integer not null check (seats in (1, 2)),
@@ -61,6 +65,7 @@ create table exercises (
   deleted boolean not null,
   updated_at timestamptz not null,
   stamp bigint not null,
+  first_stamp bigint,
   code text not null,
   title text not null,
   phase integer not null check (phase >= 1),
@@ -78,6 +83,7 @@ create table flight_days (
   deleted boolean not null,
   updated_at timestamptz not null,
   stamp bigint not null,
+  first_stamp bigint,
   date date not null,
   state text not null check (state in ('planned', 'active', 'debrief', 'closed')),
   programme text not null,
@@ -97,6 +103,7 @@ create table flights (
   deleted boolean not null,
   updated_at timestamptz not null,
   stamp bigint not null,
+  first_stamp bigint,
   day_id uuid,
   pilot_id uuid not null,
   instructor_id uuid check (instructor_id <> pilot_id),
@@ -126,6 +133,7 @@ create table flights (
 );
 create index on flights (club_id, stamp);
 create index on flights (pilot_id);
+create index on flights (club_id, stamp) where deleted and merged_into is null;
 create index on flights (day_id) where day_id is not null;
 
 create table grades (
@@ -134,6 +142,7 @@ create table grades (
   deleted boolean not null,
   updated_at timestamptz not null,
   stamp bigint not null,
+  first_stamp bigint,
   flight_id uuid,
   student_id uuid not null,
   exercise_id uuid not null,
@@ -157,6 +166,7 @@ create table comments (
   deleted boolean not null,
   updated_at timestamptz not null,
   stamp bigint not null,
+  first_stamp bigint,
   student_id uuid not null,
   flight_id uuid,
   author_id uuid not null,
@@ -179,6 +189,7 @@ create table badges (
   deleted boolean not null,
   updated_at timestamptz not null,
   stamp bigint not null,
+  first_stamp bigint,
   student_id uuid not null,
   kind text not null,
   earned_at timestamptz not null,

@@ -11,6 +11,8 @@ create table commits (
   club_id uuid,
   last_stamp bigint,
   first_stamp bigint not null,
+  -- Who pushed it. Null for what the server wrote by itself.
+  member_id uuid,
   primary key (club_id, last_stamp)
 );
 
