@@ -16,6 +16,7 @@ import { CrewPanel } from './CrewPanel.tsx';
 import { readFlightForm, type FlightForm } from './flightForm.ts';
 import { registrationOf, timesText } from './flightWords.ts';
 import { rememberLaunch } from './lastLaunch.ts';
+import { askForMissingLanding } from './missingLanding.ts';
 import { LandingField, TimesPanel } from './TimesPanel.tsx';
 
 const FIELDS_WITH_OWN_ERROR = [
@@ -99,6 +100,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, onSaved }
         await onSaved?.();
         if (grades) routes.replace('Grades', { studentId: flight.pilot_id, flightId: flight.id });
         else routes.goBack();
+        if (!stored) askForMissingLanding(routes, club.me, overlaps);
       },
     });
   }
