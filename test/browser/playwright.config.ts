@@ -11,6 +11,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    // A service worker would hide requests from a test's routes, and precache the app in every test.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     launchOptions: chromiumOptions(),
     screenshot: 'only-on-failure',

@@ -22,6 +22,10 @@ class Batch implements Changes {
     private readonly taken: Map<string, 'applied' | 'superseded'>,
   ) {}
 
+  get authorId(): string {
+    return this.context.actor.id;
+  }
+
   take(item: PushItem): PushResult {
     const { context } = this;
     let status = this.taken.get(item.id);

@@ -6,6 +6,7 @@ import { columnsOf } from './records.ts';
 
 export interface Changes {
   rows: RowSet;
+  authorId?: string;
   receipts?: { item_id: string; status: 'applied' | 'superseded' }[];
   history?: { table: Table; version: Row; outcome: 'replaced' | 'lost'; member_id: string }[];
 }
@@ -26,7 +27,7 @@ function upsert(table: Table, json: string): string {
 export async function commit(
   sql: Sql,
   ledger: Ledger,
-  { rows, receipts = [], history = [] }: Changes,
+  { rows, authorId, receipts = [], history = [] }: Changes,
 ): Promise<Ledger> {
   const firstStamp = Math.max(ledger.stamp + 1, Date.now() * 1000);
   let nextStamp = firstStamp;
@@ -39,7 +40,7 @@ export async function commit(
 
   for (const table of TABLES)
     step(
-      rows.all(table).map((row) => ({ ...row, stamp: nextStamp++ })),
+      rows.all(table).map((row) => ({ ...row, first_stamp: nextStamp, stamp: nextStamp++ })),
       (json) => upsert(table, json),
     );
   step(
@@ -57,7 +58,8 @@ export async function commit(
   const stamp = nextStamp > firstStamp ? nextStamp - 1 : ledger.stamp;
   if (stamp !== ledger.stamp)
     steps.push(
-      `insert into commits (club_id, first_stamp, last_stamp) values ($1, ${placeholder(firstStamp)}, ${placeholder(stamp)})`,
+      `insert into commits (club_id, first_stamp, last_stamp, member_id)
+      values ($1, ${placeholder(firstStamp)}, ${placeholder(stamp)}, ${placeholder(authorId)})`,
     );
   steps.push(
     `update ledgers set stamp = ${placeholder(stamp)}, stale_pilots = ${placeholder(ledger.stale_pilots)} where club_id = $1`,
