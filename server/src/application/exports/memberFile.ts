@@ -1,0 +1,71 @@
+import type { Club, Member } from '@yawstring/contract';
+import {
+  byTakeoff,
+  hasLanded,
+  mayReadRecord,
+  type RowSet,
+  timelineOf,
+  type LandedFlight,
+} from '@yawstring/domain';
+import { csvHeadings, csvRows } from '@yawstring/domain/flightLists/csv';
+import { flightColumns } from '@yawstring/domain/flightLists/flightColumns';
+import { clubDate } from '@yawstring/format';
+import type { Services } from '../ports.ts';
+import { Refusal } from '../refusal.ts';
+import { RecordReader } from './recordReader.ts';
+
+/** What a member's logbook is printed from. */
+export interface MemberFile {
+  club: Club;
+  member: Member;
+  /** The club's members, aircraft and exercises. */
+  rows: RowSet;
+  /** Those flown in either seat, oldest first. */
+  flights: LandedFlight[];
+  printedOn: string;
+}
+
+async function openMemberFile({ database }: Services, viewer: Member, memberId: string) {
+  if (!mayReadRecord(viewer, memberId))
+    throw new Refusal('forbidden', 'forbidden', 'You can download only your own records.');
+  const reader = new RecordReader(database, viewer);
+  const { club, rows } = await reader.directory();
+  const member = rows.find('members', memberId);
+  if (!member) throw new Refusal('missing', 'not_found', 'This member is not on the server yet.');
+  const flights = await reader.all('flights', ['pilot_id = $2 or instructor_id = $2', memberId]);
+  const file: MemberFile = {
+    club,
+    member,
+    rows,
+    flights: flights.filter(hasLanded).sort(byTakeoff),
+    printedOn: clubDate(Date.now(), club.time_zone),
+  };
+  return { file, reader };
+}
+
+type Opening = Parameters<typeof openMemberFile>;
+
+export async function exportLogbookCsv(...opening: Opening): Promise<string> {
+  const { club, rows, member, flights } = (await openMemberFile(...opening)).file;
+  const columns = flightColumns(club, rows, member.id);
+  return csvHeadings(columns) + csvRows(columns, flights);
+}
+
+// The PDF library is loaded when it is first needed: most runs of the server never print.
+
+export async function exportLogbookPdf(...opening: Opening) {
+  const { file } = await openMemberFile(...opening);
+  return (await import('../../infrastructure/pdf/logbookPdf.ts')).logbookPdf(file);
+}
+
+export async function exportTrainingRecord(...opening: Opening) {
+  const { file, reader } = await openMemberFile(...opening);
+  const { id } = file.member;
+  const [grades, comments, { trainingRecordPdf }] = await Promise.all([
+    reader.all('grades', ['student_id = $2', id]),
+    reader.all('comments', ['student_id = $2 and not deleted', id]),
+    import('../../infrastructure/pdf/trainingRecordPdf.ts'),
+  ]);
+  const flights = file.flights.filter((flight) => flight.pilot_id === id);
+  return trainingRecordPdf({ ...file, comments, timeline: timelineOf({ flights, grades }) });
+}
