@@ -5,6 +5,8 @@ import {
   isWholeDate,
   mondayOf,
   readCoordinate,
+  readHours,
+  readNameList,
   readTime,
   splitPosition,
   stopwatch,
@@ -98,4 +100,27 @@ test('weeks start on Monday, and only real dates are dates', () => {
 
 test('a timer never runs backwards', () => {
   expect([2_467_000, -3000].map(stopwatch)).toEqual(['0:41:07', '0:00:00']);
+});
+
+test.each([
+  ['4:52', 292],
+  ['4 h 52', 292],
+  ['15', 900],
+  ['4,5', 270],
+  ['4.30', null],
+  ['4:75', null],
+])('the hours %s', (text, minutes) => {
+  expect(readHours(text)).toBe(minutes);
+});
+
+test.each([
+  'Tom Okafor\r\n\r\n  Inês  Duarte \ntom okafor',
+  'New this year:\n1. Tom Okafor\n- Inês Duarte',
+  'Name\nOkafor, Tom\n"Duarte, Inês"',
+  'Tom Okafor <tom@club.example>; Inês Duarte <ines@club.example>',
+  'Tom Okafor, Inês Duarte',
+  'Tom\tOkafor\t0171 555\nInês\tDuarte\tines@club.example',
+  'Surname;First name;Town\nOkafor;Tom;Rugby\nDuarte;Inês;Bath',
+])('a pasted list of names: %j', (text) => {
+  expect(readNameList(text)).toEqual(['Tom Okafor', 'Inês Duarte']);
 });

@@ -54,3 +54,12 @@ export const LARGE_CLUB_STUDENTS = 200;
 
 /** Every answer carries the server's clock here, which also tells it from a hotspot's page. */
 export const SERVER_TIME_HEADER = 'x-yawstring-time';
+
+export const WEATHER_RANGES = {
+  wind_deg: [0, 360],
+  wind_kt: [0, 200],
+  gust_kt: [0, 200],
+  cloud_base_ft: [0, 60_000],
+  visibility_km: [0, 200],
+  qnh_hpa: [850, 1100],
+} as const;

@@ -7,7 +7,10 @@ import { idSchema } from './values.ts';
  * the syllabus, so it stays true until that student's flights or grades change.
  */
 export interface StudentSummary {
+  first_takeoff_at: string | null;
   last_takeoff_at: string | null;
+  /** When an exercise last got its first grade, or a higher one. */
+  last_raised_at: string | null;
   /** The exercises graded U in each of the last three flights, latest first. */
   recent_unsure: string[][];
   /** The current grade, by exercise id. */

@@ -27,3 +27,6 @@ export function matchesSearch(text: string, query: string): boolean {
     .split(' ')
     .every((word) => haystack.includes(word));
 }
+
+export const readCount = (text: string): number | null =>
+  /^\d{1,6}$/.test(text.trim()) ? Number(text) : null;

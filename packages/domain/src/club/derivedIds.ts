@@ -13,3 +13,6 @@ export const gradeIdFor = (flight: { id: string; pilot_id: string }, exerciseId:
 
 export const badgeIdFor = (studentId: string, kind: string): string =>
   derivedId('badge', studentId, kind);
+
+export const carriedGradeId = (studentId: string, exerciseId: string): string =>
+  derivedId('carried grade', studentId, exerciseId);

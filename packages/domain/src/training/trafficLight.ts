@@ -1,4 +1,5 @@
 import type { Exercise, Member, StudentSummary, TrafficLight } from '@yawstring/contract';
+import { GRADE_LETTERS } from '@yawstring/contract/terms';
 import { clubDate, daysBetween } from '@yawstring/format';
 import { currentGrades, type Timeline } from './record.ts';
 
@@ -8,7 +9,9 @@ const RED_FROM_DAYS = 22;
 const RED_FROM_UNSURE = 2;
 
 export const EMPTY_SUMMARY: StudentSummary = {
+  first_takeoff_at: null,
   last_takeoff_at: null,
+  last_raised_at: null,
   recent_unsure: [],
   grades: {},
 };
@@ -18,11 +21,24 @@ export interface ClubCalendar {
   today: string;
 }
 
+function lastRaisedAt({ grades }: Timeline): string | null {
+  const ranks = new Map<string, number>();
+  let raisedAt = null;
+  for (const { grade, at } of grades) {
+    const rank = GRADE_LETTERS.indexOf(grade.grade);
+    if (rank > (ranks.get(grade.exercise_id) ?? -1)) raisedAt = at;
+    ranks.set(grade.exercise_id, rank);
+  }
+  return raisedAt;
+}
+
 export function summarise(timeline: Timeline): StudentSummary {
   const recent = timeline.flights.slice(-RECENT_FLIGHTS).reverse();
   const unsure = timeline.grades.filter(({ grade }) => grade.grade === 'U');
   return {
+    first_takeoff_at: timeline.flights[0]?.takeoff_at ?? null,
     last_takeoff_at: recent[0]?.takeoff_at ?? null,
+    last_raised_at: lastRaisedAt(timeline),
     recent_unsure: recent.map(({ id }) =>
       unsure.filter(({ flight }) => flight?.id === id).map(({ grade }) => grade.exercise_id),
     ),
