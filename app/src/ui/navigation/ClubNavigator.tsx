@@ -7,10 +7,11 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { isHead } from '@yawstring/domain';
+import { isHead, isStudent } from '@yawstring/domain';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { CrashBoundary } from '../components/layout/CrashBoundary.tsx';
+import { OwnBadgeWatch } from '../screens/progress/CelebrationCard.tsx';
 import { useApp } from '../state/app.ts';
 import { ClubContext, useClub, useClubView, type ClubView } from '../state/records.ts';
 import { useIsDesk, usePalette } from '../theme/theme.ts';
@@ -90,6 +91,7 @@ export function ClubNavigator() {
 
   return (
     <ClubContext value={club}>
+      {isStudent(club.me) && <OwnBadgeWatch />}
       <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}

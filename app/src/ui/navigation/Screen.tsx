@@ -10,6 +10,7 @@ import {
   type FrameProps,
 } from '../components/index.ts';
 import { TranscriptBar } from '../screens/dictation/TranscriptBar.tsx';
+import { CelebrationCard } from '../screens/progress/CelebrationCard.tsx';
 import { AwaitingClub, HistoryProgress } from '../screens/sync/FirstSync.tsx';
 import { SyncPill } from '../screens/sync/SyncPill.tsx';
 import { RecordingBar } from '../screens/tracks/RecordingBar.tsx';
@@ -68,7 +69,14 @@ export function Screen({ tools, draft, worksWithoutClub, children, ...frame }: P
         )
       }
       hidden={!isFocused}
-      floating={isFocused && <PassingMessage />}
+      floating={
+        isFocused && (
+          <>
+            <CelebrationCard />
+            <PassingMessage />
+          </>
+        )
+      }
       tools={
         <Inline gap="none">
           <SyncPill />
@@ -101,12 +109,14 @@ export function AbsentScreen({ title, loading }: { title: string; loading?: bool
   const hasHistory = useHasHistory();
   return (
     <Screen title={title}>
-      {loading ? null : hasHistory ? (
-        <EmptyState
-          icon="search"
-          title="Nothing here"
-          text="It was deleted, or it is not yours to see."
-        />
+      {hasHistory ? (
+        !loading && (
+          <EmptyState
+            icon="search"
+            title="Nothing here"
+            text="It was deleted, or it is not yours to see."
+          />
+        )
       ) : (
         <Loading text="Fetching the club's records…" />
       )}

@@ -11,7 +11,7 @@ import type { FileRoutes } from '../screens/files/routes.ts';
 import type { HistoryRoutes } from '../screens/history/routes.ts';
 import type { DictationRoutes } from '../screens/dictation/routes.ts';
 
-export type TabName = 'Students' | 'MyProgress' | 'Club';
+export type TabName = 'Students' | 'MyProgress' | 'Days' | 'Logbook' | 'Stats' | 'Club';
 
 export type Routes = DictationRoutes &
   HistoryRoutes &
@@ -19,14 +19,34 @@ export type Routes = DictationRoutes &
   TrackRoutes & {
     Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
     Briefing: { studentId: string };
+    Progress: { studentId: string };
+    Comments: { studentId: string };
+    EditComment: { studentId: string; commentId: string };
+    ExerciseHistory: { studentId: string; exerciseId: string };
+    EarlierExperience: { studentId: string };
+    PilotLogbook: { pilotId: string };
+    Flight: { pilotId: string; flightId: string };
     NewFlight: { pilotId?: string; date?: string; repairs?: string } | undefined;
     EditFlight: { pilotId: string; flightId: string; asks?: 'landing' };
     Grades: { studentId: string; flightId?: string };
+    Day: { date: string };
+    PlanDay: { date?: string; only?: 'students' } | undefined;
+    Weather: { date: string };
+    Members: undefined;
+    Member: { memberId: string };
+    AddMembers: undefined;
+    ClubDetails: undefined;
+    Minimums: undefined;
+    Syllabus: undefined;
+    Exercise: { exerciseId?: string; phase?: string } | undefined;
+    Phase: { phase: string };
     Aircraft: { aircraftId?: string } | undefined;
     Invites: { memberId?: string } | undefined;
     JoinClub: { code?: string } | undefined;
     Outbox: undefined;
     Settings: undefined;
+    Name: undefined;
+    Password: undefined;
   };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

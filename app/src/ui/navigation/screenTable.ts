@@ -1,37 +1,101 @@
 import { instructs, isHead } from '@yawstring/domain';
 import { AnotherClubScreen } from '../screens/account/AnotherClubScreen.tsx';
+import { AddMembersScreen } from '../screens/club/AddMembersScreen.tsx';
 import { AircraftScreen } from '../screens/club/AircraftScreen.tsx';
+import { ClubDetailsScreen } from '../screens/club/ClubDetailsScreen.tsx';
+import { ExerciseScreen } from '../screens/club/ExerciseScreen.tsx';
 import { InvitesScreen } from '../screens/club/InvitesScreen.tsx';
+import { MemberScreen } from '../screens/club/MemberScreen.tsx';
+import { MembersScreen } from '../screens/club/MembersScreen.tsx';
+import { MinimumsScreen } from '../screens/club/MinimumsScreen.tsx';
+import { PhaseScreen } from '../screens/club/PhaseScreen.tsx';
+import { SyllabusScreen } from '../screens/club/SyllabusScreen.tsx';
+import { DayScreen } from '../screens/days/DayScreen.tsx';
+import { PlanDayScreen } from '../screens/days/PlanDayScreen.tsx';
+import { WeatherScreen } from '../screens/days/WeatherScreen.tsx';
+import { DICTATION_SCREENS } from '../screens/dictation/screens.ts';
+import { FILE_SCREENS } from '../screens/files/screens.ts';
 import { EditFlightScreen, NewFlightScreen } from '../screens/flights/FlightEntryScreens.tsx';
+import { FlightScreen } from '../screens/flights/FlightScreen.tsx';
 import { GradesScreen } from '../screens/grading/GradesScreen.tsx';
+import { HISTORY_SCREENS } from '../screens/history/screens.ts';
+import { PilotLogbookScreen } from '../screens/logbook/LogbookScreens.tsx';
+import { CommentsScreen } from '../screens/progress/CommentsScreen.tsx';
+import { EarlierExperienceScreen } from '../screens/progress/EarlierExperienceScreen.tsx';
+import { EditCommentScreen } from '../screens/progress/EditCommentScreen.tsx';
+import { ExerciseHistoryScreen } from '../screens/progress/ExerciseHistoryScreen.tsx';
+import { StudentProgressScreen } from '../screens/progress/ProgressScreens.tsx';
+import { NameScreen } from '../screens/settings/NameScreen.tsx';
+import { PasswordScreen } from '../screens/settings/PasswordScreen.tsx';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
 import { BriefingScreen } from '../screens/students/BriefingScreen.tsx';
 import { OutboxScreen } from '../screens/sync/OutboxScreen.tsx';
 import { TRACK_SCREENS } from '../screens/tracks/screens.ts';
-import { FILE_SCREENS } from '../screens/files/screens.ts';
-import { HISTORY_SCREENS } from '../screens/history/screens.ts';
-import { DICTATION_SCREENS } from '../screens/dictation/screens.ts';
 import type { Routes, ScreenTable } from './routes.ts';
 
 export type ScreenName = Exclude<keyof Routes, 'Home'>;
 
 /** Every screen that opens over the tabs. */
 export const SCREENS: ScreenTable<ScreenName> = {
-  ...TRACK_SCREENS,
-  ...FILE_SCREENS,
-  ...HISTORY_SCREENS,
-  ...DICTATION_SCREENS,
   Briefing: { path: 'students/:studentId', component: BriefingScreen, openTo: instructs },
-  NewFlight: { path: 'new-flight', component: NewFlightScreen },
-  EditFlight: { path: 'pilots/:pilotId/flights/:flightId/edit', component: EditFlightScreen },
   Grades: {
     path: 'students/:studentId/grade/:flightId?',
     component: GradesScreen,
     openTo: instructs,
   },
-  Aircraft: { path: 'club/aircraft/:aircraftId?', component: AircraftScreen, openTo: isHead },
+  Progress: {
+    path: 'students/:studentId/progress',
+    component: StudentProgressScreen,
+    openTo: instructs,
+  },
+  Comments: { path: 'students/:studentId/comments', component: CommentsScreen },
+  EditComment: {
+    path: 'students/:studentId/comments/:commentId',
+    component: EditCommentScreen,
+    openTo: instructs,
+  },
+  ExerciseHistory: {
+    path: 'students/:studentId/exercises/:exerciseId',
+    component: ExerciseHistoryScreen,
+  },
+  EarlierExperience: {
+    path: 'students/:studentId/earlier-experience',
+    component: EarlierExperienceScreen,
+    openTo: isHead,
+  },
+
+  NewFlight: { path: 'new-flight', component: NewFlightScreen },
+  PilotLogbook: {
+    path: 'pilots/:pilotId/flights',
+    component: PilotLogbookScreen,
+    openTo: instructs,
+  },
+  Flight: { path: 'pilots/:pilotId/flights/:flightId', component: FlightScreen },
+  EditFlight: { path: 'pilots/:pilotId/flights/:flightId/edit', component: EditFlightScreen },
+
+  Day: { path: 'days/:date', component: DayScreen },
+  PlanDay: { path: 'plan-day/:date?', component: PlanDayScreen, openTo: instructs },
+  Weather: { path: 'days/:date/weather', component: WeatherScreen, openTo: instructs },
+
+  Members: { path: 'club/members', component: MembersScreen, openTo: isHead },
+  Member: { path: 'club/members/:memberId', component: MemberScreen, openTo: isHead },
+  AddMembers: { path: 'club/add-by-name', component: AddMembersScreen, openTo: instructs },
   Invites: { path: 'club/invites', component: InvitesScreen, openTo: isHead },
+  Aircraft: { path: 'club/aircraft/:aircraftId?', component: AircraftScreen, openTo: isHead },
+  ClubDetails: { path: 'club/details', component: ClubDetailsScreen, openTo: isHead },
+  Minimums: { path: 'club/minimums', component: MinimumsScreen, openTo: isHead },
+  Syllabus: { path: 'club/syllabus', component: SyllabusScreen, openTo: isHead },
+  Exercise: { path: 'club/exercise/:exerciseId?', component: ExerciseScreen, openTo: isHead },
+  Phase: { path: 'club/phase/:phase', component: PhaseScreen, openTo: isHead },
+
+  Settings: { path: 'settings', component: SettingsScreen },
+  Name: { path: 'settings/name', component: NameScreen },
+  Password: { path: 'settings/password', component: PasswordScreen },
   JoinClub: { path: 'join', component: AnotherClubScreen },
   Outbox: { path: 'sync', component: OutboxScreen },
-  Settings: { path: 'settings', component: SettingsScreen },
+
+  ...DICTATION_SCREENS,
+  ...FILE_SCREENS,
+  ...HISTORY_SCREENS,
+  ...TRACK_SCREENS,
 };

@@ -3,7 +3,10 @@ import { instructs, isHead, isStudent } from '@yawstring/domain';
 import type { ComponentType } from 'react';
 import type { IconName } from '../components/index.ts';
 import { ClubScreen } from '../screens/club/ClubScreen.tsx';
+import { DaysScreen } from '../screens/days/DaysScreen.tsx';
+import { MyLogbookScreen } from '../screens/logbook/LogbookScreens.tsx';
 import { MyProgressScreen } from '../screens/progress/ProgressScreens.tsx';
+import { StatsScreen } from '../screens/stats/StatsScreen.tsx';
 import { StudentsScreen } from '../screens/students/StudentsScreen.tsx';
 import type { TabName } from './routes.ts';
 
@@ -18,14 +21,20 @@ export const TABS: Record<
     path: 'progress',
     component: MyProgressScreen,
   },
+  Days: { label: 'Flight days', icon: 'calendar', path: 'days', component: DaysScreen },
+  Logbook: { label: 'Logbook', icon: 'book-open', path: 'logbook', component: MyLogbookScreen },
+  Stats: { label: 'Stats', icon: 'bar-chart-2', path: 'stats', component: StatsScreen },
   Club: { label: 'Club', icon: 'home', path: 'club', component: ClubScreen },
 };
 
 export function tabsFor(me: Member): TabName[] {
-  if (!instructs(me)) return ['MyProgress'];
+  if (!instructs(me))
+    return isStudent(me) ? ['MyProgress', 'Logbook', 'Days'] : ['Logbook', 'Days'];
   return [
     'Students',
+    'Days',
+    'Logbook',
     ...(isStudent(me) ? (['MyProgress'] as const) : []),
-    ...(isHead(me) ? (['Club'] as const) : []),
+    ...(isHead(me) ? (['Stats', 'Club'] as const) : []),
   ];
 }

@@ -31,3 +31,12 @@ export function useFlightsOn(date: string): Flight[] | undefined {
     [flights, zone, date],
   );
 }
+
+/** Those of a date's flights that were flown from the home field. */
+export function useFlightsOfDay(date: string): Flight[] | undefined {
+  const flights = useFlightsOn(date);
+  return useMemo(
+    () => flights?.filter((flight) => flight.day_id !== null || flight.place === null),
+    [flights],
+  );
+}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ignoreFailure } from '../../application/storedJson.ts';
 import { useSpace } from './app.ts';
@@ -11,14 +12,16 @@ export interface Fetched<Answer> {
   reload(): void;
 }
 
-/** One of the club's routes, whose last answer is kept under `name` for reading offline. */
+/** One of the club's routes, asked whenever its screen opens. The last answer is kept under `name`. */
 export function useFetched<Answer>(path: string, name = path): Fetched<Answer> {
   type Kept = Pick<Fetched<Answer>, 'answer' | 'fetchedAt' | 'failure'>;
   const space = useSpace();
   const [state, setState] = useState<Kept & { name?: string }>({});
+  const isFocused = useIsFocused();
   const [round, setRound] = useState(0);
 
   useEffect(() => {
+    if (!isFocused) return;
     let wanted = true;
     const show = (kept: Kept | undefined) => wanted && setState({ ...kept, name });
     void (async () => {
@@ -36,7 +39,7 @@ export function useFetched<Answer>(path: string, name = path): Fetched<Answer> {
       }
     })();
     return () => void (wanted = false);
-  }, [space, path, name, round]);
+  }, [space, path, name, round, isFocused]);
 
   return { ...(state.name === name && state), reload: () => setRound((last) => last + 1) };
 }

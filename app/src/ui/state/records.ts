@@ -101,3 +101,9 @@ export function usePilotRecord(pilotId: string): PilotRecord | undefined {
     );
   }, [isLoaded, records, pilotId]);
 }
+
+/** Undefined until all of it is here: part of a history would pass old entries off as the latest. */
+export function useWholeRecord(pilotId: string): PilotRecord | undefined {
+  const record = usePilotRecord(pilotId);
+  return useHasHistory() ? record : undefined;
+}

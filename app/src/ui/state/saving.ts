@@ -1,7 +1,10 @@
 import type { Problem } from '@yawstring/domain';
 import type { ClubSpace } from '../../application/clubSpace.ts';
 import type { Write } from '../../application/records/writes.ts';
+import { watchForBadges } from './celebrations.ts';
 import { say } from './messages.ts';
+
+const CELEBRATION_DELAY_MS = 200;
 
 export interface Confirmation {
   text: string;
@@ -14,8 +17,11 @@ export async function saveForm(
   writes: Write[],
   confirmation?: Confirmation,
 ): Promise<Problem[]> {
+  const celebrateNewBadges = await watchForBadges(space, writes);
   const result = await space.save(...writes);
   if (!result.saved) return result.problems;
+  // The screen shows the save first.
+  setTimeout(celebrateNewBadges, CELEBRATION_DELAY_MS);
   if (confirmation) {
     const undo = () => saveAtOnce(space, result.undo, { text: 'Undone' });
     say({ text: confirmation.text, undo: confirmation.undoable ? undo : undefined });

@@ -17,6 +17,7 @@ interface Props extends Pick<
   title: ReactNode;
   detail?: ReactNode;
   detailInk?: Ink;
+  icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Ends a row that can be pressed; a chevron unless the row has actions. */
@@ -34,7 +35,8 @@ export function ListRow({
   title,
   detail,
   detailInk,
-  leading,
+  icon,
+  leading = icon && <Icon name={icon} ink="softInk" />,
   trailing,
   actions,
   mark = actions ? null : 'chevron-right',

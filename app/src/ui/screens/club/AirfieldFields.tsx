@@ -3,6 +3,7 @@ import { clubDetailProblems } from '@yawstring/domain';
 import { readCoordinate, splitPosition } from '@yawstring/format';
 import { FieldRow, Section, Text, TextField } from '../../components/index.ts';
 import { fieldProblems, type Attempt } from '../../state/attempts.ts';
+import { UsePositionButton } from '../tracks/UsePositionButton.tsx';
 
 export const AIRFIELD_FIELDS = ['name', 'airfield_icao', 'lat', 'lon'] as const;
 type AirfieldText = Record<(typeof AIRFIELD_FIELDS)[number], string>;
@@ -78,6 +79,9 @@ export function AirfieldFields({ values, onChange, errorAt }: Props) {
           Type them as your map shows them, or paste both at once. They give the club's time zone
           and sunset.
         </Text>
+        <UsePositionButton
+          onPosition={(lat, lon) => onChange({ lat: lat.toFixed(5), lon: lon.toFixed(5) })}
+        />
       </Section>
     </>
   );

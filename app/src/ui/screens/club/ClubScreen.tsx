@@ -1,46 +1,110 @@
-import { Button, Columns, ListRow, Panel, Remark, Section } from '../../components/index.ts';
+import { instructs, isStudent, phasesOf } from '@yawstring/domain';
+import { counted } from '@yawstring/format';
+import { Columns, FirstFew, ListRow, Panel, Pill, Remark, Text } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { Screen } from '../../navigation/Screen.tsx';
-import { useClub } from '../../state/records.ts';
-import { rolesText } from './roleNames.ts';
+import { useClub, useHasHistory } from '../../state/records.ts';
+import { ClubFilesRows } from '../files/ClubFilesRows.tsx';
+import { DeletedFlightsRow } from '../history/DeletedFlightsRow.tsx';
+import { SetUpPanel } from './SetUpPanel.tsx';
 
 export function ClubScreen() {
-  const { club, aircraft, members } = useClub();
+  const { club, aircraft, members, syllabus } = useClub();
   const routes = useRoutes();
+  const active = members.filter((member) => member.active);
+  const fleet = [...aircraft].sort((a, b) => Number(b.active) - Number(a.active));
   return (
     <Screen title="Club" context={club.name} wide>
       <Columns
         left={
-          <Panel title="Aircraft" note={aircraft.length}>
-            {aircraft.length === 0 && <Remark>No aircraft yet.</Remark>}
-            {aircraft.map(({ id, registration, type }) => (
+          <>
+            {useHasHistory() && <SetUpPanel />}
+            <Panel title="People" note={active.length}>
               <ListRow
-                key={id}
-                title={registration}
-                detail={type}
-                onPress={() => routes.navigate('Aircraft', { aircraftId: id })}
+                icon="users"
+                title="Members"
+                detail={
+                  active.length === 1
+                    ? 'Only you so far'
+                    : `${counted(active.filter(isStudent).length, 'student')} · ${counted(active.filter(instructs).length, 'instructor')}`
+                }
+                onPress={() => routes.navigate('Members')}
               />
-            ))}
-            <Section>
-              <Button
+              <ListRow
+                icon="user-plus"
+                title="Add by name"
+                detail="One person, or a pasted list"
+                onPress={() => routes.navigate('AddMembers')}
+              />
+              <ListRow
+                icon="mail"
+                title="Invites"
+                detail="By code, link, QR code or mail"
+                onPress={() => routes.navigate('Invites')}
+              />
+            </Panel>
+            <Panel title="Aircraft" note={aircraft.filter((each) => each.active).length}>
+              {fleet.length === 0 && <Remark>No aircraft yet.</Remark>}
+              <FirstFew
+                items={fleet}
+                count={8}
+                draw={({ id, registration, type, seats, active: inService }) => (
+                  <ListRow
+                    key={id}
+                    title={
+                      <>
+                        <Text as="code" ink="go">
+                          {registration}
+                        </Text>{' '}
+                        {type}
+                      </>
+                    }
+                    trailing={
+                      inService ? (
+                        <Text as="secondary">{counted(seats, 'seat')}</Text>
+                      ) : (
+                        <Pill ink="softInk">Retired</Pill>
+                      )
+                    }
+                    onPress={() => routes.navigate('Aircraft', { aircraftId: id })}
+                  />
+                )}
+              />
+              <ListRow
                 icon="plus"
-                label="Add aircraft"
+                title="New aircraft"
                 onPress={() => routes.navigate('Aircraft')}
               />
-            </Section>
-          </Panel>
+            </Panel>
+          </>
         }
         right={
-          <Panel title="Members" note={members.length}>
-            <ListRow title="Invites" onPress={() => routes.navigate('Invites')} />
-            {members.map((member) => (
+          <>
+            <Panel title="Training">
               <ListRow
-                key={member.id}
-                title={member.display_name}
-                detail={rolesText(member.roles)}
+                icon="list"
+                title="Syllabus"
+                detail={`${counted(syllabus.length, 'exercise')} in ${counted(phasesOf(syllabus).length, 'phase')}`}
+                onPress={() => routes.navigate('Syllabus')}
               />
-            ))}
-          </Panel>
+              <ListRow
+                icon="award"
+                title="Licence minimums"
+                detail="Hours and launches"
+                onPress={() => routes.navigate('Minimums')}
+              />
+              <ListRow
+                icon="map-pin"
+                title="Name and airfield"
+                detail={`${club.airfield_icao} · ${club.time_zone}`}
+                onPress={() => routes.navigate('ClubDetails')}
+              />
+            </Panel>
+            <Panel title="Records">
+              <ClubFilesRows />
+              <DeletedFlightsRow />
+            </Panel>
+          </>
         }
       />
     </Screen>

@@ -19,9 +19,7 @@ import { useFetched } from '../../state/fetched.ts';
 import { say } from '../../state/messages.ts';
 import { useClub } from '../../state/records.ts';
 import { InviteCard } from './InviteCard.tsx';
-import { ROLE_OPTIONS, rolesText } from './roleNames.ts';
-
-const INVITED_AS = [...ROLE_OPTIONS, { value: null, label: rolesText([]) }];
+import { ROLE_OR_NONE_OPTIONS, rolesText } from './roleNames.ts';
 
 export function InvitesScreen({ route, navigation }: ScreenProps<'Invites'>) {
   const space = useSpace();
@@ -91,7 +89,7 @@ export function InvitesScreen({ route, navigation }: ScreenProps<'Invites'>) {
             <Options
               labelled
               label="Joins as"
-              options={INVITED_AS}
+              options={ROLE_OR_NONE_OPTIONS}
               value={role}
               onChoose={setRole}
             />

@@ -14,3 +14,5 @@ export const rolesText = (roles: readonly Role[]): string =>
     .reverse()
     .map((role) => ROLE_NAMES[role])
     .join(' · ') || 'Licensed pilot';
+
+export const ROLE_OR_NONE_OPTIONS = [...ROLE_OPTIONS, { value: null, label: rolesText([]) }];

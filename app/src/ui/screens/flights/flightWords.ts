@@ -1,6 +1,14 @@
 import type { Flight } from '@yawstring/contract';
 import { LAUNCH_METHODS } from '@yawstring/contract/terms';
-import { capitalised, clubTime, shortName, spokenDuration } from '@yawstring/format';
+import type { Tally } from '@yawstring/domain';
+import {
+  capitalised,
+  clubTime,
+  counted,
+  hoursAndMinutes,
+  shortName,
+  spokenDuration,
+} from '@yawstring/format';
 import type { ClubView } from '../../state/records.ts';
 
 export const LAUNCH_OPTIONS = LAUNCH_METHODS.map((value) => ({ value, label: capitalised(value) }));
@@ -27,3 +35,7 @@ export function timesText(
     ? `${takeoff}–${clubTime(landing_at, zone)} · ${spokenDuration(duration_min ?? 0)}`
     : `${takeoff} · in the air`;
 }
+
+/** "12 flights · 1:26". */
+export const tallyText = ({ launches, minutes }: Tally): string =>
+  `${counted(launches, 'flight')} · ${hoursAndMinutes(minutes)}`;

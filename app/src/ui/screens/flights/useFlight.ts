@@ -1,8 +1,10 @@
 import type { Flight } from '@yawstring/contract';
 import { flightRights, survivorOf, type FlightRights } from '@yawstring/domain';
 import { clubDate } from '@yawstring/format';
+import { useRoutes } from '../../navigation/routes.ts';
+import { useSpace } from '../../state/app.ts';
 import { useDay } from '../../state/days.ts';
-import { useClub, usePilotRecord, type PilotRecord } from '../../state/records.ts';
+import { useClub, usePilotRecord, useRecords, type PilotRecord } from '../../state/records.ts';
 
 /** A flight with what this member may do to it: undefined while it loads, null when there is none. */
 export function useFlight(
@@ -21,4 +23,14 @@ export function useFlight(
     record,
     rights: flightRights(me, flight, { day: day?.id === flight.day_id ? day : undefined, graded }),
   };
+}
+
+export function useOpenFlight(): (flight: Flight) => void {
+  const routes = useRoutes();
+  return (flight) => routes.navigate('Flight', { pilotId: flight.pilot_id, flightId: flight.id });
+}
+
+export function useIsUnsent(flightId: string): boolean {
+  const { outbox } = useSpace();
+  return useRecords(() => outbox.waiting.some((item) => item.payload.id === flightId));
 }

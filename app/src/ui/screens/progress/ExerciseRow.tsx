@@ -1,21 +1,25 @@
 import type { Exercise, GradeLetter } from '@yawstring/contract';
 import { ListRow } from '../../components/index.ts';
+import { useRoutes } from '../../navigation/routes.ts';
 import { ExerciseName, GradePill } from '../grading/gradeLooks.tsx';
 
-interface Props {
+export function ExerciseRow({
+  studentId,
+  exercise,
+  grade,
+}: {
   studentId: string;
   exercise: Exercise;
   grade: GradeLetter | undefined;
-  detail?: string;
-}
-
-export function ExerciseRow({ exercise, grade, detail }: Props) {
-  const shortOfRequired = grade === 'S' && exercise.required_grade === 'M';
+}) {
+  const routes = useRoutes();
   return (
     <ListRow
       title={<ExerciseName exercise={exercise} />}
-      detail={detail ?? (shortOfRequired && 'Must be mastered')}
+      detail={grade === 'S' && exercise.required_grade === 'M' && 'Must be mastered'}
       trailing={<GradePill grade={grade} />}
+      mark={null}
+      onPress={() => routes.navigate('ExerciseHistory', { studentId, exerciseId: exercise.id })}
     />
   );
 }

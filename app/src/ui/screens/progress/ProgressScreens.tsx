@@ -1,39 +1,95 @@
-import { nextPhase } from '@yawstring/domain';
-import { Panel, Remark } from '../../components/index.ts';
-import { Screen } from '../../navigation/Screen.tsx';
-import { useClub, usePilotRecord, useSummaries } from '../../state/records.ts';
-import { CommentRow } from './CommentRow.tsx';
+import type { Member } from '@yawstring/contract';
+import {
+  currentGrades,
+  earnedBadges,
+  logbookTotals,
+  nextPhase,
+  pathToLicence,
+} from '@yawstring/domain';
+import { useMemo } from 'react';
+import { Columns, Loading } from '../../components/index.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
+import { useClub, useWholeRecord, type PilotRecord } from '../../state/records.ts';
+import { TrainingRecordDownload } from '../files/TrainingRecordDownload.tsx';
+import { BadgesPanel } from './BadgesPanel.tsx';
 import { ExerciseRow } from './ExerciseRow.tsx';
+import { LatestComments } from './LatestComments.tsx';
 import { LevelPanel } from './LevelPanel.tsx';
+import { LicencePanel } from './LicencePanel.tsx';
 import { PractiseNext } from './PractiseNext.tsx';
 import { SyllabusTree } from './SyllabusTree.tsx';
 
-export function MyProgressScreen() {
-  const { me, syllabus } = useClub();
-  const { grades } = useSummaries()(me.id);
-  const record = usePilotRecord(me.id);
+const COMMENTS_SHOWN = 3;
+
+function Progress({
+  member,
+  record: { timeline, comments },
+}: {
+  member: Member;
+  record: PilotRecord;
+}) {
+  const { club, syllabus } = useClub();
+  const grades = useMemo(() => currentGrades(timeline.grades), [timeline]);
+  const badges = useMemo(
+    () => earnedBadges(member, timeline, syllabus),
+    [member, timeline, syllabus],
+  );
+  const totals = logbookTotals(member.id, timeline.flights, member.earlier_experience);
   return (
-    <Screen title="My progress" context={me.display_name}>
-      <LevelPanel grades={grades} />
-      <PractiseNext studentId={me.id} grades={grades} />
-      <SyllabusTree
-        grades={grades}
-        openPhase={nextPhase(syllabus, grades)}
-        draw={(exercise) => (
-          <ExerciseRow
-            key={exercise.id}
-            studentId={me.id}
-            exercise={exercise}
-            grade={grades[exercise.id]}
+    <Columns
+      left={
+        <>
+          <LevelPanel grades={grades} />
+          <PractiseNext studentId={member.id} grades={grades} />
+          <LatestComments
+            studentId={member.id}
+            shown={comments.slice(0, COMMENTS_SHOWN)}
+            total={comments.length}
           />
-        )}
-      />
-      <Panel title="Comments">
-        {record?.comments.length === 0 && <Remark>No comments yet.</Remark>}
-        {record?.comments.map((comment) => (
-          <CommentRow key={comment.id} comment={comment} />
-        ))}
-      </Panel>
+          <BadgesPanel badges={badges} launches={totals.all.launches} />
+        </>
+      }
+      right={
+        <>
+          <LicencePanel
+            requirements={pathToLicence(totals, club.licence_minimums, syllabus, grades)}
+          />
+          <SyllabusTree
+            grades={grades}
+            openPhase={nextPhase(syllabus, grades)}
+            draw={(exercise) => (
+              <ExerciseRow
+                key={exercise.id}
+                studentId={member.id}
+                exercise={exercise}
+                grade={grades[exercise.id]}
+              />
+            )}
+          />
+          <TrainingRecordDownload studentId={member.id} />
+        </>
+      }
+    />
+  );
+}
+
+function ProgressScreen({ title, member }: { title: string; member: Member }) {
+  const record = useWholeRecord(member.id);
+  return (
+    <Screen title={title} context={member.display_name} wide>
+      {record ? <Progress member={member} record={record} /> : <Loading />}
     </Screen>
+  );
+}
+
+export const MyProgressScreen = () => <ProgressScreen title="My progress" member={useClub().me} />;
+
+export function StudentProgressScreen({ route }: ScreenProps<'Progress'>) {
+  const member = useClub().rows.find('members', route.params.studentId);
+  return member ? (
+    <ProgressScreen title="Progress" member={member} />
+  ) : (
+    <AbsentScreen title="Progress" />
   );
 }

@@ -1,19 +1,25 @@
-import { logbookTotals, type CurrentGrades } from '@yawstring/domain';
-import { hoursAndMinutes, recentMoment, shortDate } from '@yawstring/format';
+import type { Flight } from '@yawstring/contract';
+import { isHead, isInTheAir, logbookTotals, mayGrade, type CurrentGrades } from '@yawstring/domain';
+import { hoursAndMinutes, instantAt, recentMoment, shortDate } from '@yawstring/format';
 import {
   Figures,
   Fold,
   Light,
   LIGHT_INKS,
+  ListRow,
   Notice,
   Panel,
   Pill,
-  Remark,
 } from '../../components/index.ts';
-import { useClub, useHasHistory, usePilotRecord, type ClubView } from '../../state/records.ts';
+import { useRoutes } from '../../navigation/routes.ts';
+import { useClub, useWholeRecord, type ClubView } from '../../state/records.ts';
+import { DueWriteUpsPanel } from '../days/DueWriteUpsPanel.tsx';
+import { InTheAirPanel } from '../days/InTheAirPanel.tsx';
+import { useDueWriteUps } from '../days/useDueWriteUps.ts';
 import { exerciseName, GRADE_LOOKS } from '../grading/gradeLooks.tsx';
-import { CommentRow } from '../progress/CommentRow.tsx';
+import { CommentWithTools } from '../progress/CommentWithTools.tsx';
 import { ExerciseRow } from '../progress/ExerciseRow.tsx';
+import { LatestComments } from '../progress/LatestComments.tsx';
 import { PractiseNext } from '../progress/PractiseNext.tsx';
 import { countComplete } from '../progress/SyllabusTree.tsx';
 import { commentsForCard, lingeringUnsure } from './briefing.ts';
@@ -71,12 +77,57 @@ function lastFlightText(
   return elsewhere ? `Last flight ${shortDate(elsewhere, today)}, before this record` : undefined;
 }
 
+/** What is still open of the student's flying: a landing, or today's write-up. */
+function LooseEnds({ flights }: { flights: Flight[] }) {
+  const { zone, today } = useClub();
+  const midnight = instantAt(today, '00:00', zone);
+  const due = useDueWriteUps(flights.filter((flight) => flight.takeoff_at >= midnight));
+  const inTheAir = flights.filter(isInTheAir);
+  return (
+    <>
+      {inTheAir.length > 0 && <InTheAirPanel flights={inTheAir} />}
+      {due.length > 0 && <DueWriteUpsPanel due={due} />}
+    </>
+  );
+}
+
+function MoreAboutStudent({ studentId }: { studentId: string }) {
+  const { me } = useClub();
+  const routes = useRoutes();
+  return (
+    <Panel>
+      <ListRow
+        icon="trending-up"
+        title="Progress and path to licence"
+        onPress={() => routes.navigate('Progress', { studentId })}
+      />
+      <ListRow
+        icon="book-open"
+        title="Logbook"
+        onPress={() => routes.navigate('PilotLogbook', { pilotId: studentId })}
+      />
+      {mayGrade(me, studentId) && (
+        <ListRow
+          icon="edit-3"
+          title="Ground lesson or comment"
+          onPress={() => routes.navigate('Grades', { studentId })}
+        />
+      )}
+      {isHead(me) && (
+        <ListRow
+          icon="archive"
+          title="Earlier experience"
+          onPress={() => routes.navigate('EarlierExperience', { studentId })}
+        />
+      )}
+    </Panel>
+  );
+}
+
 export function BriefingCard({ student }: { student: ListedStudent }) {
   const club = useClub();
   const { member, summary, light } = student;
-  const loaded = usePilotRecord(member.id);
-  // Part of a history would pass old comments off as the latest.
-  const record = useHasHistory() ? loaded : undefined;
+  const record = useWholeRecord(member.id);
   const { pinned, latest } = commentsForCard(record?.comments ?? []);
   const lingering = record ? lingeringUnsure(club.syllabus, summary, record.timeline) : [];
   const totals = record && logbookTotals(member.id, record.flights, member.earlier_experience);
@@ -104,21 +155,15 @@ export function BriefingCard({ student }: { student: ListedStudent }) {
       {pinned.length > 0 && (
         <Panel title="Pinned">
           {pinned.map((comment) => (
-            <CommentRow key={comment.id} comment={comment} />
+            <CommentWithTools key={comment.id} comment={comment} />
           ))}
         </Panel>
       )}
       <PractiseNext studentId={member.id} grades={summary.grades} />
       {totals && (
         <>
-          <Panel title="Latest comments" note={latest.length}>
-            {latest.length === 0 && (
-              <Remark>No {pinned.length > 0 && 'other '}comments yet.</Remark>
-            )}
-            {latest.map((comment) => (
-              <CommentRow key={comment.id} comment={comment} />
-            ))}
-          </Panel>
+          <LooseEnds flights={record.flights} />
+          <LatestComments studentId={member.id} shown={latest} total={record.comments.length} />
           <Panel>
             <Figures
               figures={[
@@ -128,9 +173,10 @@ export function BriefingCard({ student }: { student: ListedStudent }) {
               ]}
             />
           </Panel>
+          <ExercisesByGrade studentId={member.id} grades={summary.grades} />
+          <MoreAboutStudent studentId={member.id} />
         </>
       )}
-      {loaded && <ExercisesByGrade studentId={member.id} grades={summary.grades} />}
     </>
   );
 }

@@ -123,6 +123,11 @@ export function StudentsScreen() {
               action={{ label: 'Show all', onPress: showAll }}
             />
           )}
+          <Button
+            icon="user-plus"
+            label="Add students"
+            onPress={() => routes.navigate('AddMembers')}
+          />
         </>
       }
     />

@@ -1,0 +1,205 @@
+import type { DayState, Flight, FlightDay } from '@yawstring/contract';
+import { TEXT_LIMITS } from '@yawstring/contract/terms';
+import { instructs, isHead, isInTheAir, runsDay } from '@yawstring/domain';
+import { clubTime, isWholeDate, weekdayDate } from '@yawstring/format';
+import { editing } from '../../../application/records/writes.ts';
+import {
+  Button,
+  ButtonRow,
+  Columns,
+  Input,
+  Notice,
+  Panel,
+  Section,
+  Text,
+  type Action,
+} from '../../components/index.ts';
+import { useRoutes, type ScreenProps } from '../../navigation/routes.ts';
+import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
+import { useSpace } from '../../state/app.ts';
+import { useAttempt } from '../../state/attempts.ts';
+import { useDay, useFlightsOfDay } from '../../state/days.ts';
+import { useDraft } from '../../state/drafts.ts';
+import { useClub } from '../../state/records.ts';
+import { saveForm } from '../../state/saving.ts';
+import { registrationOf } from '../flights/flightWords.ts';
+import { askForLanding } from '../flights/missingLanding.ts';
+import { HistoryRow } from '../history/HistoryRow.tsx';
+import { AttendancePanel, ProgrammePanel } from './BriefingPanels.tsx';
+import { DayTotalsPanel, NewBadgesPanel } from './DebriefPanels.tsx';
+import { DoubleEntryNotices } from './DoubleEntryNotices.tsx';
+import { DueWriteUpsPanel } from './DueWriteUpsPanel.tsx';
+import { InTheAirPanel } from './InTheAirPanel.tsx';
+import { LandedPanel } from './LandedPanel.tsx';
+import { useDueWriteUps } from './useDueWriteUps.ts';
+import { WeatherPanel } from './WeatherPanel.tsx';
+
+function OpenDay({ day, flights }: { day: FlightDay; flights: Flight[] }) {
+  const space = useSpace();
+  const club = useClub();
+  const routes = useRoutes();
+  const attempt = useAttempt();
+  const notes = useDraft(`debrief/${day.date}`, { debrief: day.debrief ?? '' });
+  const due = useDueWriteUps(flights);
+
+  const { me, today } = club;
+  const { state, date } = day;
+  const inTheAir = flights.filter(isInTheAir);
+  const isOver = state === 'debrief' || state === 'closed';
+  const debriefs = state === 'debrief' && isHead(me);
+
+  const moveTo = (next: DayState, text: string) => () =>
+    attempt.run(async () => {
+      // A flight from a phone that knew of no day joins it now, so that it too holds up the closing.
+      const loose =
+        next === 'closed'
+          ? inTheAir.map((flight) => editing('flights', flight, { day_id: day.id }))
+          : [];
+      const problems = await saveForm(
+        space,
+        [...loose, editing('flight_days', day, { state: next, ...(debriefs && notes.changes) })],
+        { text },
+      );
+      if (problems.length === 0) notes.discard();
+      return problems;
+    });
+  const addFlight: Action = {
+    label: isOver ? 'Add a missed flight' : 'Add flight',
+    icon: 'plus',
+    onPress: () => routes.navigate('NewFlight', { date }),
+  };
+  const mainActions: Record<DayState, Action | false> = {
+    planned: runsDay(me, day) &&
+      date <= today && {
+        label: 'Start day',
+        icon: 'sunrise',
+        onPress: moveTo('active', 'The day has started'),
+      },
+    active: addFlight,
+    debrief: debriefs && {
+      label: 'Close day',
+      icon: 'check',
+      onPress: moveTo('closed', 'The day is closed'),
+    },
+    closed: false,
+  };
+  const isMended = attempt.problems[0]?.code === 'open_flight' && inTheAir.length === 0;
+
+  const flying = (
+    <>
+      {instructs(me) && <DoubleEntryNotices flights={flights} />}
+      {(state === 'active' || inTheAir.length > 0) && <InTheAirPanel flights={inTheAir} />}
+      {(state !== 'planned' || flights.length > 0) && (
+        <LandedPanel day={day} flights={flights} due={isOver ? [] : due} />
+      )}
+    </>
+  );
+  const debrief = isOver && (
+    <>
+      {instructs(me) &&
+        inTheAir.map((flight) => (
+          <Notice
+            key={flight.id}
+            ink="alert"
+            title={`${club.nameOf(flight.pilot_id)} has no landing time`}
+            text={`${registrationOf(club, flight)}, launched ${clubTime(flight.takeoff_at, club.zone)}`}
+            action={{ label: 'Enter landing', onPress: () => askForLanding(routes, flight) }}
+          />
+        ))}
+      <DayTotalsPanel flights={flights} />
+      {instructs(me) && <DueWriteUpsPanel due={due} />}
+      {instructs(me) && (
+        <NewBadgesPanel
+          date={date}
+          pilotIds={[...day.student_ids, ...flights.map((flight) => flight.pilot_id)]}
+        />
+      )}
+      {(debriefs || !!day.debrief) && (
+        <Panel title="Debrief notes" note="Instructors only">
+          <Section>
+            {debriefs ? (
+              <Input
+                label="Debrief notes"
+                multiline
+                maxLength={TEXT_LIMITS.notes}
+                value={notes.values.debrief}
+                onChangeText={(text) => notes.change({ debrief: text })}
+              />
+            ) : (
+              <Text selectable>{day.debrief}</Text>
+            )}
+            {debriefs && notes.changes.debrief !== undefined && (
+              <Button label="Save notes" onPress={moveTo('debrief', 'Notes saved')} />
+            )}
+          </Section>
+        </Panel>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={weekdayDate(date, today)}
+      context={`${state} · Club time`}
+      wide
+      action={mainActions[state]}
+      failure={isMended ? undefined : attempt.failureBeyond()}
+    >
+      <Columns
+        left={
+          <>
+            {debrief || <WeatherPanel day={day} />}
+            {state === 'planned' && <ProgrammePanel day={day} />}
+            {flying}
+          </>
+        }
+        right={
+          <>
+            {isOver && <WeatherPanel day={day} />}
+            <AttendancePanel day={day} />
+            {state !== 'planned' && <ProgrammePanel day={day} />}
+            {isHead(me) && (
+              <Panel>
+                <HistoryRow table="flight_days" id={day.id} />
+              </Panel>
+            )}
+            <ButtonRow>
+              {isOver && <Button {...addFlight} />}
+              {isHead(me) && state === 'active' && (
+                <Button
+                  icon="sunset"
+                  label="Debrief and close"
+                  onPress={moveTo('debrief', 'The debrief is open')}
+                />
+              )}
+              {debriefs && (
+                <Button
+                  label="Resume flying"
+                  onPress={moveTo('active', 'The day is active again')}
+                />
+              )}
+              {isHead(me) && state === 'closed' && (
+                <Button
+                  label="Reopen day"
+                  onPress={moveTo('debrief', 'The debrief is open again')}
+                />
+              )}
+            </ButtonRow>
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function DayScreen({ route }: ScreenProps<'Day'>) {
+  const { today } = useClub();
+  const day = useDay(route.params.date);
+  const flights = useFlightsOfDay(isWholeDate(route.params.date) ? route.params.date : today);
+  // Each state has its own order of panels, so it opens at the top.
+  return day && flights ? (
+    <OpenDay key={day.state} day={day} flights={flights} />
+  ) : (
+    <AbsentScreen title="Flight day" loading={day !== null} />
+  );
+}

@@ -1,0 +1,183 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { DayState, FlightDay } from '@yawstring/contract';
+import { compareText, isHead, isInTheAir, tallyOf } from '@yawstring/domain';
+import { counted, hoursAndMinutes, weekdayDate } from '@yawstring/format';
+import { space, type Ink } from '@yawstring/tokens';
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { monthShelf } from '../../../application/records/shelves.ts';
+import {
+  Button,
+  EmptyState,
+  Figures,
+  ListRow,
+  Loading,
+  LongList,
+  Notice,
+  Panel,
+  Pill,
+} from '../../components/index.ts';
+import { useRoutes } from '../../navigation/routes.ts';
+import { Screen } from '../../navigation/Screen.tsx';
+import { useSpace } from '../../state/app.ts';
+import { useFlightsOfDay } from '../../state/days.ts';
+import { useClub, useHasHistory, useRecords, useShelves } from '../../state/records.ts';
+
+const DAY_INKS: Record<DayState, Ink> = {
+  planned: 'info',
+  active: 'go',
+  debrief: 'caution',
+  closed: 'softInk',
+};
+const MONTHS_AT_A_TIME = 3;
+/** A connection that only hangs is as poor as one that fails. */
+const PATIENCE_MS = 6_000;
+
+const groupOf = (day: FlightDay | undefined, today: string) =>
+  day && (day.date === today ? 'Today' : day.date > today ? 'Coming up' : 'Earlier');
+
+function todayFirst(days: FlightDay[], today: string): FlightDay[] {
+  const inOrder = days.filter((day) => !day.deleted).sort((a, b) => compareText(a.date, b.date));
+  return [
+    ...inOrder.filter(({ date }) => date >= today),
+    ...inOrder.filter(({ date }) => date < today).reverse(),
+  ];
+}
+
+function DayRow({ day }: { day: FlightDay }) {
+  const { today } = useClub();
+  const routes = useRoutes();
+  const flights = useFlightsOfDay(day.date) ?? [];
+  const { launches, minutes } = tallyOf(flights);
+  const counts = [
+    counted(day.student_ids.length, 'student'),
+    day.state === 'planned' || day.date === today
+      ? counted(day.instructor_ids.length, 'instructor')
+      : `${counted(launches, 'flight')} · ${hoursAndMinutes(minutes)}`,
+  ];
+  return (
+    <>
+      <ListRow
+        title={weekdayDate(day.date, today)}
+        detail={counts.join(' · ')}
+        trailing={
+          <Pill ink={DAY_INKS[day.state]} filled={day.state === 'active'}>
+            {day.state}
+          </Pill>
+        }
+        onPress={() => routes.navigate('Day', { date: day.date })}
+      />
+      {day.date === today && day.state !== 'planned' && (
+        <Figures
+          figures={[
+            { label: 'In the air', value: flights.filter(isInTheAir).length },
+            { label: 'Landed', value: launches },
+            { label: 'Hours', value: hoursAndMinutes(minutes) },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+/** Asks the server for news whenever the list is opened, and tells whether that failed. */
+function useRefreshOnOpening(): { failed: boolean; retry: () => void } {
+  const { sync } = useSpace();
+  const outcome = useStore(sync.store, (state) => state.outcome);
+  const [slow, setSlow] = useState(false);
+  const retry = useCallback(() => {
+    const timer = setTimeout(
+      () => setSlow(sync.store.getState().progress === undefined),
+      PATIENCE_MS,
+    );
+    void sync.pass().then(() => {
+      clearTimeout(timer);
+      setSlow(false);
+      sync.now();
+    });
+  }, [sync]);
+  useFocusEffect(retry);
+  return { failed: slow || outcome === 'unreachable', retry };
+}
+
+export function DaysScreen() {
+  const { club, me, today } = useClub();
+  const routes = useRoutes();
+  const hasHistory = useHasHistory();
+  const { failed, retry } = useRefreshOnOpening();
+  const months = useRecords((records) => records.months());
+  const [pastMonths, setPastMonths] = useState(MONTHS_AT_A_TIME);
+  const shownMonths = months.slice(
+    0,
+    months.filter((month) => month >= today.slice(0, 7)).length + pastMonths,
+  );
+  const hasEarlier = shownMonths.length < months.length;
+  const showEarlier = () => hasEarlier && setPastMonths(pastMonths + MONTHS_AT_A_TIME);
+
+  // The list stays as it is, and where it is, while earlier months load.
+  const loaded = useShelves(...shownMonths.map(monthShelf));
+  const [rows, setRows] = useState(loaded);
+  if (loaded && loaded !== rows) setRows(loaded);
+  const days = useMemo(() => todayFirst(rows ?? [], today), [rows, today]);
+
+  return (
+    <Screen
+      title="Flight days"
+      context={club.name}
+      fixed
+      action={
+        isHead(me) && { label: 'New day', icon: 'plus', onPress: () => routes.navigate('PlanDay') }
+      }
+    >
+      <LongList
+        items={days}
+        keyOf={({ id }) => id}
+        onEndReached={showEarlier}
+        above={
+          failed && (
+            <Notice
+              ink="caution"
+              title="Couldn't load planned days"
+              text={days.length > 0 ? 'These are the days on this device.' : undefined}
+              action={{ label: 'Retry', onPress: retry }}
+            />
+          )
+        }
+        draw={(day, index) => {
+          const [above, group, below] = [days[index - 1], day, days[index + 1]].map((each) =>
+            groupOf(each, today),
+          );
+          return (
+            <View style={above && above !== group && { paddingTop: space.md }}>
+              <Panel
+                title={above === group ? undefined : group}
+                joinsAbove={above === group}
+                joinsBelow={below === group}
+              >
+                <DayRow day={day} />
+              </Panel>
+            </View>
+          );
+        }}
+        below={
+          <>
+            {hasEarlier && <Button label="Earlier days" onPress={showEarlier} />}
+            {!hasHistory && !failed && <Loading />}
+            {hasHistory && rows && days.length === 0 && !hasEarlier && (
+              <EmptyState
+                icon="calendar"
+                title="No flight days yet"
+                text={
+                  isHead(me)
+                    ? 'Plan the first one, with its programme and who is coming.'
+                    : 'Days appear here once the training head plans them.'
+                }
+              />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}

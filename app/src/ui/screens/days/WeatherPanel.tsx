@@ -1,0 +1,65 @@
+import type { FlightDay, Weather } from '@yawstring/contract';
+import { runsDay, sunsetOn, weatherIsStale } from '@yawstring/domain';
+import { clubDate, clubTime, shortDate } from '@yawstring/format';
+import { Figures, ListRow, Panel, Remark } from '../../components/index.ts';
+import { useRoutes } from '../../navigation/routes.ts';
+import { useClock } from '../../state/clock.ts';
+import { useClub } from '../../state/records.ts';
+
+function windText({ wind_deg, wind_kt, gust_kt }: Weather): string {
+  if (wind_kt === undefined) return '–';
+  if (wind_kt === 0) return 'Calm';
+  return `${wind_deg === undefined ? 'VRB' : String(wind_deg).padStart(3, '0')}/${wind_kt}${gust_kt ? `G${gust_kt}` : ''}`;
+}
+
+export function WeatherPanel({ day }: { day: FlightDay }) {
+  const { club, me, zone, today } = useClub();
+  const routes = useRoutes();
+  const weather = day.weather_json ?? {};
+  const observedAt = day.weather_fetched_at;
+  const stale = useClock((now) => observedAt !== null && weatherIsStale(observedAt, now));
+  const sunset = sunsetOn(day.date, club);
+  const observedOn = observedAt && clubDate(observedAt, zone);
+  const note =
+    observedAt &&
+    [
+      observedOn && observedOn !== day.date && shortDate(observedOn, today),
+      clubTime(observedAt, zone),
+      stale && 'Stale',
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  const rest = [
+    weather.visibility_km !== undefined && `Visibility ${weather.visibility_km} km`,
+    weather.qnh_hpa && `QNH ${weather.qnh_hpa}`,
+    weather.thermals && `Thermals: ${weather.thermals}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const edits = runsDay(me, day) && day.state !== 'closed';
+
+  return (
+    <Panel
+      title={weather.runway ? `Weather · Runway ${weather.runway}` : 'Weather'}
+      note={note ?? undefined}
+      noteInk={stale ? 'caution' : undefined}
+    >
+      <Figures
+        figures={[
+          { label: 'Wind kt', value: windText(weather) },
+          { label: 'Base ft', value: weather.cloud_base_ft ?? '–' },
+          { label: 'Sunset', value: sunset ? clubTime(sunset, zone) : 'None' },
+        ]}
+      />
+      {edits ? (
+        <ListRow
+          title={observedAt ? 'Update the weather' : 'Enter the weather'}
+          detail={rest}
+          onPress={() => routes.navigate('Weather', { date: day.date })}
+        />
+      ) : (
+        (!!rest || !observedAt) && <Remark>{rest || 'No weather report yet.'}</Remark>
+      )}
+    </Panel>
+  );
+}

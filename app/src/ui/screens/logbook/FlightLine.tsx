@@ -1,0 +1,71 @@
+import type { Flight } from '@yawstring/contract';
+import { clubTime, hoursAndMinutes, shortName, weekdayDate } from '@yawstring/format';
+import { space } from '@yawstring/tokens';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Icon, Inline, ListRow, Panel, Pill, Text } from '../../components/index.ts';
+import { useClub, type ClubView } from '../../state/records.ts';
+import { crewText, registrationOf } from '../flights/flightWords.ts';
+import { useIsUnsent, useOpenFlight } from '../flights/useFlight.ts';
+import type { LogbookLine } from './logbookLines.ts';
+
+function companyText(club: ClubView, flight: Flight, memberId: string): string {
+  const otherId = flight.pilot_id === memberId ? flight.instructor_id : flight.pilot_id;
+  return otherId
+    ? shortName(club.nameOf(otherId))
+    : crewText(club, { ...flight, supervisor_id: null });
+}
+
+export const FlightLine = memo(function FlightLine({
+  line: { flight, heading, endsDay },
+  memberId,
+}: {
+  line: LogbookLine;
+  memberId: string;
+}) {
+  const club = useClub();
+  const openFlight = useOpenFlight();
+  const isUnsent = useIsUnsent(flight.id);
+  return (
+    <View style={endsDay && { paddingBottom: space.md }}>
+      <Panel
+        title={heading && weekdayDate(heading.date, club.today)}
+        note={heading && `${heading.tally.launches} · ${hoursAndMinutes(heading.tally.minutes)}`}
+        joinsAbove={!heading}
+        joinsBelow={!endsDay}
+      >
+        <ListRow
+          title={
+            <>
+              <Text as="code" ink="go">
+                {registrationOf(club, flight)}
+              </Text>{' '}
+              {club.rows.find('aircraft', flight.aircraft_id)?.type}
+            </>
+          }
+          detail={`${clubTime(flight.takeoff_at, club.zone)} · ${flight.launch} · ${companyText(club, flight, memberId)}`}
+          onPress={() => openFlight(flight)}
+          trailing={
+            <Inline>
+              {isUnsent && (
+                <View role="img" aria-label="Waiting to sync">
+                  <Icon name="upload-cloud" ink="caution" />
+                </View>
+              )}
+              {!!flight.track_path && (
+                <View role="img" aria-label="Has a track">
+                  <Icon name="map" ink="info" />
+                </View>
+              )}
+              {flight.duration_min === null ? (
+                <Pill ink="info">In the air</Pill>
+              ) : (
+                <Text as="code">{hoursAndMinutes(flight.duration_min)}</Text>
+              )}
+            </Inline>
+          }
+        />
+      </Panel>
+    </View>
+  );
+});

@@ -1,0 +1,32 @@
+import type { Requirement } from '@yawstring/domain';
+import { hoursAndMinutes } from '@yawstring/format';
+import { Icon, Inline, Meter, Panel, Remark, Section, Text } from '../../components/index.ts';
+
+export function LicencePanel({ requirements }: { requirements: Requirement[] }) {
+  const metCount = requirements.filter(({ met }) => met).length;
+  return (
+    <Panel title="Path to licence" note={`${metCount} of ${requirements.length} met`}>
+      {requirements.map(({ title, unit, have, need, met }) => (
+        <Section key={title}>
+          <Inline spread>
+            <Inline noWrap>
+              <Text as="strong">{title}</Text>
+              {met && <Icon name="check" ink="go" size={18} />}
+            </Inline>
+            <Text as="code" ink={met ? 'go' : 'ink'}>
+              {[have, need]
+                .map((value) => (unit === 'minutes' ? hoursAndMinutes(value) : value))
+                .join(' / ')}
+            </Text>
+          </Inline>
+          <Meter label={title} share={have / need} />
+        </Section>
+      ))}
+      {metCount === requirements.length && (
+        <Remark>
+          The club's minimums are met. The training head decides about the skill test.
+        </Remark>
+      )}
+    </Panel>
+  );
+}
