@@ -8,9 +8,10 @@ import type {
 } from '@yawstring/contract';
 import { createStore } from 'zustand/vanilla';
 import { Backend } from './backend.ts';
-import { clearCachedRecords, ClubSpace } from './clubSpace.ts';
+import { ClubSpace, keepOnlyRecordsOf } from './clubSpace.ts';
 import type { Device, Unsubscribe } from './ports.ts';
 import { checkStorageFormat } from './storageFormat.ts';
+import { writeUsingReserve } from './storageReserve.ts';
 import { ignoreFailure, readJson, writeJson } from './storedJson.ts';
 
 const KEY = 'account';
@@ -36,18 +37,18 @@ export class Account {
   private stopListening: Unsubscribe | undefined;
 
   constructor(private readonly device: Device) {
-    this.backend = new Backend(
-      device,
-      () => void ignoreFailure(this.forget(this.store.getState().profile?.user.email)),
-    );
+    this.backend = new Backend(device, (token) => void ignoreFailure(this.forget(token)));
   }
 
   /** Opens what this device has stored. It needs no network. */
   async start(): Promise<void> {
     await Promise.all([checkStorageFormat(this.device.storage), this.backend.restoreClock()]);
-    this.stopListening = this.device.siblings.onAnnounced(KEY, () => void this.restore());
+    this.stopListening = this.device.siblings.onAnnounced(
+      KEY,
+      () => void ignoreFailure(this.restore()),
+    );
     await this.restore();
-    if (this.backend.token) void ignoreFailure(this.refreshProfile());
+    if (this.backend.session) void ignoreFailure(this.refreshProfile());
   }
 
   async stop(): Promise<void> {
@@ -121,9 +122,11 @@ export class Account {
       // The club that was open last may still have writes to send.
       const last = await readJson<Pick<SavedAccount, 'clubId'>>(storage, KEY);
       const saved = { ...profile, clubId: last?.clubId };
-      await writeJson(storage, KEY, saved);
+      // However far this gets, no user's profile is left beside another's token.
+      await tokenVault.clear();
+      await writeUsingReserve(storage, [[KEY, JSON.stringify(saved)]]);
       await tokenVault.write(token);
-      this.backend.token = token;
+      this.backend.session = { token, userId: profile.user.id };
       await this.show(saved, {
         offersPassword: !profile.user.has_password && profile.memberships.length === 0,
         expiredEmail: undefined,
@@ -132,30 +135,28 @@ export class Account {
     this.device.siblings.announce(KEY);
   }
 
-  private async forget(expiredEmail?: string): Promise<void> {
-    this.backend.token = undefined;
-    await this.alone(async () => {
-      const clubId = this.store.getState().space?.clubId;
-      await this.device.tokenVault.clear();
-      this.device.siblings.announce(KEY);
-      await this.show(undefined, { expiredEmail });
-      await clearCachedRecords(this.device);
-      await writeJson(this.device.storage, KEY, { clubId });
+  private forget(refusedToken?: string): Promise<void> {
+    return this.alone(async () => {
+      const { storage, tokenVault, siblings } = this.device;
+      // A late answer may be about a token that this tab, or another, has since replaced.
+      if (refusedToken && refusedToken !== (await tokenVault.read())) return;
+      const { profile, space } = this.store.getState();
+      await tokenVault.clear();
+      this.backend.session = undefined;
+      siblings.announce(KEY);
+      await this.show(undefined, { expiredEmail: refusedToken && profile?.user.email });
+      await writeJson(storage, KEY, { clubId: space?.clubId });
     });
   }
 
   private async change(edit: (saved: SavedAccount) => SavedAccount): Promise<void> {
     await this.alone(async () => {
       const { profile, space } = this.store.getState();
-      // The token is gone when another tab has just signed out.
-      if (!profile || !(await this.device.tokenVault.read())) return;
+      // The token differs when another tab has just signed out, or in as someone else.
+      if (!profile || (await this.device.tokenVault.read()) !== this.backend.session?.token) return;
       const saved = edit({ ...profile, clubId: space?.clubId });
       await writeJson(this.device.storage, KEY, saved);
       await this.show(saved);
-      for (const { club } of profile.memberships) {
-        if (!saved.memberships.some((kept) => kept.club.id === club.id))
-          await clearCachedRecords(this.device, profile.user.id, club.id);
-      }
     });
     this.device.siblings.announce(KEY);
   }
@@ -167,8 +168,8 @@ export class Account {
         readJson<SavedAccount>(this.device.storage, KEY),
       ]);
       // The iOS keychain keeps a token after the app and its storage are removed.
-      this.backend.token = saved?.user && token;
-      await this.show(this.backend.token ? saved : undefined);
+      this.backend.session = saved?.user && token ? { token, userId: saved.user.id } : undefined;
+      await this.show(this.backend.session && saved);
     });
   }
 
@@ -199,6 +200,8 @@ export class Account {
       space,
     });
     if (previous !== space) await previous?.close();
+    // This also finishes a sign-out that was cut short, and so does the next start if it fails.
+    await ignoreFailure(keepOnlyRecordsOf(this.device, saved));
   }
 
   private alone(work: () => Promise<void>): Promise<void> {

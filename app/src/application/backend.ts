@@ -34,12 +34,12 @@ const CLOCK_TOLERANCE_MS = 1_000;
 
 /** The server as the app speaks to it, and the clock that the server corrects. */
 export class Backend {
-  token: string | undefined;
+  session: { token: string; userId: string } | undefined;
   private clockError = 0;
 
   constructor(
     private readonly device: Device,
-    private readonly onTokenRefused: () => void,
+    private readonly onTokenRefused: (token: string) => void,
   ) {}
 
   async restoreClock(): Promise<void> {
@@ -49,7 +49,7 @@ export class Backend {
   readonly now = (): number => this.device.now() - this.clockError;
 
   async call<Answer>(request: HttpRequest): Promise<Answer> {
-    const { token } = this;
+    const token = request.token ?? this.session?.token;
     const sentAt = this.now();
     const answer = await this.device.transport({ token, ...request }).catch(() => undefined);
     if (answer?.serverTime === undefined) throw new Unreachable();
@@ -64,14 +64,9 @@ export class Backend {
     }
     if (answer.status < 300) return answer.body as Answer;
 
-    // A wrong password is a 401 too, and a late answer may be about an earlier token.
-    if (
-      answer.status === 401 &&
-      token &&
-      token === this.token &&
-      !request.path.startsWith('/auth/')
-    )
-      this.onTokenRefused();
+    // A wrong password is a 401 too.
+    if (answer.status === 401 && token && !request.path.startsWith('/auth/'))
+      this.onTokenRefused(token);
     throw new Declined(answer.status, answer.body as ErrorAnswer);
   }
 }

@@ -1,5 +1,5 @@
-import type { Membership } from '@yawstring/contract';
-import type { Backend } from './backend.ts';
+import type { Membership, Profile } from '@yawstring/contract';
+import { Unreachable, type Backend } from './backend.ts';
 import type { Device, HttpRequest, Unsubscribe } from './ports.ts';
 import { Cache } from './records/cache.ts';
 import { Records } from './records/records.ts';
@@ -9,6 +9,8 @@ import { StoredMap } from './storedMap.ts';
 import { Outbox } from './sync/outbox.ts';
 import { SyncLoop } from './sync/syncLoop.ts';
 import { Uploads } from './sync/uploads.ts';
+
+const cachePrefix = (userId: string, clubId: string) => `cache/${userId}/${clubId}/`;
 
 /** Everything that this device holds for one user in one club. */
 export class ClubSpace {
@@ -31,7 +33,7 @@ export class ClubSpace {
   ) {
     this.clubId = membership.club.id;
     const owner = `${userId}/${this.clubId}/`;
-    this.cache = new Cache(device, `cache/${owner}`);
+    this.cache = new Cache(device, cachePrefix(userId, this.clubId));
     this.outbox = new Outbox(device, `outbox/${owner}`);
     this.uploads = new Uploads(device, `uploads/${owner}`);
     this.memos = new StoredMap(device, `memos/${owner}`);
@@ -69,16 +71,28 @@ export class ClubSpace {
 
   /** Calls one of this club's routes; `path` follows `/clubs/:id`. */
   call<Answer>(request: HttpRequest): Promise<Answer> {
-    return this.backend.call({ ...request, path: `/clubs/${this.clubId}${request.path}` });
+    return this.send({ ...request, path: `/clubs/${this.clubId}${request.path}` });
+  }
+
+  /** A slow pass can outlast its user's sign-in, and must not go on under the next user's token. */
+  async send<Answer>(request: HttpRequest): Promise<Answer> {
+    if (!this.cache.isOpen || this.backend.session?.userId !== this.userId) throw new Unreachable();
+    return this.backend.call(request);
   }
 }
 
-/** Clears one club's cache, or with no owner named, every cache. */
-export async function clearCachedRecords(
-  { storage }: Device,
-  ...owner: [] | [userId: string, clubId: string]
+/** Erases every cache but those of this profile's clubs. */
+export async function keepOnlyRecordsOf(
+  { storage, siblings }: Device,
+  profile: Profile | undefined,
 ): Promise<void> {
-  await Cache.erase(storage, ['cache', ...owner, ''].join('/'));
+  const keys = await storage.keysUnder('cache/');
+  const prefixes = new Set(keys.map((key) => `${key.split('/', 3).join('/')}/`));
+  profile?.memberships.forEach(({ club }) =>
+    prefixes.delete(cachePrefix(profile.user.id, club.id)),
+  );
+  for (const prefix of prefixes)
+    await siblings.exclusively(prefix, () => Cache.erase(storage, prefix));
 }
 
 /** Saves and uploads that this user has yet to send, in any club. */

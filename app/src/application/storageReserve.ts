@@ -6,7 +6,8 @@ const KEY = 'reserve';
 const RESERVED_CHARACTERS = 500_000;
 
 export async function setReserveAside(storage: Storage): Promise<void> {
-  await storage.write([[KEY, '-'.repeat(RESERVED_CHARACTERS)]]);
+  if ((await storage.keysUnder(KEY)).length === 0)
+    await storage.write([[KEY, '-'.repeat(RESERVED_CHARACTERS)]]);
 }
 
 export async function writeUsingReserve(

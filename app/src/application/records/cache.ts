@@ -1,6 +1,7 @@
 import type { Flight, Grade, PullAnswer, Row, StudentSummary, Table } from '@yawstring/contract';
 import { groupBy, summarise, timelineOf } from '@yawstring/domain';
 import { createStore } from 'zustand/vanilla';
+import { Unreachable } from '../backend.ts';
 import type { Device, Storage, Unsubscribe } from '../ports.ts';
 import { setReserveAside } from '../storageReserve.ts';
 import { readJson, writeJson } from '../storedJson.ts';
@@ -35,8 +36,8 @@ interface CacheState {
   summaries: Summaries;
 }
 
-/** By shelf and id: the row to put there, or undefined to take it off. */
-type Moves = Map<Shelf, Map<string, Row | undefined>>;
+/** By shelf and id: the row to put there, or undefined to take it off. Null empties the shelf. */
+type Moves = Map<Shelf, Map<string, Row | undefined> | null>;
 
 const POSITION = 'position';
 /** The server's summaries, which stand in for the device's own until the history is complete. */
@@ -55,6 +56,11 @@ function movesFor(pages: PullAnswer['tables'][]): Moves {
         for (const shelf of formerShelvesOf(row)) move(shelf, row.id, undefined);
       for (const shelf of shelvesOf(table, row)) move(shelf, row.id, row);
     }
+  }
+  // A merged member's write-ups arrive under the survivor's name, with no word of where they lay.
+  for (const { id, merged_into } of pages.flatMap((page) => page.members ?? [])) {
+    if (merged_into)
+      moves.set(pilotShelf(id, 'grades'), null).set(pilotShelf(id, 'comments'), null);
   }
   return moves;
 }
@@ -118,6 +124,8 @@ export class Cache {
   /** Files pulled rows, works out the summaries that they change, and moves the position on. */
   absorb(pages: PullAnswer['tables'][], reached: Omit<Position, 'months'>): Promise<void> {
     return this.alone(async () => {
+      // Another tab signed out during this pull. Its later pages alone would pass for the whole club.
+      if (reached.cursor && !(await this.readAside(POSITION))) throw new Unreachable();
       const moves = movesFor(pages);
       const shelves = new Map(this.store.getState().shelves);
       const changed: Summaries = {};
@@ -177,6 +185,15 @@ export class Cache {
     return this.alone(() => writeJson(this.device.storage, this.prefix + name, value));
   }
 
+  async namesAside(start: string): Promise<string[]> {
+    const keys = await this.device.storage.keysUnder(this.prefix + start);
+    return keys.map((key) => key.slice(this.prefix.length));
+  }
+
+  async removeAside(names: string[]): Promise<void> {
+    if (names.length > 0) await this.device.storage.remove(names.map((name) => this.prefix + name));
+  }
+
   private async file(
     moved: Shelf[],
     moves: Moves,
@@ -197,7 +214,7 @@ export class Cache {
     const rowsOn = (shelf: Shelf) =>
       filed.get(shelf) ?? loaded.get(shelf) ?? read.get(shelf) ?? new Map<string, Row>();
     for (const shelf of moved) {
-      const rows = new Map(rowsOn(shelf));
+      const rows = new Map(moves.get(shelf) && rowsOn(shelf));
       for (const [id, row] of moves.get(shelf) ?? []) {
         if (row) rows.set(id, row);
         else rows.delete(id);

@@ -44,7 +44,10 @@ function shelvesConsulted(row: Partial<Row> & { id: string }, zone: string): She
   return shelves;
 }
 
-async function rowsConsulted({ cache, records }: ClubSpace, writes: Write[]): Promise<RowSet> {
+export async function rowsConsulted(
+  { cache, records }: ClubSpace,
+  writes: Write[],
+): Promise<RowSet> {
   const zone = records.directory().club.time_zone;
   const versions = writes.flatMap(({ seen, fields }) => (seen ? [seen, fields] : [fields]));
   const shelves = [

@@ -43,6 +43,11 @@ export class Outbox {
     await this.saves.set(`${String(this.lastNumber).padStart(15, '0')}.${items[0].id}`, items);
   }
 
+  /** Queues items ahead of every save, in the order of their names. */
+  putFirst(name: string, items: OutboxItem[] | undefined): Promise<void> {
+    return this.saves.set(`0.${name}`, items);
+  }
+
   /** Replaces each named item with what `change` makes of it; undefined removes it. */
   async update(
     ids: Iterable<string>,

@@ -3,6 +3,7 @@ import { instructs } from '@yawstring/domain';
 import type { ClubSpace } from '../clubSpace.ts';
 import type { Summaries } from '../records/cache.ts';
 import { DIRECTORY_TABLES } from '../records/shelves.ts';
+import { requeueSentWrites } from './sentWrites.ts';
 
 /**
  * Each page touches nearly every pilot's shelves, so filing page by page would rewrite the club
@@ -79,6 +80,7 @@ export async function pullRows(
       throw error;
     });
     if (page.restart || page.scope !== scope) {
+      if (page.restart) await requeueSentWrites(space);
       await startAfresh(space);
       return pullRows(space, onProgress);
     }

@@ -4,21 +4,25 @@ import type { Problem } from '@yawstring/domain';
 import { dequal } from 'dequal/lite';
 import type { ClubSpace } from '../clubSpace.ts';
 import { ignoreFailure } from '../storedJson.ts';
+import type { OutboxItem } from './outbox.ts';
 
-/** Keeps a push under 1 MB in any script, which a weak signal and a proxy's default both pass. */
+/** Keeps a push under 1 MB in any script, which a proxy's default passes. */
 const MOST_CHARACTERS = 300_000;
+/** After a failed try: little enough for the weakest signal to carry before the time-out. */
+const MOST_CHARACTERS_ON_RETRY = 30_000;
 
 export const LOST_TO_LATER_EDIT: Problem = {
   code: 'superseded',
   message: 'Someone changed this after you did, so their version stands.',
 };
 
-function nextBatch(queue: PushItem[]): PushItem[] {
+function nextBatch(queue: OutboxItem[]): PushItem[] {
+  const most = queue[0]?.attempts ? MOST_CHARACTERS_ON_RETRY : MOST_CHARACTERS;
   const batch: PushItem[] = [];
   let characters = 0;
   for (const { id, table, op, payload } of queue.slice(0, LARGEST_PUSH)) {
     characters += JSON.stringify(payload).length;
-    if (batch.length > 0 && characters > MOST_CHARACTERS) break;
+    if (batch.length > 0 && characters > most) break;
     batch.push({ id, table, op, payload });
   }
   return batch;
@@ -44,12 +48,13 @@ function problemWith(item: PushItem, result: PushResult | undefined): Problem | 
 }
 
 /**
- * Sends the waiting writes in order, parks those that did not get through, and adds the others'
- * ids to `accepted`. They stay in the outbox until a pull has brought their rows.
+ * Sends the waiting writes in order, and parks those that did not get through. It returns the others
+ * and adds their ids to `accepted`. They stay in the outbox until a pull has brought their rows.
  */
-export async function pushWrites(space: ClubSpace, accepted: Set<string>): Promise<void> {
+export async function pushWrites(space: ClubSpace, accepted: Set<string>): Promise<OutboxItem[]> {
   const { outbox } = space;
-  const queue = outbox.waiting.filter((item) => !accepted.has(item.id));
+  const unsent = outbox.waiting.filter((item) => !accepted.has(item.id));
+  const queue = [...unsent];
   while (queue.length > 0) {
     const items = nextBatch(queue);
     queue.splice(0, items.length);
@@ -74,4 +79,5 @@ export async function pushWrites(space: ClubSpace, accepted: Set<string>): Promi
     });
     await outbox.update(problems.keys(), (item) => ({ ...item, problem: problems.get(item.id) }));
   }
+  return unsent.filter((item) => accepted.has(item.id));
 }

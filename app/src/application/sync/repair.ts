@@ -1,7 +1,7 @@
 import type { Row } from '@yawstring/contract';
-import { applyPayload, referencesOf } from '@yawstring/domain';
+import { applyPayload, decideWrite, referencesOf } from '@yawstring/domain';
 import type { ClubSpace } from '../clubSpace.ts';
-import type { SaveResult } from '../records/save.ts';
+import { rowsConsulted, type SaveResult } from '../records/save.ts';
 import { pilotShelf } from '../records/shelves.ts';
 import { editing, type Write } from '../records/writes.ts';
 import type { OutboxItem } from './outbox.ts';
@@ -9,6 +9,28 @@ import type { OutboxItem } from './outbox.ts';
 /** The row as the item's author meant it to be. */
 export const intendedRow = (item: OutboxItem, clubId: string): Row =>
   applyPayload(item, item.before, { id: item.author_id, club_id: clubId });
+
+const asWrite = ({ table, op, before, payload }: OutboxItem): Write => ({
+  table,
+  op,
+  seen: before,
+  fields: payload,
+});
+
+const lacksARow = ({ problem }: OutboxItem) =>
+  /^(unknown_.+|incomplete|not_found)$/.test(problem?.code ?? '');
+
+/** Queues again, unchanged, what was parked for want of a row that another device has since sent. */
+export async function resumeWhatNowFits(space: ClubSpace): Promise<void> {
+  const blocked = space.outbox.parked.filter(lacksARow);
+  if (blocked.length === 0) return;
+  const rows = await rowsConsulted(space, blocked.map(asWrite));
+  const context = { actor: space.records.directory().me, now: space.backend.now(), rows };
+  await space.outbox.update(
+    blocked.filter((item) => decideWrite(item, context).status !== 'refused').map(({ id }) => id),
+    (item) => ({ ...item, problem: undefined }),
+  );
+}
 
 /** Sends again what was parked because this row was missing. */
 export async function releaseDependants(space: ClubSpace, rowId: string): Promise<void> {
@@ -32,12 +54,7 @@ export async function sendAgain(
   item: OutboxItem,
   ...first: Write[]
 ): Promise<SaveResult> {
-  const result = await space.save(...first, {
-    table: item.table,
-    op: item.op,
-    seen: item.before,
-    fields: item.payload,
-  });
+  const result = await space.save(...first, asWrite(item));
   if (result.saved) {
     await space.outbox.remove([item.id]);
     for (const { id } of [...first.map((write) => write.fields), item.payload])

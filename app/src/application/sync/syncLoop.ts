@@ -1,13 +1,16 @@
+import { LARGE_CLUB_STUDENTS } from '@yawstring/contract/terms';
+import { instructs, isActiveStudent } from '@yawstring/domain';
 import { createStore } from 'zustand/vanilla';
 import { Declined, Unreachable } from '../backend.ts';
 import type { ClubSpace } from '../clubSpace.ts';
 import type { Unsubscribe } from '../ports.ts';
+import { setReserveAside } from '../storageReserve.ts';
 import { ignoreFailure } from '../storedJson.ts';
 import { fetchSummaries, pullRows } from './pullRows.ts';
 import { pushWrites } from './pushWrites.ts';
+import { resumeWhatNowFits } from './repair.ts';
 import { retryDelay } from './retryDelays.ts';
-import { LARGE_CLUB_STUDENTS } from '@yawstring/contract/terms';
-import { instructs, isActiveStudent } from '@yawstring/domain';
+import { keepSentWrites } from './sentWrites.ts';
 
 const POLL_MS = 5_000;
 
@@ -72,16 +75,22 @@ export class SyncLoop {
   private async exchange(): Promise<void> {
     const { space, accepted } = this;
     await space.cache.catchUp();
-    await pushWrites(space, accepted);
-    const startsAfresh = !space.cache.position;
+    const taken = await pushWrites(space, accepted);
+    const { position } = space.cache;
     const pull = () => pullRows(space, (progress) => this.store.setState({ progress }));
     await pull();
     // A cache that was closed meanwhile has filed nothing, so the items must stay.
     if (!space.cache.isOpen) return;
-    await space.outbox.remove(accepted);
+    // What a broken-off pass got through is sent once more: the database may have been restored since.
     accepted.clear();
+    if (taken.length > 0) {
+      await ignoreFailure(keepSentWrites(space, taken));
+      await space.outbox.remove(taken.map(({ id }) => id));
+      await ignoreFailure(setReserveAside(space.device.storage));
+    }
+    if (space.cache.position !== position) await resumeWhatNowFits(space);
 
-    if (!this.hasServerSummaries && !startsAfresh && this.listsLargeClub()) {
+    if (!this.hasServerSummaries && position && this.listsLargeClub()) {
       await fetchSummaries(space);
       // The server's pages may already know of rows that the cache lacks.
       await pull();

@@ -67,12 +67,9 @@ export class Uploads {
       .finally(() => (this.sending = false));
   }
 
-  private async send(
-    { backend }: ClubSpace,
-    { id, kind, request, attempts }: Upload,
-  ): Promise<void> {
+  private async send(space: ClubSpace, { id, kind, request, attempts }: Upload): Promise<void> {
     try {
-      const answer = await backend.call(request);
+      const answer = await space.send(request);
       await (kind === 'dictation'
         ? this.entries.update([id], (upload) => ({ ...upload, answer }))
         : this.discard(id));

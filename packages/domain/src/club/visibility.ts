@@ -12,7 +12,9 @@ const ifReadable = <R extends { student_id: string }>(row: R, viewer: Viewer) =>
 
 const views: { [T in Table]?: (row: Row<T>, viewer: Viewer) => Row<T> | undefined } = {
   members: (row, viewer) =>
-    isHead(viewer) || row.id === viewer.id ? row : { ...row, email: null },
+    isHead(viewer) || row.id === viewer.id
+      ? row
+      : { ...row, email: null, ...(!instructs(viewer) && { earlier_experience: null }) },
   clubs: (row, viewer) => (isHead(viewer) ? row : { ...row, import_answers: {} }),
   flight_days: (row, viewer) => (instructs(viewer) ? row : { ...row, debrief: null }),
   grades: ifReadable,

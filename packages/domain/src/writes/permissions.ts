@@ -158,6 +158,7 @@ export function whyForbidden<T extends Table>(
   revision: Revision<T>,
   context: WriteContext,
 ): Refusal {
+  if (!context.actor.active) return 'You are not an active member of this club.';
   if (isHead(context.actor) && revision.table !== 'badges') return undefined;
   return refusals[revision.table](revision, context);
 }
