@@ -34,6 +34,8 @@ export interface AccountState {
 export class Account {
   readonly store = createStore<AccountState>(() => ({}));
   readonly backend: Backend;
+  /** The open club's first, then those of the user's other clubs that have something to send. */
+  private spaces: ClubSpace[] = [];
   private stopListening: Unsubscribe | undefined;
 
   constructor(private readonly device: Device) {
@@ -53,7 +55,7 @@ export class Account {
 
   async stop(): Promise<void> {
     this.stopListening?.();
-    await this.store.getState().space?.close();
+    await Promise.all(this.spaces.map((space) => space.close()));
   }
 
   async requestLink(email: string): Promise<void> {
@@ -177,31 +179,37 @@ export class Account {
     saved: SavedAccount | undefined,
     notices: Partial<AccountState> = {},
   ): Promise<void> {
-    const previous = this.store.getState().space;
-    const membership =
-      saved?.memberships.find(({ club }) => club.id === saved.clubId) ?? saved?.memberships[0];
-    let space: ClubSpace | undefined;
-    if (saved && membership) {
-      const unchanged =
-        previous?.userId === saved.user.id && previous.clubId === membership.club.id;
-      space = unchanged
-        ? previous
-        : await ClubSpace.open(
-            this.device,
-            this.backend,
-            saved.user.id,
-            membership,
-            () => void ignoreFailure(this.refreshProfile()),
-          );
-    }
+    const previous = this.spaces;
+    this.spaces = saved ? await this.spacesFor(saved) : [];
+    const [space] = this.spaces;
+    for (const each of this.spaces) each.sync.setWatched(each === space);
     this.store.setState({
       ...notices,
       profile: saved && { user: saved.user, memberships: saved.memberships },
       space,
     });
-    if (previous !== space) await previous?.close();
+    for (const each of previous) if (!this.spaces.includes(each)) await each.close();
     // This also finishes a sign-out that was cut short, and so does the next start if it fails.
     await ignoreFailure(keepOnlyRecordsOf(this.device, saved));
+  }
+
+  private async spacesFor({ user, memberships, clubId }: SavedAccount): Promise<ClubSpace[]> {
+    const open = async (membership: Membership) =>
+      this.spaces.find((each) => each.userId === user.id && each.clubId === membership.club.id) ??
+      ClubSpace.open(
+        this.device,
+        this.backend,
+        user.id,
+        membership,
+        () => void ignoreFailure(this.refreshProfile()),
+      );
+    const shown = memberships.find(({ club }) => club.id === clubId) ?? memberships[0];
+    const spaces = shown ? [await open(shown)] : [];
+    for (const other of memberships) {
+      if (other !== shown && (await countUnsent(this.device, user.id, other.club.id)) > 0)
+        spaces.push(await open(other));
+    }
+    return spaces;
   }
 
   private alone(work: () => Promise<void>): Promise<void> {

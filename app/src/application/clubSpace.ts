@@ -95,10 +95,13 @@ export async function keepOnlyRecordsOf(
     await siblings.exclusively(prefix, () => Cache.erase(storage, prefix));
 }
 
-/** Saves and uploads that this user has yet to send, in any club. */
-export async function countUnsent({ storage }: Device, userId: string): Promise<number> {
+/** Saves and uploads that this user has yet to send, in one club or in all. */
+export async function countUnsent(
+  { storage }: Device,
+  ...owner: [userId: string] | [userId: string, clubId: string]
+): Promise<number> {
   const lists = await Promise.all(
-    ['outbox', 'uploads'].map((kind) => storage.keysUnder(`${kind}/${userId}/`)),
+    ['outbox', 'uploads'].map((kind) => storage.keysUnder([kind, ...owner, ''].join('/'))),
   );
   return lists.flat().length;
 }

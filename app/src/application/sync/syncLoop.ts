@@ -29,6 +29,7 @@ export class SyncLoop {
   /** Items that the server has taken. Forgetting them only means sending them again, which is harmless. */
   private readonly accepted = new Set<string>();
   private hasServerSummaries = false;
+  private isWatched = true;
   private failures = 0;
   private running = false;
   private wantedAgain = false;
@@ -49,6 +50,12 @@ export class SyncLoop {
     this.stopListening?.();
     this.stopListening = undefined;
     clearTimeout(this.timer);
+  }
+
+  /** A club that is not on the screen syncs only until it has nothing left to send. */
+  setWatched(watched: boolean): void {
+    if (watched && !this.isWatched) this.now();
+    this.isWatched = watched;
   }
 
   /** Asks for a pass at once, without waiting for it. */
@@ -119,7 +126,7 @@ export class SyncLoop {
 
     const hasWork = space.outbox.waiting.length > 0 || space.uploads.waiting().length > 0;
     if (this.wantedAgain) this.runIn(0);
-    else if (hasWork || space.device.presence.isInForeground())
+    else if (hasWork || (this.isWatched && space.device.presence.isInForeground()))
       this.runIn(synced ? POLL_MS : retryDelay(this.failures));
   }
 }
