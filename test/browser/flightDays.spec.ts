@@ -43,17 +43,21 @@ test('acceptance check 9: planned days retry', async ({ page, club }) => {
     club.head.write([club.day({ date: addDays(club.today, days), state: 'planned' })]);
   await planned(2);
   await signIn(page, club.tom);
-  await page.route('**/clubs/**', (route) => route.abort());
+  await page.route('**/clubs/**', async (route) =>
+    (await page.evaluate(() => window.networkIsBack)) ? route.continue() : route.abort(),
+  );
   await planned(3);
 
   await openTab(page, 'Flight days');
   await expect(text(page, "Couldn't load planned days")).toBeVisible();
   await expect(row(page, /planned/i)).toHaveCount(1);
 
-  await page.unroute('**/clubs/**');
+  // The network returns with the tap, so that no automatic retry can do the work first.
+  await page.evaluate(() => addEventListener('click', () => (window.networkIsBack = true), true));
   await button(page, 'Retry').click();
   await expect(row(page, /planned/i)).toHaveCount(2);
   await expect(text(page, "Couldn't load planned days")).toBeHidden();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('acceptance check 12: close day', async ({ page, club }) => {

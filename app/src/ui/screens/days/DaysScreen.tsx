@@ -91,10 +91,11 @@ function useRefreshOnOpening(): { failed: boolean; retry: () => void } {
       () => setSlow(sync.store.getState().progress === undefined),
       PATIENCE_MS,
     );
-    void sync.pass().then(() => {
+    void sync.pass().then((ended) => {
       clearTimeout(timer);
       setSlow(false);
-      sync.now();
+      // This ends a long wait between retries.
+      if (ended === 'synced') sync.now();
     });
   }, [sync]);
   useFocusEffect(retry);
