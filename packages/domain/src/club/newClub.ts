@@ -3,6 +3,8 @@ import { toIso } from '@yawstring/format';
 import { SFCL_MINIMUMS } from '../training/licence.ts';
 import { STARTER_PHASES } from './starterSyllabus.ts';
 
+export const NO_ICAO_CODE = 'ZZZZ';
+
 interface Founding {
   founder: { id: string; email: string };
   timeZone: string;

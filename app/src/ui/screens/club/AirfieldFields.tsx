@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
-import { clubDetailProblems } from '@yawstring/domain';
+import { clubDetailProblems, NO_ICAO_CODE } from '@yawstring/domain';
 import { readCoordinate, splitPosition } from '@yawstring/format';
 import { FieldRow, Section, Text, TextField } from '../../components/index.ts';
 import { fieldProblems, type Attempt } from '../../state/attempts.ts';
@@ -7,8 +7,6 @@ import { UsePositionButton } from '../tracks/UsePositionButton.tsx';
 
 export const AIRFIELD_FIELDS = ['name', 'airfield_icao', 'lat', 'lon'] as const;
 type AirfieldText = Record<(typeof AIRFIELD_FIELDS)[number], string>;
-
-const NO_ICAO_CODE = 'ZZZZ';
 
 export function readAirfield(typed: AirfieldText) {
   const lat = readCoordinate(typed.lat, 'lat');
