@@ -4,6 +4,7 @@ import { DAY_MS, toIso } from '@yawstring/format';
 import { ApiUser, upsert, type Site } from '../apiUser.ts';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../logins.ts';
 import { CLUB, FLEET, INSTRUCTORS, LICENSED_PILOTS, STUDENTS } from './cast.ts';
+import { addSampleTracks } from './sampleTracks.ts';
 import { planSeason } from './season.ts';
 
 /** Enters the sample club through the public API, each write under its author's own sign-in. */
@@ -47,5 +48,6 @@ export async function loadSampleClub(site: Site): Promise<ApiUser> {
   await head.write(days);
   for (const instructor of instructors)
     await instructor.write(byInstructor.get(instructor.member.id) ?? []);
+  await addSampleTracks(head);
   return head;
 }

@@ -1,6 +1,7 @@
 import type { Flight, FlightDay, Member } from '@yawstring/contract';
 import type { Track } from '@yawstring/contract/tracks';
 import { toIso, toMillis } from '@yawstring/format';
+import { CLOCK_ERROR_MS, LONGEST_FLIGHT_MS } from '../flights/flightTimes.ts';
 import { flightRights } from '../writes/permissions.ts';
 import type { Position } from './geometry.ts';
 
@@ -36,3 +37,17 @@ export const mayAttachTrack = (
 ): boolean =>
   actor.id === flight.pilot_id ||
   flightRights(actor, flight, { day, graded: false }).edit === 'all';
+
+/** For how long a logged flight and a traced one were both in the air, give or take a clock's error. */
+export function millisInCommon(
+  logged: Pick<Flight, 'takeoff_at' | 'landing_at'>,
+  traced: { takeoff: number; landing: number | null },
+): number {
+  const landing = logged.landing_at ? toMillis(logged.landing_at) : Infinity;
+  const takeoff = Math.max(toMillis(logged.takeoff_at), traced.takeoff);
+  return (
+    Math.min(landing, traced.landing ?? traced.takeoff + LONGEST_FLIGHT_MS) -
+    takeoff +
+    CLOCK_ERROR_MS
+  );
+}

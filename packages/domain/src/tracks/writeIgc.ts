@@ -29,7 +29,7 @@ const fixRecord = ({ time, lat, lon, alt_m }: TrackPoint) =>
     toIso(time).slice(11, 19).replaceAll(':', ''),
     angle(lat, 2, 'NS'),
     angle(lon, 3, 'EW'),
-    alt_m === undefined ? 'V' : 'A',
+    'A',
     // A track has no pressure altitude.
     height(0),
     height(Math.round(alt_m ?? 0)),
