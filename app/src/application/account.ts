@@ -8,7 +8,7 @@ import type {
 } from '@yawstring/contract';
 import { createStore } from 'zustand/vanilla';
 import { Backend } from './backend.ts';
-import { ClubSpace, keepOnlyRecordsOf } from './clubSpace.ts';
+import { ClubSpace, countUnsent, keepOnlyRecordsOf } from './clubSpace.ts';
 import type { Device, Unsubscribe } from './ports.ts';
 import { checkStorageFormat } from './storageFormat.ts';
 import { writeUsingReserve } from './storageReserve.ts';
