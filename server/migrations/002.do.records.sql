@@ -207,7 +207,9 @@ create table invites (
   email text,
   expires_at timestamptz not null,
   revoked boolean not null default false,
+  made_by uuid not null,
   used_by uuid,
+  foreign key (made_by, club_id) references members,
   foreign key (member_id, club_id) references members,
   foreign key (used_by, club_id) references members
 );

@@ -13,6 +13,7 @@ create table commits (
   first_stamp bigint not null,
   -- Who pushed it. Null for what the server wrote by itself.
   member_id uuid,
+  at timestamptz not null default now(),
   primary key (club_id, last_stamp)
 );
 

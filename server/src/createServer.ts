@@ -44,6 +44,8 @@ const ROUTES = [
 ];
 
 const USUAL_BODY_BYTES = 16 * 1024;
+/** Where an address can hold a sign-in token or an invite code. */
+const SECRET_PART = /\?.*|(?<=\/invites\/).*/;
 
 /** The one place where the server is wired. Production, development and tests all call it. */
 export async function createServer({
@@ -56,12 +58,18 @@ export async function createServer({
   const server = Fastify({
     bodyLimit: USUAL_BODY_BYTES,
     requestTimeout: 300_000,
+    // Refusing the body would let one odd key hold up every other item of a push.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     trustProxy: trustedProxies,
     logger: log && {
       ...log,
-      // Sign-in tokens and invite codes travel in query strings.
       serializers: {
-        req: ({ method, url, ip }: FastifyRequest) => ({ method, url: url.split('?')[0], ip }),
+        req: ({ method, url, ip }: FastifyRequest) => ({
+          method,
+          url: url.replace(SECRET_PART, ''),
+          ip,
+        }),
       },
     },
   }).withTypeProvider<ZodTypeProvider>();
@@ -76,6 +84,8 @@ export async function createServer({
   server.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, Date.now());
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // A shutdown would otherwise wait for this connection to time out.
+    if (!server.server.listening) reply.header('connection', 'close');
     done();
   });
   await addSecurityHeaders(server, services.publicUrl);

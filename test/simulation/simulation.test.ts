@@ -1,9 +1,9 @@
 import pg from 'pg';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { SyncLoop } from '../../app/src/application/sync/syncLoop.ts';
 import { databaseUrl } from '../../dev/postgres.ts';
 import { startTestSite } from '../support/testSite.ts';
 import { expectSameAsServer, fateOf, readTruth } from './guarantees.ts';
+import { holdSyncLoops } from './phones.ts';
 import { World } from './world.ts';
 
 const FIRST_SEED = Number(process.env.SEED ?? 1);
@@ -19,7 +19,7 @@ beforeAll(async () => {
   site.sql = (text, values) => pool.query(text, values);
   // The seed decides when time passes and when a device syncs.
   vi.useFakeTimers({ toFake: ['Date'] });
-  vi.spyOn(SyncLoop.prototype, 'start').mockReturnValue();
+  holdSyncLoops();
 });
 afterAll(async () => {
   if (process.env.SEEDS) console.info('Confirmed writes:', fates);

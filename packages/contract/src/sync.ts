@@ -26,8 +26,11 @@ export interface PushAnswer {
   results: PushResult[];
 }
 
+/** An earlier answer's `cursor`; empty or absent for the first page. */
+export const cursorSchema = z.iso.datetime({ offset: true }).or(z.literal('')).optional();
+
 export const pullQuerySchema = z.object({
-  since: z.iso.datetime({ offset: true }).or(z.literal('')).optional(),
+  since: cursorSchema,
   table: z.enum(TABLES).optional(),
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;

@@ -75,7 +75,7 @@ export async function createInvite(
       'Share a code or link instead.',
     );
   }
-  await insertInvite(database, head.club_id, invite);
+  await insertInvite(database, head, invite);
   return invite;
 }
 

@@ -43,8 +43,6 @@ export function clubRoutes(api: Api, services: Services): void {
     '/clubs/:clubId/invites/:code',
     {
       config: openTo('head'),
-      // The address holds the code.
-      logLevel: 'warn',
       schema: {
         summary: 'Revoke an invite',
         params: z.object({ clubId: z.string(), code: joinRequestSchema.shape.code }),

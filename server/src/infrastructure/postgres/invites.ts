@@ -1,14 +1,28 @@
-import type { Invite } from '@yawstring/contract';
+import type { Invite, Member } from '@yawstring/contract';
 import { run, type Sql } from './database.ts';
 import { asIsoText } from './records.ts';
 
 const COLUMNS = `code, role, member_id, email, used_by, ${asIsoText('expires_at')} as expires_at`;
 
-export async function insertInvite(sql: Sql, clubId: string, invite: Invite): Promise<void> {
+// Otherwise a head who was voted out could come back in with a code made earlier.
+const REVOKED = `(revoked or not exists (
+  select from members
+  where id = made_by and club_id = invites.club_id and active and 'head' = any(roles)))`;
+
+export async function insertInvite(sql: Sql, head: Member, invite: Invite): Promise<void> {
   await run(
     sql,
-    'insert into invites (code, club_id, role, member_id, email, expires_at) values ($1, $2, $3, $4, $5, $6)',
-    [invite.code, clubId, invite.role, invite.member_id, invite.email, invite.expires_at],
+    `insert into invites (code, club_id, made_by, role, member_id, email, expires_at)
+     values ($1, $2, $3, $4, $5, $6, $7)`,
+    [
+      invite.code,
+      head.club_id,
+      head.id,
+      invite.role,
+      invite.member_id,
+      invite.email,
+      invite.expires_at,
+    ],
   );
 }
 
@@ -19,7 +33,7 @@ export async function lockInvite(
 ): Promise<(Invite & { club_id: string; revoked: boolean }) | undefined> {
   const [invite] = await run<Invite & { club_id: string; revoked: boolean }>(
     sql,
-    `select ${COLUMNS}, club_id, revoked from invites where code = $1 for update`,
+    `select ${COLUMNS}, club_id, ${REVOKED} as revoked from invites where code = $1 for update`,
     [code],
   );
   return invite;
@@ -30,7 +44,7 @@ export const selectOpenInvites = (sql: Sql, clubId: string): Promise<Invite[]> =
   run(
     sql,
     `select ${COLUMNS} from invites
-     where club_id = $1 and used_by is null and not revoked and expires_at > now() - interval '30 days'
+     where club_id = $1 and used_by is null and not ${REVOKED} and expires_at > now() - interval '30 days'
      order by invites.expires_at desc`,
     [clubId],
   );
