@@ -52,11 +52,17 @@ export class MemoryBackend {
       'sign-out': () => ({}),
       me: () => ({ user, memberships: [{ club: this.rows.all('clubs')[0], member }] }),
       invites: () => ({ invites: [] }),
+      'deleted-flights': () => ({ deletions: [] }),
+      history: (table, id) => {
+        const after = this.rows.find(table, id);
+        return { events: [{ kind: 'added', member_id: member.id, at: after.updated_at, after }] };
+      },
       push: () => ({ results: json.items.map((item) => this.#take(item, member)) }),
       pull: () => this.#pull(query, member),
       'traffic-light': () => ({ students: this.#summaries(), cursor: '', more: false }),
     };
-    return routes[path.split('/').at(-1)]?.();
+    const [name, ...rest] = path.replace(/^\/(auth\/|clubs\/[^/]+\/)?/, '').split(/[/?]/);
+    return routes[name]?.(...rest);
   }
 
   #take(item, actor) {

@@ -1,3 +1,14 @@
-import type { ReactNode } from 'react';
+import { ListRow } from '../../components/index.ts';
+import { useRoutes } from '../../navigation/routes.ts';
 
-export const DeletedFlightsRow: () => ReactNode = () => null;
+export function DeletedFlightsRow() {
+  const routes = useRoutes();
+  return (
+    <ListRow
+      icon="trash-2"
+      title="Deleted flights"
+      detail="Restore one, with its grades"
+      onPress={() => routes.navigate('DeletedFlights')}
+    />
+  );
+}

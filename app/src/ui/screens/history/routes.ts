@@ -1,1 +1,6 @@
-export type HistoryRoutes = Record<never, never>;
+import type { Table } from '@yawstring/contract';
+
+export type HistoryRoutes = {
+  History: { table: Table; rowId: string };
+  DeletedFlights: { cursor?: string } | undefined;
+};
