@@ -5,6 +5,7 @@ import { Cache } from './records/cache.ts';
 import { Records } from './records/records.ts';
 import { save, type SaveResult } from './records/save.ts';
 import type { Write } from './records/writes.ts';
+import { ignoreFailure } from './storedJson.ts';
 import { StoredMap } from './storedMap.ts';
 import { Outbox } from './sync/outbox.ts';
 import { SyncLoop } from './sync/syncLoop.ts';
@@ -55,7 +56,8 @@ export class ClubSpace {
       this.uploads.entries.open(),
       this.memos.open(),
     ]);
-    await this.records.loadQueuedPilots();
+    // A damaged shelf must not keep the app from opening; the screen that needs it offers a cure.
+    await ignoreFailure(this.records.loadQueuedPilots());
   }
 
   async close(): Promise<void> {

@@ -1,3 +1,5 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 export type Unsubscribe = () => void;
 
 /** Text by key. One key is written whole or not at all; several may be written in part. */
@@ -57,6 +59,9 @@ export interface Siblings {
   onAnnounced(topic: string, listener: () => void): Unsubscribe;
 }
 
+/** Gains `install` when a newer version of the app has been fetched. */
+export type Updates = StoreApi<{ install?: () => void }>;
+
 /** What the account, the records and sync need of a device. */
 export interface Device {
   storage: Storage;
@@ -65,6 +70,8 @@ export interface Device {
   transport: Transport;
   presence: Presence;
   siblings: Siblings;
+  /** Absent where a store updates the app. */
+  updates?: Updates;
   now(): number;
   newId(): string;
 }

@@ -65,10 +65,7 @@ export class SyncLoop {
   };
 
   async pass(): Promise<PassOutcome> {
-    const { device, userId, clubId } = this.space;
-    const outcome = await device.siblings.exclusively(`sync/${userId}/${clubId}`, () =>
-      this.exchange().then(() => 'synced' as const, classify),
-    );
+    const outcome = await this.alone(() => this.exchange().then(() => 'synced' as const, classify));
     const state = this.store.getState();
     if (state.outcome !== outcome || state.progress !== undefined)
       this.store.setState({ outcome, progress: undefined });
@@ -77,6 +74,18 @@ export class SyncLoop {
       this.onMembershipEnded();
     }
     return outcome;
+  }
+
+  /** Drops the device's copy of the records and fetches it anew. It fails while that cannot be done. */
+  async startOver(): Promise<void> {
+    await this.space.send({ method: 'GET', path: '/health' });
+    await this.alone(() => this.space.cache.reset());
+    this.now();
+  }
+
+  private alone<Result>(work: () => Promise<Result>): Promise<Result> {
+    const { device, userId, clubId } = this.space;
+    return device.siblings.exclusively(`sync/${userId}/${clubId}`, work);
   }
 
   private async exchange(): Promise<void> {

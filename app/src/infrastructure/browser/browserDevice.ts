@@ -11,6 +11,7 @@ import {
 import type { Files, Siblings, Storage, TokenVault } from '../../application/ports.ts';
 import { axiosTransport, type FormPart } from '../axiosTransport.ts';
 import { browserDocuments } from './browserDocuments.ts';
+import { browserUpdates } from './browserUpdates.ts';
 
 const TOKEN_KEY = 'token';
 
@@ -66,6 +67,7 @@ export function browserDevice(serverUrl: string) {
     tokenVault,
     documents: browserDocuments,
     siblings: otherTabs(),
+    updates: browserUpdates(),
     transport: axiosTransport(serverUrl, files, formPart),
   };
 }

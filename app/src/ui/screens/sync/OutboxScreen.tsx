@@ -23,6 +23,7 @@ import { say } from '../../state/messages.ts';
 import { useClub } from '../../state/records.ts';
 import { describeRecord } from './describeRecord.ts';
 import { useUnsent } from './useUnsent.ts';
+import { useUpdate } from './useUpdate.ts';
 
 const MOST_LISTED = 100;
 
@@ -69,6 +70,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
   const space = useSpace();
   const club = useClub();
   const { outcome, waiting, parked, files, waitingCount, parkedCount } = useUnsent();
+  const update = useUpdate();
 
   const describe = (item: OutboxItem) => {
     const { title, detail } = describeRecord(club, intendedRow(item, space.clubId));
@@ -108,6 +110,14 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
         }
       }
     >
+      {update && (
+        <Notice
+          ink="info"
+          title="A new version is ready"
+          text="Everything you have entered is kept."
+          action={{ label: 'Reload', onPress: update }}
+        />
+      )}
       {outcome === 'unreachable' && (
         <Notice
           ink="caution"

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { Pill, Touchable } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { useUnsent } from './useUnsent.ts';
+import { useUpdate } from './useUpdate.ts';
 
 /** A save that goes through sooner than this never shows as waiting. */
 const PATIENCE_MS = 1_500;
@@ -10,6 +11,7 @@ const PATIENCE_MS = 1_500;
 export function SyncPill() {
   const routes = useRoutes();
   const { outcome, waitingCount, parkedCount } = useUnsent();
+  const update = useUpdate();
   const [slow, setSlow] = useState(false);
   const isWaiting = waitingCount > 0;
   useEffect(() => {
@@ -26,5 +28,6 @@ export function SyncPill() {
   if (parkedCount > 0) return pill('alert', 'Not saved', parkedCount);
   if (outcome === 'storage_failed') return pill('alert', 'Storage full', 0);
   if (outcome && outcome !== 'synced') return pill('caution', 'Offline', waitingCount);
-  return slow && isWaiting && pill('info', 'Sending', waitingCount);
+  if (slow && isWaiting) return pill('info', 'Sending', waitingCount);
+  return update && pill('info', 'Update', 0);
 }
