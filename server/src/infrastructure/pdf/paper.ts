@@ -81,7 +81,7 @@ export class Paper {
     if (this.y + height > this.pdf.page.maxY()) this.pdf.addPage();
   }
 
-  /** One line. Text that is too wide is set smaller, and cut only when it would be unreadable. */
+  /** Centred on `y`. Text that is too wide is set smaller, then on two lines, and only then cut. */
   write(text: string, x: number, y: number, width: number, style: Style, right = false): void {
     const shown = text.replace(/\s+/g, ' ');
     if (!shown) return;
@@ -89,10 +89,14 @@ export class Paper {
     const size = STYLES[style][1];
     const fitting = Math.min(size, (size * width) / pdf.widthOfString(shown));
     pdf.fontSize(Math.max(fitting, SMALLEST_TEXT));
-    const options = { baseline: 'middle', lineBreak: false } as const;
+    const left = right ? x + Math.max(0, width - pdf.widthOfString(shown)) : x;
     if (fitting < SMALLEST_TEXT)
-      pdf.text(shown, x, y, { baseline: 'middle', width, height: 1, ellipsis: true });
-    else pdf.text(shown, right ? x + width - pdf.widthOfString(shown) : x, y, options);
+      pdf.text(shown, x, y - pdf.currentLineHeight(), {
+        width,
+        height: ROW_HEIGHT,
+        ellipsis: true,
+      });
+    else pdf.text(shown, left, y, { baseline: 'middle', lineBreak: false });
   }
 
   row(columns: Omit<Column, 'title'>[], cells: string[], style: Style = 'text'): void {

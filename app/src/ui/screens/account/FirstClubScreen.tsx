@@ -1,16 +1,21 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Frame, TextButton } from '../../components/index.ts';
 import { useApp } from '../../state/app.ts';
+import { AccountDeletion } from '../files/DeleteAccountScreen.tsx';
 import { useClubEntryForm } from './useClubEntryForm.tsx';
 
 export function FirstClubScreen() {
   const { account, preferences } = useApp();
   const { profile } = useStore(account.store);
   const { children, ...frame } = useClubEntryForm({ code: useStore(preferences.store).inviteCode });
+  const [isDeleting, setDeleting] = useState(false);
+  if (isDeleting) return <AccountDeletion Framed={Frame} onBack={() => setDeleting(false)} />;
   return (
     <Frame {...frame} context={profile?.user.email}>
       {children}
       <TextButton label="Sign out" onPress={() => account.signOut()} />
+      <TextButton label="Delete account" onPress={() => setDeleting(true)} />
     </Frame>
   );
 }

@@ -1,3 +1,16 @@
-import type { ReactNode } from 'react';
+import { Button, ButtonRow, FieldError } from '../../components/index.ts';
+import { useMemberDownload } from './useDownload.ts';
 
-export const LogbookDownloads: (props: { memberId: string }) => ReactNode = () => null;
+export function LogbookDownloads({ memberId }: { memberId: string }) {
+  const pdf = useMemberDownload(memberId, 'logbook.pdf', 'Logbook');
+  const csv = useMemberDownload(memberId, 'logbook.csv', 'Logbook');
+  return (
+    <>
+      <ButtonRow>
+        <Button icon="printer" label="PDF" spoken="Logbook as PDF" {...pdf} />
+        <Button icon="download" label="CSV" spoken="Logbook as CSV" {...csv} />
+      </ButtonRow>
+      <FieldError>{pdf.failure ?? csv.failure}</FieldError>
+    </>
+  );
+}

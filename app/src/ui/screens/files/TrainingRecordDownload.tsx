@@ -1,3 +1,12 @@
-import type { ReactNode } from 'react';
+import { Button, FieldError } from '../../components/index.ts';
+import { useMemberDownload } from './useDownload.ts';
 
-export const TrainingRecordDownload: (props: { studentId: string }) => ReactNode = () => null;
+export function TrainingRecordDownload({ studentId }: { studentId: string }) {
+  const record = useMemberDownload(studentId, 'training-record.pdf', 'Training record');
+  return (
+    <>
+      <Button icon="printer" label="Training record as PDF" {...record} />
+      <FieldError>{record.failure}</FieldError>
+    </>
+  );
+}

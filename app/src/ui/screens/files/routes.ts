@@ -1,1 +1,1 @@
-export type FileRoutes = Record<never, never>;
+export type FileRoutes = { Import: undefined; DeleteAccount: undefined };
