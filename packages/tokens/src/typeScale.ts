@@ -11,19 +11,21 @@ export interface TypeStyle {
   leading: number;
   tracking?: number;
   upperCase?: boolean;
+  /** How far it follows the reader's text size. What is large already grows less, as in the system's own apps. */
+  mostScale?: number;
 }
 
 export const typeScale = {
-  hero: { face: 'display', size: 56, leading: 60, tracking: 1.5 },
-  title: { face: 'display', size: 32, leading: 36, tracking: 1 },
-  button: { face: 'display', size: 24, leading: 28, tracking: 2 },
-  smallButton: { face: 'display', size: 20, leading: 24, tracking: 1 },
+  hero: { face: 'display', size: 56, leading: 60, tracking: 1.5, mostScale: 1.2 },
+  title: { face: 'display', size: 32, leading: 36, tracking: 1, mostScale: 1.3 },
+  button: { face: 'display', size: 24, leading: 28, tracking: 2, mostScale: 1.5 },
+  smallButton: { face: 'display', size: 20, leading: 24, tracking: 1, mostScale: 1.7 },
   body: { face: 'text', size: 16, leading: 22 },
   strong: { face: 'strong', size: 16, leading: 22 },
   secondary: { face: 'text', size: 14, leading: 20 },
   option: { face: 'strong', size: 14, leading: 20 },
   caption: { face: 'strong', size: 12, leading: 16 },
-  figure: { face: 'mono', size: 26, leading: 32 },
+  figure: { face: 'mono', size: 26, leading: 32, mostScale: 1.5 },
   code: { face: 'mono', size: 16, leading: 22 },
   smallCode: { face: 'mono', size: 14, leading: 20 },
   label: { face: 'mono', size: 12, leading: 16, tracking: 1, upperCase: true },

@@ -31,6 +31,7 @@ function PassingMessage() {
   };
   return (
     <Notice
+      floats
       ink={failed ? 'alert' : 'go'}
       title={text}
       action={(!!undo || failed) && { label: undo ? 'Undo' : 'OK', onPress }}

@@ -12,7 +12,12 @@ export const useIsDesk = (): boolean => useWindowDimensions().width >= widths.de
 const inRem = (size: number) => `${size / 16}rem` as unknown as number;
 
 /** A font size or line height. Phones scale these themselves. */
-export const textSize = (size: number): number => (Platform.OS === 'web' ? inRem(size) : size);
+export const textSize = (size: number, mostScale?: number): number => {
+  if (Platform.OS !== 'web') return size;
+  return mostScale
+    ? (`min(${inRem(size)}, ${size * mostScale}px)` as unknown as number)
+    : inRem(size);
+};
 
 /** A width that grows with the reader's text size, so that rows wrap instead of squeezing. */
 export const textWidth = (width: number): number =>

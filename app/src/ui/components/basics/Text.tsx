@@ -8,11 +8,18 @@ import {
 } from 'react-native';
 import { textSize, usePalette } from '../../theme/theme.ts';
 
-const toStyle = ({ face, size, leading, tracking, upperCase }: TypeStyle): TextStyle => ({
+const toStyle = ({
+  face,
+  size,
+  leading,
+  tracking,
+  upperCase,
+  mostScale,
+}: TypeStyle): TextStyle => ({
   // A browser would set letters that the font lacks in a serif face.
   fontFamily: Platform.OS === 'web' ? `${typefaces[face]}, sans-serif` : typefaces[face],
-  fontSize: textSize(size),
-  lineHeight: textSize(leading),
+  fontSize: textSize(size, mostScale),
+  lineHeight: textSize(leading, mostScale),
   letterSpacing: tracking,
   textTransform: upperCase ? 'uppercase' : undefined,
   fontVariant: face === 'mono' ? ['no-contextual'] : undefined,
@@ -43,6 +50,7 @@ export function Text({
 }: Props) {
   return (
     <NativeText
+      maxFontSizeMultiplier={(typeScale[as] as TypeStyle).mostScale}
       {...rest}
       style={[typeStyles[as], { color: usePalette()[ink], textAlign: align }, style]}
     />

@@ -1,7 +1,7 @@
 import { corner, space, type Ink } from '@yawstring/tokens';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePalette } from '../../theme/theme.ts';
+import { textWidth, usePalette } from '../../theme/theme.ts';
 import { Inline, Stack } from '../basics/Stack.tsx';
 import { FieldError, Text } from '../basics/Text.tsx';
 import { Touchable } from '../basics/Touchable.tsx';
@@ -39,6 +39,8 @@ interface Props<Value> {
   value: Value | readonly Value[] | undefined;
   onChoose: (value: Value) => void;
   error?: string;
+  /** Each card's least width, where they would otherwise wrap unevenly. */
+  cardWidth?: number;
 }
 
 export function Options<Value extends string | number | null>({
@@ -48,6 +50,7 @@ export function Options<Value extends string | number | null>({
   value,
   onChoose,
   error,
+  cardWidth,
 }: Props<Value>) {
   const several = Array.isArray(value);
   return (
@@ -66,6 +69,7 @@ export function Options<Value extends string | number | null>({
               key={String(option.value)}
               role={several ? 'checkbox' : 'radio'}
               chosen={chosen}
+              style={!!cardWidth && { flexBasis: textWidth(cardWidth) }}
               onPress={() => onChoose(option.value)}
             >
               <Text as={option.detail ? 'code' : 'option'} ink={ink} align="center">

@@ -81,7 +81,7 @@ export function Frame({
         <Inline noWrap gap="none" style={[column, styles.header, onBack && styles.headerWithBack]}>
           {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
           <Inline grow={0} gap="none" style={styles.headline}>
-            <Stack gap="none" grow={120}>
+            <Stack gap="none" grow={104} style={styles.titles}>
               <Text as="title" role="heading" aria-level={1} numberOfLines={2}>
                 {title}
               </Text>
@@ -140,6 +140,7 @@ const styles = StyleSheet.create({
   wide: { maxWidth: widths.twoColumns },
   header: { minHeight: 76, paddingVertical: space.sm, paddingRight: space.xs },
   headerWithBack: { paddingLeft: 0 },
+  titles: { paddingRight: space.sm },
   headline: { justifyContent: 'flex-end' },
   // The room at the end lets the last row scroll clear of a floating message.
   page: { paddingTop: space.md, paddingBottom: 88 },

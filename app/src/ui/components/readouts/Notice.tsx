@@ -19,9 +19,11 @@ interface Props {
   text?: string;
   leading?: ReactNode;
   action?: Action | false;
+  /** It lies over the content, and must not be mistaken for part of it. */
+  floats?: boolean;
 }
 
-export function Notice({ ink, title, text, leading, action }: Props) {
+export function Notice({ ink, title, text, leading, action, floats }: Props) {
   const palette = usePalette();
   return (
     <Inline
@@ -29,6 +31,7 @@ export function Notice({ ink, title, text, leading, action }: Props) {
       style={[
         styles.notice,
         { backgroundColor: palette.card, borderColor: palette[ink], borderWidth: palette.stroke },
+        floats && { backgroundColor: palette.raised, boxShadow: '0 4px 24px 8px #00000066' },
       ]}
     >
       <Inline noWrap gap="md" grow={180}>

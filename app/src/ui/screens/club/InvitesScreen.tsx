@@ -89,6 +89,7 @@ export function InvitesScreen({ route, navigation }: ScreenProps<'Invites'>) {
             <Options
               labelled
               label="Joins as"
+              cardWidth={120}
               options={ROLE_OR_NONE_OPTIONS}
               value={role}
               onChoose={setRole}

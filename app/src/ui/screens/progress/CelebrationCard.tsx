@@ -53,6 +53,7 @@ export function CelebrationCard() {
   const { kinds, studentId } = celebration;
   return (
     <Notice
+      floats
       ink="go"
       leading={<SpringingRoundel kind={kinds.at(-1) ?? ''} />}
       title={`${kinds.map(badgeTitle).join(' and ')}!`}

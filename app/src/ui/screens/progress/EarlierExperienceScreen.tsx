@@ -102,6 +102,7 @@ function ExperienceEntry({ member, timeline }: { member: Member; timeline: Timel
           <Options
             labelled
             label="Launched by"
+            cardWidth={80}
             options={[...LAUNCH_OPTIONS, { value: null, label: 'Mixed' }]}
             value={form.values.launch}
             onChoose={(launch) => form.change({ launch })}

@@ -139,7 +139,9 @@ export function GradesPanel({ exercises }: Pick<Stats, 'exercises'>) {
             <ListRow
               key={counts.exercise_id}
               title={exercise && <ExerciseName exercise={exercise} />}
-              detail={GRADE_LETTERS.map((letter) => `${counts[letter]} ${letter}`).join(' · ')}
+              detail={GRADE_SLICES.map(
+                ({ letter, name }) => `${counts[letter]} ${name.toLowerCase()}`,
+              ).join(' · ')}
             >
               <SlicedBar
                 slices={GRADE_SLICES.map((slice) => ({ ...slice, value: counts[slice.letter] }))}

@@ -38,11 +38,15 @@ export function StatsScreen() {
           left={
             <>
               {stats && <WeeksPanel weeks={stats.weeks} />}
-              <StalledPanel />
               {stats && <StudentTimePanel students={stats.students} />}
             </>
           }
-          right={stats && <GradesPanel exercises={stats.exercises} />}
+          right={
+            <>
+              <StalledPanel />
+              {stats && <GradesPanel exercises={stats.exercises} />}
+            </>
+          }
         />
       ) : (
         <Loading />
