@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { createServer } from '@yawstring/server/src/createServer.ts';
 import { smtpMailer } from '@yawstring/server/src/infrastructure/smtpMailer.ts';
 import { weatherStation } from '@yawstring/server/src/infrastructure/weatherStation.ts';
+import { whisperServer } from '@yawstring/server/src/infrastructure/whisperServer.ts';
 import getPort, { portNumbers } from 'get-port';
 import { fixedWeather } from './fixedWeather.ts';
 import { Inbox } from './inbox.ts';
@@ -16,6 +17,7 @@ import {
   renameDatabase,
 } from './postgres.ts';
 import { loadSampleClub } from './sampleClub/loadSampleClub.ts';
+import { sampleSpeech } from './sampleSpeech.ts';
 
 const DATABASE = 'yawstring_dev';
 
@@ -47,6 +49,7 @@ async function start(): Promise<void> {
     readWeatherStation: process.env.WEATHER_URL
       ? weatherStation(process.env.WEATHER_URL)
       : fixedWeather,
+    transcribe: process.env.SPEECH_URL ? whisperServer(process.env.SPEECH_URL) : sampleSpeech,
   });
   await server.listen({ host: process.env.HOST ?? 'localhost', port: apiPort });
 

@@ -15,6 +15,7 @@ const settingsSchema = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: z.string('must be set to a sender address').includes('@', 'must be a sender address'),
   WEATHER_URL: address(/^https?$/, 'http://station.example.org/metar.txt').optional(),
+  SPEECH_URL: address(/^https?$/, 'http://127.0.0.1:8178').optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: z.string().default('loopback'),
