@@ -1,1 +1,1 @@
-export type DictationRoutes = Record<never, never>;
+export type DictationRoutes = { Recordings: undefined };

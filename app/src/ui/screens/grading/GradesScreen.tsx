@@ -2,34 +2,29 @@ import type { Exercise } from '@yawstring/contract';
 import { hasLanded, mayGrade, survivorOf, whyWriteUpIsLocked } from '@yawstring/domain';
 import { clubTime, counted, spokenDuration } from '@yawstring/format';
 import { useMemo } from 'react';
+import { lengthProblems } from '../../../application/dictation/dictatedComment.ts';
 import { EmptyState, Panel } from '../../components/index.ts';
-import type { ScreenProps } from '../../navigation/routes.ts';
+import { useRoutes, type ScreenProps } from '../../navigation/routes.ts';
 import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
 import { useSpace } from '../../state/app.ts';
 import { useForm } from '../../state/forms.ts';
 import { useClub, usePilotRecord } from '../../state/records.ts';
+import { useDictation } from '../dictation/useDictation.ts';
 import { SyllabusTree } from '../progress/SyllabusTree.tsx';
 import { CommentPanel } from './CommentPanel.tsx';
 import { GradeRow } from './GradeButtons.tsx';
-import {
-  chosenGrade,
-  gradeSheet,
-  writesOfWriteUp,
-  type GradeSheet,
-  type WriteUp,
-} from './gradeSheet.ts';
+import { chosenGrade, gradeSheet, writesOfWriteUp, type GradeSheet } from './gradeSheet.ts';
+import { draftNameOf, savedWriteUp } from './writeUpDraft.ts';
 
 const TITLE = 'Grade exercises';
 
 function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
   const space = useSpace();
+  const routes = useRoutes();
   const { me, syllabus, nameOf, zone } = useClub();
   const { studentId, flight, ownComment, briefed, given } = sheet;
-  const form = useForm<WriteUp>(`write-up/${flight?.id ?? studentId}`, {
-    grades: {},
-    comment: ownComment?.text ?? '',
-    raw_transcript: ownComment?.raw_transcript ?? null,
-  });
+  const form = useForm(draftNameOf(sheet), savedWriteUp(sheet));
+  const dictation = useDictation(sheet, form);
   const writeUp = form.values;
 
   const chosen = Object.fromEntries(
@@ -42,20 +37,30 @@ function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
   const alsoGraded = syllabus.filter(
     (exercise) => given.has(exercise.id) && !briefed.includes(exercise),
   );
+  const textFollows =
+    dictation.live || dictation.recordings.some(({ answer, problem }) => !answer && !problem);
   const label =
     count > 0
       ? `Save ${counted(count, 'grade')}`
       : writeUp.comment.trim()
         ? 'Save comment'
-        : given.size > 0 || ownComment
+        : given.size > 0 || ownComment || textFollows
           ? 'Save'
           : 'Grade later';
 
-  const save = () => {
+  const save = async () => {
+    if (!(await dictation.conclude())) return;
     const writes = writesOfWriteUp(sheet, writeUp, space.backend.now(), space.device.newId);
-    return form.submit({
+    const saved = `Saved for ${nameOf(studentId)}`;
+    await form.submit({
+      problems: lengthProblems(writeUp),
       writes,
-      text: writes.length > 0 ? `Saved for ${nameOf(studentId)}` : undefined,
+      text: textFollows
+        ? `${saved}. Your dictation follows for review.`
+        : writes.length > 0
+          ? saved
+          : undefined,
+      next: () => dictation.clearUp().then(routes.goBack),
     });
   };
   const row = (exercise: Exercise) => {
@@ -94,7 +99,7 @@ function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
         </Panel>
       )}
       {alsoGraded.length > 0 && <Panel title="Also graded">{alsoGraded.map(row)}</Panel>}
-      <CommentPanel sheet={sheet} form={form} />
+      <CommentPanel sheet={sheet} form={form} dictation={dictation} />
       <SyllabusTree grades={{ ...sheet.before, ...chosen }} draw={row} />
     </Screen>
   );
@@ -135,5 +140,5 @@ export function GradesScreen({ route }: ScreenProps<'Grades'>) {
         />
       </Screen>
     );
-  return <WriteUpForm sheet={sheet} />;
+  return <WriteUpForm key={draftNameOf(sheet)} sheet={sheet} />;
 }
