@@ -18,9 +18,9 @@ function whyUnread(open: ImportQuestion[]): string | undefined {
   if (columns.length > 0) return `No column's heading was recognised for: ${columns.join(', ')}.`;
   const question = open.find(({ kind }) => kind === 'encoding' || kind === 'dates');
   const choices = question?.options.map(
-    ({ value, label }) => `${label}: --${question.kind} ${value}`,
+    ({ value, label }) => `${label} (--${question.kind} ${value})`,
   );
-  return question && `${question.subject} … Say which is meant.\n  ${choices?.join('\n  ')}`;
+  return question && `${question.subject} Is it ${choices?.join(', or ')}?`;
 }
 
 /** What importing the list into a new, empty club would do. */

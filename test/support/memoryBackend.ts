@@ -51,6 +51,7 @@ export class MemoryBackend {
       'sign-in': () => ({ token: member.email, user }),
       'sign-out': () => ({}),
       me: () => ({ user, memberships: [{ club: this.rows.all('clubs')[0], member }] }),
+      imports: () => ({ imports: [] }),
       invites: () => ({ invites: [] }),
       'deleted-flights': () => ({ deletions: [] }),
       history: (table, id) => {

@@ -1,8 +1,8 @@
+import { derivedId } from '../club/derivedIds.ts';
 import { keyOf } from './cells.ts';
 import { FIELD_TITLES, type Field } from './layouts.ts';
 import type { Questions } from './questions.ts';
 import { headingKey, type Table } from './table.ts';
-import { derivedId } from '../club/derivedIds.ts';
 
 export type Columns = Partial<Record<Field, number>>;
 

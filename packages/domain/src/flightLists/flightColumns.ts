@@ -1,9 +1,8 @@
 import type { Club, Flight } from '@yawstring/contract';
+import { NO_ICAO_CODE } from '../club/newClub.ts';
 import { capacityOf } from '../flights/totals.ts';
 import type { RowSet } from '../writes/rowSet.ts';
 import type { CsvColumns } from './csv.ts';
-
-export const NO_ICAO_CODE = 'ZZZZ';
 
 export const homeField = (club: Club): string =>
   club.airfield_icao === NO_ICAO_CODE ? club.name : club.airfield_icao;

@@ -60,7 +60,7 @@ export const LAUNCH_WORDS: Spellings<LaunchMethod> = {
 
 /** Under one of these headings, the second name needs no kind of flight to explain it. */
 export const INSTRUCTOR_HEADINGS =
-  'instructor instructorname fi instr fluglehrer lehrer instructeur';
+  'instructor instructorname flightinstructor instructorfi fi instr fluglehrer lehrer instructeur instruktor moniteur';
 
 export const KNOWN_LAYOUTS: Layout[] = [
   {
@@ -169,7 +169,7 @@ export const TYPED_SHEET: Layout = {
     date: 'date datum flightdate dateofflight day tag',
     pilot:
       'pilot student pilotstudent studentpilot pilotname studentname pupil trainee flugschuler schuler vlieger pilote p1 pic name member',
-    second: `${INSTRUCTOR_HEADINGS} p2 copilot secondseat secondpilot begleiter begleiterfi`,
+    second: `${INSTRUCTOR_HEADINGS} p2 copilot secondseat secondpilot begleiter begleiterfi student pupil`,
     registration:
       'registration reg aircraftregistration aircraftreg gliderreg rego kennzeichen kennz lfz registratie immatriculation glider aircraft sailplane flugzeug callsign ac',
     launch: 'launchmethod launchtype startmethod startart sart startmethode method launch',

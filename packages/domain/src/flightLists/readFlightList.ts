@@ -91,8 +91,15 @@ export function readFlightList(text: string, clubZone: string, questions: Questi
 
   const secondHeading = headings[columns.second ?? -1] ?? '';
   const isInstructor = isAmong(headingKey(secondHeading), INSTRUCTOR_HEADINGS);
-  const openSecondHeading = isInstructor ? undefined : secondHeading;
-  const read = rowReader({ layout, questions, zone, clubZone, dateOf, openSecondHeading });
+  const read = rowReader({
+    layout,
+    questions,
+    zone,
+    clubZone,
+    dateOf,
+    openSecondHeading: isInstructor ? undefined : secondHeading,
+    hasPurposes: 'purpose' in columns,
+  });
   const flights: ListedFlight[] = [];
   for (const row of rows) {
     const result = read(row);

@@ -40,6 +40,8 @@ export interface Reading {
   dateOf(cell: string): string | undefined;
   /** The heading over the second name, unless it plainly says "Instructor". */
   openSecondHeading: string | undefined;
+  /** Whether the file has a column for the kind of flight. */
+  hasPurposes: boolean;
 }
 
 /** Why a row is skipped. */
@@ -105,7 +107,7 @@ function whyTooLong(flight: ListedFlight): Reason | undefined {
 
 /** Turns each row of one file into a flight, or into the reason why it is none. */
 export function rowReader(reading: Reading): (row: ListRow) => ListedFlight | Reason {
-  const { layout, questions, openSecondHeading } = reading;
+  const { layout, questions, openSecondHeading, hasPurposes } = reading;
   const asWritten = (cell: string) => cell;
   const timesOf = timesReader(reading);
   const nameOf = layout.verbatim ? asWritten : oncePerText(personName);
@@ -131,7 +133,7 @@ export function rowReader(reading: Reading): (row: ListRow) => ListedFlight | Re
       topic: `${keyOf(openSecondHeading ?? '')}:${keyOf(purpose)}`,
       subject: `${quoted(openSecondHeading ?? '')}${purpose && ` on flights marked ${quoted(purpose)}`} is`,
       options: SEATING_OPTIONS,
-      assumed: layout.usualSeating,
+      assumed: hasPurposes ? layout.usualSeating : undefined,
     }),
   );
   const unstatedSeating = (row: ListRow) => {

@@ -17,7 +17,7 @@ export interface Table {
 
 /** "Take-off (UTC)" is the heading "takeoff". */
 export const headingKey = (heading: string): string =>
-  keyOf(withoutBrackets(heading).replace(/[\s_](utc|gmt|local|lt)$/i, ''));
+  keyOf(withoutBrackets(heading.normalize('NFKC')).replace(/[\s_](utc|gmt|local|lt)$/i, ''));
 
 // Papa Parse takes a quotation mark after "; " for part of the text.
 const withoutSpaceBeforeQuotes = (text: string, separator: string) =>

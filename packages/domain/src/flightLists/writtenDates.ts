@@ -53,7 +53,7 @@ function orderOf(cells: Set<string>, questions: Questions): Order | null {
   if (!open) return 'day-first';
   return questions.ask({
     kind: 'dates',
-    subject: `The date ${quoted(open.cell)}`,
+    subject: `The date ${quoted(open.cell)} can be read in two ways.`,
     options: ORDERS.map((value, index) => ({
       value,
       label: calendarDay(open.dates[index] ?? '').format('D MMMM YYYY'),

@@ -3,9 +3,9 @@ import { UnreadableList } from '@yawstring/domain/flightLists/limits';
 import type { Questions } from '@yawstring/domain/flightLists/questions';
 
 const ENCODINGS = [
-  { value: 'windows-1252', label: 'Western European (Windows-1252)' },
-  { value: 'windows-1250', label: 'Central European (Windows-1250)' },
-  { value: 'utf-16', label: 'Unicode text (UTF-16)' },
+  { value: 'windows-1252', label: 'Western European, Windows-1252' },
+  { value: 'windows-1250', label: 'Central European, Windows-1250' },
+  { value: 'utf-16', label: 'Unicode text, UTF-16' },
 ];
 
 /** How .xlsx and .ods, .xls and PDF files begin. */
@@ -25,7 +25,7 @@ export async function listText(
   const ask = () =>
     questions.ask({
       kind: 'encoding',
-      subject: 'The file is not UTF-8. Its letters are',
+      subject: 'The file is not UTF-8, so its character set must be named.',
       options: ENCODINGS,
     });
   const decoder = new TextDecoderStream((namedEncoding && ask().answer) || 'utf-8', {

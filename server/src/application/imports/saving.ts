@@ -44,7 +44,7 @@ const step = <Result>(
       const history = revisions.flatMap(({ table, before: version }) =>
         version ? { table, version, outcome: 'replaced' as const, member_id: head.id } : [],
       );
-      await commit(sql, { ...ledger, stale_pilots }, { rows, history });
+      await commit(sql, { ...ledger, stale_pilots }, { rows, history, authorId: head.id });
     };
     return work(sql, write, ledger);
   });

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { Frame, TextButton } from '../../components/index.ts';
 import { useApp } from '../../state/app.ts';
 import { AccountDeletion } from '../files/DeleteAccountScreen.tsx';
+import { StrandedSavesNotice } from '../sync/StrandedSavesNotice.tsx';
 import { useClubEntryForm } from './useClubEntryForm.tsx';
 
 export function FirstClubScreen() {
@@ -13,6 +14,7 @@ export function FirstClubScreen() {
   if (isDeleting) return <AccountDeletion Framed={Frame} onBack={() => setDeleting(false)} />;
   return (
     <Frame {...frame} context={profile?.user.email}>
+      <StrandedSavesNotice />
       {children}
       <TextButton label="Sign out" onPress={() => account.signOut()} />
       <TextButton label="Delete account" onPress={() => setDeleting(true)} />
