@@ -6,7 +6,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { Ports, Services } from './application/ports.ts';
 import { guardRoutes } from './http/access.ts';
 import { serveBrowserBuild } from './http/browserBuild.ts';
-import { answerErrors } from './http/errors.ts';
+import { answerError } from './http/errors.ts';
 import { accountRoutes } from './http/routes/accounts.ts';
 import { clubRoutes } from './http/routes/clubs.ts';
 import { dictationRoutes } from './http/routes/dictation.ts';
@@ -61,6 +61,7 @@ export async function createServer({
     // Refusing the body would let one odd key hold up every other item of a push.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
+    frameworkErrors: answerError,
     trustProxy: trustedProxies,
     logger: log && {
       ...log,
@@ -101,7 +102,7 @@ export async function createServer({
     globalDecompression: false,
   });
   await describeApi(server);
-  answerErrors(server);
+  server.setErrorHandler(answerError);
 
   await server.register(async (api) => {
     guardRoutes(api, services);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS, toIso, toMillis } from '@yawstring/format';
+import { DAY_MS, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { Account } from '../../app/src/application/account.ts';
 import { instructorShelves, pilotShelf } from '../../app/src/application/records/shelves.ts';
@@ -199,4 +199,35 @@ test('starting reads no history', async () => {
   await restart();
   expect(read.mock.calls.flat(2).filter((key) => /flights|grades|comments/.test(key))).toEqual([]);
   expect(Object.values(space().records.summaries()(club.tom.id).grades)).toEqual(['U']);
+});
+
+test('a signal too weak for a large push still empties the outbox', async () => {
+  device.transport = (request) =>
+    JSON.stringify(request).length > 60_000
+      ? Promise.reject(new Error('Timed out'))
+      : backend.transport(request);
+  const flights = Array.from({ length: 300 }, () => ({ id: randomUUID(), ...club.flightFields() }));
+  await space().save(...flights.map((flight) => adding('flights', flight)));
+  await wait(20 * MINUTE_MS);
+  expect([space().outbox.waiting.length, club.rows.all('flights').length]).toEqual([0, 300]);
+});
+
+test('the room kept for saves is set aside again once the storage has space', async () => {
+  for (const round of [1, 2]) {
+    device.capacity = device.used();
+    expect(await log(), `round ${round}`).toMatchObject({ saved: true });
+    device.capacity = Infinity;
+    await wait();
+  }
+});
+
+test('copies of sent writes are kept for two weeks', async () => {
+  const copies = [];
+  for (const days of [0, 13, 15]) {
+    vi.setSystemTime(NOW + days * DAY_MS);
+    await log();
+    await wait();
+    copies.push((await space().cache.namesAside('sent/')).length);
+  }
+  expect(copies).toEqual([1, 2, 2]);
 });

@@ -185,8 +185,9 @@ describe('sizes', () => {
       await post('/auth/link', { email: 'x'.repeat(16 * 1024) }),
       await push({ items: ['x'.repeat(LARGEST_PUSH_BYTES)] }),
       await push({ items: Array.from({ length: LARGEST_PUSH + 1 }, () => club.flight()) }),
+      await push({ items: [club.flight(), club.flight({ refiled_from: Array(60_000).fill({}) })] }),
     ];
-    expect(answers.map(({ status }) => status)).toEqual([413, 413, 400]);
+    expect(answers.map(({ status }) => status)).toEqual([413, 413, 400, 400]);
     expect(await club.ruth.rows('flights')).toEqual([]);
   });
 

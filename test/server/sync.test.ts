@@ -63,6 +63,24 @@ test('the latest edit wins, and both other versions stay in the history', async 
   ]);
 });
 
+test("two colleagues pinning a comment do not make its author's offline edit lose", async () => {
+  const flight = club.flight();
+  const comment = club.comment(flight, 'First', { updated_at: minutesAgo(20) });
+  await ruth.write([flight, comment]);
+  for (const colleague of [peter, head]) await colleague.write([edit(comment, { pinned: true })]);
+  await ruth.write([edit(comment, { text: 'Corrected', updated_at: minutesAgo(10) })]);
+  expect(await tom.rows('comments')).toMatchObject([{ text: 'Corrected', pinned: true }]);
+});
+
+test('a head who retires has no say in the rest of that push', async () => {
+  const items = [
+    upsert('members', { id: ruth.member.id, roles: ['head'] }),
+    upsert('members', { id: head.member.id, active: false }),
+    upsert('members', { id: tom.member.id, active: false }),
+  ];
+  expect(await outcomes(head, ...items)).toEqual(['applied', 'applied', 'forbidden']);
+});
+
 test('a stamp from the future does not lock a record', async () => {
   const flight = club.flight({ updated_at: daysAgo(-365) });
   await ruth.write([flight]);

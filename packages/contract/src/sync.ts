@@ -12,9 +12,25 @@ export interface PushItem<T extends Table = Table> {
   payload: Payload<T>;
 }
 
+/** The items' schemas note a fault for every bad value, and a million of them would stall the server. */
+const MOST_VALUES = 60_000;
+
+function hasFewEnoughValues(items: unknown[]): boolean {
+  const values = [...items];
+  for (const value of values) {
+    const inner = value && typeof value === 'object' ? Object.values(value) : [];
+    if (values.length + inner.length > MOST_VALUES) return false;
+    values.push(...inner);
+  }
+  return true;
+}
+
 /** Items are parsed one by one, so that a malformed one never blocks the rest. */
 export const pushRequestSchema = z.object({
-  items: z.array(z.unknown()).max(LARGEST_PUSH, `Push at most ${LARGEST_PUSH} items at a time`),
+  items: z
+    .array(z.unknown())
+    .max(LARGEST_PUSH, `Push at most ${LARGEST_PUSH} items at a time`)
+    .refine(hasFewEnoughValues, `Push at most ${MOST_VALUES} values at a time`),
 });
 
 export type PushResult =

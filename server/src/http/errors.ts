@@ -1,5 +1,5 @@
 import type { ErrorAnswer } from '@yawstring/contract';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal, type RefusalKind } from '../application/refusal.ts';
 
 const STATUS: Record<RefusalKind, number> = {
@@ -39,15 +39,17 @@ function describe(error: FastifyError): [status: number, answer: ErrorAnswer] {
   ];
 }
 
-export function answerErrors(server: FastifyInstance): void {
-  server.setErrorHandler<FastifyError>((error, request, reply) => {
-    const [status, answer] = describe(error);
-    // Only the stack is logged: a database error's other fields quote the row.
-    if (status >= 500)
-      request.log.error(
-        { stack: error.stack, cause: (error.cause as Error | undefined)?.message },
-        error.message,
-      );
-    return reply.status(status).type('application/json').send(answer);
-  });
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const [status, answer] = describe(error);
+  // Only the stack is logged: a database error's other fields quote the row.
+  if (status >= 500)
+    request.log.error(
+      { stack: error.stack, cause: (error.cause as Error | undefined)?.message },
+      error.message,
+    );
+  void reply.status(status).type('application/json').send(answer);
 }

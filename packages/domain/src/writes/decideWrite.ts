@@ -74,9 +74,8 @@ export function decideWrite(pushed: PushItem, context: WriteContext): Verdict {
   if (forbidden) return refused('forbidden', forbidden);
 
   if (stored) {
-    // Pinning is no edit: it neither loses to one nor makes one lose.
-    const pins = 'pinned' in stored && 'pinned' in after && stored.pinned !== after.pinned;
-    if (pins && changesOnly(revision as Revision<'comments'>, 'pinned'))
+    // Pinning is no edit, not even a second time: it neither loses to one nor makes one lose.
+    if (table === 'comments' && changesOnly(revision as Revision<'comments'>, 'pinned'))
       after.updated_at = stored.updated_at;
     // A merged row is final, and of two crossing merges the first stands.
     const lost =

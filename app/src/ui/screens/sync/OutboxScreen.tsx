@@ -1,5 +1,6 @@
 import type { Problem } from '@yawstring/domain';
 import { counted, recentMoment } from '@yawstring/format';
+import type { ReactNode } from 'react';
 import type { SaveResult } from '../../../application/records/save.ts';
 import type { OutboxItem } from '../../../application/sync/outbox.ts';
 import { intendedRow, restoreFlightOf, sendAgain } from '../../../application/sync/repair.ts';
@@ -21,6 +22,7 @@ import { Screen } from '../../navigation/Screen.tsx';
 import { useSpace } from '../../state/app.ts';
 import { say } from '../../state/messages.ts';
 import { useClub } from '../../state/records.ts';
+import { PlayButton } from '../dictation/PlayButton.tsx';
 import { describeRecord } from './describeRecord.ts';
 import { useUnsent } from './useUnsent.ts';
 import { useUpdate } from './useUpdate.ts';
@@ -32,12 +34,14 @@ function ParkedRow({
   detail,
   problem,
   repair,
+  actions,
   onDiscard,
 }: {
   title: string;
   detail: string;
   problem?: Problem;
   repair: Action;
+  actions?: ReactNode;
   onDiscard: () => unknown;
 }) {
   return (
@@ -52,6 +56,7 @@ function ParkedRow({
         {problem?.message}
       </Text>
       <ButtonRow>
+        {actions}
         <Button {...repair} />
         <Button look="danger" label="Discard" onPress={onDiscard} />
       </ButtonRow>
@@ -76,9 +81,10 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
     const { title, detail } = describeRecord(club, intendedRow(item, space.clubId));
     return { title: item.op === 'delete' ? `Delete: ${title}` : title, detail };
   };
-  const describeFile = ({ kind, pilot_id, created_at }: Upload) => ({
-    title: `${kind === 'track' ? 'GPS track' : 'Recording'} · ${club.nameOf(pilot_id)}`,
-    detail: `From ${recentMoment(created_at, club.zone, club.today)}`,
+  const describeFile = (file: Upload) => ({
+    title: `${file.kind === 'track' ? 'GPS track' : 'Recording'} · ${club.nameOf(file.pilot_id)}`,
+    detail: `From ${recentMoment(file.created_at, club.zone, club.today)}`,
+    actions: file.kind === 'dictation' && <PlayButton recording={file} />,
   });
   const repairOf = (item: OutboxItem): Action => {
     if (item.problem?.code === 'flight_deleted')
