@@ -1,8 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withGradleProperties, withInfoPlist } from 'expo/config-plugins';
 
 const NIGHT = '#0D0F0E';
 const APP_ID = process.env.APP_ID ?? 'org.yawstring.app';
+/** Optional. With it Android draws the map through react-native-maps. */
+const MAPS_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
 
 /** Android's default of 6 MB holds only a small club. */
 const withRoomForLargeClubs = (config: ExpoConfig) =>
@@ -15,7 +17,15 @@ const withRoomForLargeClubs = (config: ExpoConfig) =>
     return gradle;
   });
 
-export default withRoomForLargeClubs({
+/** expo-task-manager always adds background fetch, which the app does not use. */
+const withoutBackgroundFetch = (config: ExpoConfig) =>
+  withInfoPlist(config, (plist) => {
+    const modes = (plist.modResults.UIBackgroundModes ?? []) as string[];
+    plist.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return plist;
+  });
+
+const config: ExpoConfig = {
   name: 'Yawstring',
   slug: 'yawstring',
   description: 'The training record for gliding clubs',
@@ -40,6 +50,8 @@ export default withRoomForLargeClubs({
       monochromeImage: './assets/mark.png',
       backgroundColor: NIGHT,
     },
+    // Android refuses the jobs that carry readings to the background task without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
       'SYSTEM_ALERT_WINDOW',
       'READ_EXTERNAL_STORAGE',
@@ -48,7 +60,21 @@ export default withRoomForLargeClubs({
     ].map((name) => `android.permission.${name}`),
   },
   web: { favicon: './assets/icon.png', themeColor: NIGHT },
+  extra: { hasMapsKey: MAPS_KEY !== undefined },
   plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          "Yawstring records your flight to fill in takeoff and landing. The track goes only to your club's own server.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     [
       'expo-audio',
       {
@@ -61,4 +87,6 @@ export default withRoomForLargeClubs({
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NIGHT }],
   ],
-});
+};
+
+export default withoutBackgroundFetch(withRoomForLargeClubs(config));

@@ -1,5 +1,5 @@
 import type { Flight } from '@yawstring/contract';
-import { recordedLanding, survivorOf } from '@yawstring/domain';
+import { CLOCK_ERROR_MS, recordedLanding, survivorOf } from '@yawstring/domain';
 import { mayBeNoFlight, type DetectedFlight } from '@yawstring/domain/tracks/detector';
 import { millisInCommon } from '@yawstring/domain/tracks/track';
 import { toIso, toMillis } from '@yawstring/format';
@@ -57,10 +57,16 @@ export function fileRecording(
       isCertain && !flight.landing_at
         ? await land(space, flight, traced, entry.presetTakeoff)
         : undefined;
-    if (filed || flight.landing_at) {
-      if (traced) await queueTrack(space, flight, recorder.trackOf(owner, traced));
-      await recorder.moveOn(owner, { pilotId: entry.pilotId });
+    if (flight.landing_at && traced && flight.takeoff_at === entry.presetTakeoff)
+      await space.save(editing('flights', flight, { takeoff_at: toIso(traced.takeoff) }));
+    const { landing_at } = filed ?? flight;
+    if (!landing_at) return undefined;
+    if (traced) {
+      // Where GPS missed the landing, the way home must not become part of the track.
+      const landing = traced.landing ?? toMillis(landing_at) + CLOCK_ERROR_MS;
+      await queueTrack(space, flight, recorder.trackOf(owner, { ...traced, landing }));
     }
+    await recorder.moveOn(owner, { pilotId: entry.pilotId });
     return filed;
   });
 }

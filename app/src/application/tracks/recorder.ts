@@ -1,4 +1,4 @@
-import type { DetectedFlight } from '@yawstring/domain/tracks/detector';
+import { mayBeNoFlight, type DetectedFlight } from '@yawstring/domain/tracks/detector';
 import type { Reading, Sample } from '@yawstring/domain/tracks/readings';
 import type { TrackPoint } from '@yawstring/domain/tracks/track';
 import { HOUR_MS } from '@yawstring/format';
@@ -13,6 +13,8 @@ export interface Recording {
   running: boolean;
   /** Those not yet saved or discarded. The entry takes the first. */
   flights: DetectedFlight[];
+  /** The one of them that took off last. */
+  current?: DetectedFlight;
   latest?: Sample;
   heardAt?: number;
 }
@@ -39,16 +41,19 @@ function isForgotten({ detector, heading }: RecordingLog, now: number): boolean 
 }
 
 function describe({ heading, detector, heardAt }: RecordingLog): Recording {
-  const { entry, running, doneUntil } = heading;
+  const { entry, running, done } = heading;
   const all = running ? detector.flights : detector.flightsOnStopping();
-  const flights = all.filter(({ takeoff }) => takeoff > doneUntil);
-  return { entry, running, flights, latest: detector.latest, heardAt };
+  const open = all.filter(({ takeoff }) => !done.includes(takeoff));
+  // The drive to the launch point must not take the place of the flight that follows it.
+  const flights = [...open.filter((each) => !mayBeNoFlight(each)), ...open.filter(mayBeNoFlight)];
+  return { entry, running, flights, current: open.at(-1), latest: detector.latest, heardAt };
 }
 
 /** Records by GPS. It needs no account and no screen, so the phone's background task can run it alone. */
 export class Recorder {
   readonly store = createStore<RecorderState>(() => ({ recordings: {} }));
   private logs: RecordingLog[] = [];
+  private arrived: Reading[] = [];
   private isStale = true;
   private isListening = false;
 
@@ -76,20 +81,25 @@ export class Recorder {
     return access === 'granted';
   }
 
-  readonly take = (readings: Reading[]): Promise<void> =>
-    this.inTurn(async () => {
+  readonly take = (readings: Reading[]): Promise<void> => {
+    // Readings that come while one is being stored share the next write, so no backlog builds up.
+    this.arrived = this.arrived.concat(readings);
+    return this.inTurn(async () => {
+      const arrived = this.arrived.splice(0);
+      if (arrived.length === 0) return;
       const log = this.logs.find(({ heading }) => heading.running);
       if (!log) return this.gps.stop();
       if (isForgotten(log, this.device.now())) {
         await this.revise(log, { running: false });
         return this.gps.stop();
       }
-      for (const reading of readings) log.add(reading);
+      for (const reading of arrived) log.add(reading);
       log.heardAt = this.device.now();
       const trouble = await log.save().catch(() => 'storage_full' as const);
       this.store.setState({ trouble: trouble ?? undefined });
       this.device.siblings.announce(READINGS_ADDED);
     });
+  };
 
   /** Begins a recording, or carries on with this owner's stopped one. */
   start(owner: string, entry: Entry): Promise<void> {
@@ -98,8 +108,7 @@ export class Recorder {
       for (const other of this.logs)
         if (other.owner !== owner) await this.revise(other, { running: false });
       const log =
-        this.logOf(owner) ??
-        new RecordingLog(this.device.storage, owner, { ...fresh, doneUntil: 0 });
+        this.logOf(owner) ?? new RecordingLog(this.device.storage, owner, { ...fresh, done: [] });
       await this.revise(log, fresh);
     });
   }
@@ -118,11 +127,9 @@ export class Recorder {
     return this.inTurn(async () => {
       const log = this.logOf(owner);
       const before = { ...log?.heading };
-      const [done, next] = log ? describe(log).flights : [];
-      await this.revise(
-        log,
-        done && next ? { entry, doneUntil: done.takeoff } : { running: false, doneUntil: Infinity },
-      );
+      const flights = log ? describe(log).flights : [];
+      const done = [...(before.done ?? []), ...flights.slice(0, 1).map(({ takeoff }) => takeoff)];
+      await this.revise(log, flights.length > 1 ? { done, entry } : { done, running: false });
       const undo = () =>
         this.inTurn(async () => {
           if ((this.logOf(owner) ?? log) === log) await this.revise(log, before);

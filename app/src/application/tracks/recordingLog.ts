@@ -18,8 +18,8 @@ export interface Heading {
   running: boolean;
   /** By the device's clock. */
   startedAt: number;
-  /** Flights that took off until then have been saved or discarded. */
-  doneUntil: number;
+  /** The takeoffs of the flights that have been saved or discarded. */
+  done: number[];
 }
 
 const PREFIX = 'recording/';

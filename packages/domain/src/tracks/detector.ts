@@ -81,7 +81,10 @@ export class Detector {
   push(reading: Reading): void {
     for (const sample of this.sieve.pass(reading)) {
       const { time, position, height, speed } = sample;
-      if (position) this.points.push({ time, lat: position.lat, lon: position.lon, alt_m: height });
+      // An external receiver can report ten times a second, which a long track has no room for.
+      const isNewSecond = Math.floor(time / 1000) * 1000 > (this.points.at(-1)?.time ?? -Infinity);
+      if (position && isNewSecond)
+        this.points.push({ time, lat: position.lat, lon: position.lon, alt_m: height });
       if (speed !== undefined) this.follow(sample as Moving);
       this.latest = sample;
     }

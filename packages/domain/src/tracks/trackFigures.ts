@@ -5,7 +5,7 @@ export interface TrackFigures {
   flownMetres: number;
   furthestMetres: number;
   /** Absent when the track has no heights. */
-  heights?: { lowest: number; highest: number };
+  heights?: { first: number; lowest: number; highest: number };
 }
 
 // Shorter steps would add up the wandering of a parked receiver.
@@ -19,8 +19,12 @@ export function figuresOf(points: TrackPoint[]): TrackFigures {
   for (const point of points) {
     const { alt_m } = point;
     if (alt_m !== undefined) {
-      const { lowest = alt_m, highest = alt_m } = figures.heights ?? {};
-      figures.heights = { lowest: Math.min(lowest, alt_m), highest: Math.max(highest, alt_m) };
+      const { first = alt_m, lowest = alt_m, highest = alt_m } = figures.heights ?? {};
+      figures.heights = {
+        first,
+        lowest: Math.min(lowest, alt_m),
+        highest: Math.max(highest, alt_m),
+      };
     }
     const step = metresBetween(counted, point);
     if (step < SHORTEST_STEP_M) continue;

@@ -1,9 +1,10 @@
 import type { Flight } from '@yawstring/contract';
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
-import { mayGrade, overlapsOf, type Overlap } from '@yawstring/domain';
+import { instructs, mayGrade, overlapsOf, type Overlap } from '@yawstring/domain';
 import { clubDate, isWholeDate, weekdayDate } from '@yawstring/format';
 import { useState } from 'react';
 import { adding, editing } from '../../../application/records/writes.ts';
+import type { Entry } from '../../../application/tracks/recordingLog.ts';
 import { Notice, Panel, Section, TextField } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { Screen } from '../../navigation/Screen.tsx';
@@ -11,6 +12,10 @@ import { useSpace } from '../../state/app.ts';
 import { useDay, useFlightsOn } from '../../state/days.ts';
 import { useForm } from '../../state/forms.ts';
 import { useClub } from '../../state/records.ts';
+import { GpsSection } from '../tracks/GpsSection.tsx';
+import { IgcRow } from '../tracks/IgcRow.tsx';
+import { ShowsRecording } from '../tracks/RecordingBar.tsx';
+import { useTracing } from '../tracks/useTracing.ts';
 import { AircraftPanel } from './AircraftPanel.tsx';
 import { CrewPanel } from './CrewPanel.tsx';
 import { readFlightForm, type FlightForm } from './flightForm.ts';
@@ -53,16 +58,20 @@ interface Props {
   stored?: Flight;
   /** Says why only the landing time and remarks are offered. */
   landingOnly?: { title: string; text?: string };
+  /** What a GPS recording calls this form. Absent for a flight that is over. */
+  entry?: Entry;
   onSaved?: () => Promise<void>;
 }
 
-export function FlightEntry({ draftName, initial, stored, landingOnly, onSaved }: Props) {
+export function FlightEntry({ draftName, initial, stored, landingOnly, entry, onSaved }: Props) {
   const space = useSpace();
   const club = useClub();
   const routes = useRoutes();
   const [wasLanded] = useState(!!stored?.landing_at);
   // A new flight's draft keeps its id and its takeoff, which would otherwise be made anew on reopening.
-  const form = useForm(draftName, initial, stored ? [] : ['id', 'date', 'takeoff_at']);
+  const typed = useForm(draftName, initial, stored ? [] : ['id', 'date', 'takeoff_at']);
+  const tracing = useTracing(typed, entry, !!landingOnly);
+  const { form } = tracing;
   const { date: typedDate, takeoff_at } = form.values;
 
   const date = isWholeDate(typedDate) ? typedDate : club.today;
@@ -72,6 +81,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, onSaved }
 
   function save() {
     if (!flight) return form.submit({ problems, writes: [] });
+    if (tracing.asksFirst()) return undefined;
     const staysOnItsDay =
       stored && clubDate(stored.takeoff_at, club.zone) === date && stored.place === flight.place;
     const grades =
@@ -94,9 +104,11 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, onSaved }
         : flight.landing_at
           ? 'Flight saved'
           : `${club.nameOf(flight.pilot_id)} is in the air`,
-      undoable: true,
+      // A student cannot change a GPS flight once it has landed.
+      undoable: flight.source === 'manual' || !flight.landing_at || instructs(club.me),
       async next() {
         if (!stored) rememberLaunch(space, flight);
+        await tracing.attachTo(flight);
         await onSaved?.();
         if (grades) routes.replace('Grades', { studentId: flight.pilot_id, flightId: flight.id });
         else routes.goBack();
@@ -105,56 +117,71 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, onSaved }
     });
   }
 
+  const times = (
+    <TimesPanel form={form} entered={flight}>
+      <GpsSection tracing={tracing} />
+      {!stored?.landing_at && !tracing.isRecorded && <IgcRow tracing={tracing} />}
+    </TimesPanel>
+  );
+  const saveLabel = form.values.landing_at.text === '' ? 'Save as in the air' : 'Save flight';
+
   return (
-    <Screen
-      title={landingOnly ? 'Landing' : stored ? 'Edit flight' : 'New flight'}
-      context={`${weekdayDate(date, club.today)} · Club time`}
-      draft={form}
-      action={{
-        label: form.values.landing_at.text === '' ? 'Save as in the air' : 'Save flight',
-        onPress: save,
-      }}
-      failure={form.failureBeyond(...(landingOnly ? ['landing_at'] : FIELDS_WITH_OWN_ERROR))}
-    >
-      {landingOnly && stored ? (
-        <>
-          <Notice ink="info" {...landingOnly} />
-          <Panel
-            title={`${club.nameOf(stored.pilot_id)} · ${registrationOf(club, stored)}`}
-            note={`Takeoff ${takeoff_at.text}`}
-          >
-            <LandingField form={form} entered={flight} />
-          </Panel>
-        </>
-      ) : (
-        <>
-          <CrewPanel form={form} isNew={!stored} />
-          <AircraftPanel form={form} />
-          <TimesPanel form={form} entered={flight} />
-        </>
-      )}
-      {overlaps.slice(0, 2).map((overlap) => (
-        <OverlapNotice key={overlap.other.id} overlap={overlap} />
-      ))}
-      <Panel>
-        <Section>
-          <TextField
-            {...form.textField('remarks')}
-            label="Remarks"
-            multiline
-            maxLength={TEXT_LIMITS.remarks}
-          />
-        </Section>
-        {!landingOnly && (
+    <ShowsRecording value={tracing.isRecorded}>
+      <Screen
+        title={landingOnly ? 'Landing' : stored ? 'Edit flight' : 'New flight'}
+        context={`${weekdayDate(date, club.today)} · Club time`}
+        draft={form}
+        action={{
+          label: tracing.question ? 'Yes, save flight' : saveLabel,
+          onPress: save,
+        }}
+        failure={
+          tracing.question ??
+          form.failureBeyond(...(landingOnly ? ['landing_at'] : FIELDS_WITH_OWN_ERROR))
+        }
+      >
+        {landingOnly && stored ? (
+          <>
+            <Notice ink="info" {...landingOnly} />
+            <Panel
+              title={`${club.nameOf(stored.pilot_id)} · ${registrationOf(club, stored)}`}
+              note={`Takeoff ${takeoff_at.text}`}
+            >
+              <LandingField form={form} entered={flight} />
+              {tracing.isRecorded && <GpsSection tracing={tracing} />}
+            </Panel>
+          </>
+        ) : (
+          <>
+            {tracing.cameBack && times}
+            <CrewPanel form={form} isNew={!stored} />
+            <AircraftPanel form={form} />
+            {!tracing.cameBack && times}
+          </>
+        )}
+        {overlaps.slice(0, 2).map((overlap) => (
+          <OverlapNotice key={overlap.other.id} overlap={overlap} />
+        ))}
+        <Panel>
           <Section>
             <TextField
-              {...form.textField('place')}
-              label="Airfield, if not at home"
-              maxLength={TEXT_LIMITS.name}
+              {...form.textField('remarks')}
+              label="Remarks"
+              multiline
+              maxLength={TEXT_LIMITS.remarks}
             />
           </Section>
-        )}
-      </Panel>
-    </Screen>
+          {!landingOnly && (
+            <Section>
+              <TextField
+                {...form.textField('place')}
+                label="Airfield, if not at home"
+                maxLength={TEXT_LIMITS.name}
+              />
+            </Section>
+          )}
+        </Panel>
+      </Screen>
+    </ShowsRecording>
   );
 }

@@ -45,6 +45,7 @@ export function NewFlightScreen({ route }: ScreenProps<'NewFlight'>) {
     <FlightEntry
       draftName={`flight/new/${initial.pilot_id ?? 'anyone'}${initial.date === club.today ? '' : initial.date}`}
       initial={initial}
+      entry={initial.date === club.today ? { pilotId: initial.pilot_id } : undefined}
     />
   );
 }
@@ -76,6 +77,7 @@ export function EditFlightScreen({ route }: ScreenProps<'EditFlight'>) {
       draftName={`flight/${flight.id}`}
       initial={formOfFlight(flight, zone)}
       stored={flight}
+      entry={flight.landing_at ? undefined : { pilotId, flightId }}
       landingOnly={asked ?? limited}
     />
   );

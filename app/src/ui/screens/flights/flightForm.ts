@@ -18,6 +18,8 @@ import type { ClubView } from '../../state/records.ts';
 export interface EnteredTime {
   text: string;
   exact?: string;
+  /** Nobody chose it, so GPS may fill it in. */
+  open?: boolean;
 }
 
 export interface FlightForm {
@@ -55,7 +57,9 @@ export type EnteredFlight = Pick<
 >;
 
 export const enteredTime = (instant: Instant | null, zone: string): EnteredTime =>
-  instant === null ? { text: '' } : { text: clubTime(instant, zone), exact: toIso(instant) };
+  instant === null
+    ? { text: '', open: true }
+    : { text: clubTime(instant, zone), exact: toIso(instant) };
 
 export const formOfFlight = (flight: Flight, zone: string): FlightForm => ({
   id: flight.id,
@@ -104,7 +108,7 @@ export function blankFlightForm(
       (fitting.find(({ id }) => id === given.last?.aircraft_id) ?? fitting[0])?.id ?? null,
     launch: given.last?.launch ?? 'winch',
     date,
-    takeoff_at: enteredTime(date === club.today ? given.now : null, club.zone),
+    takeoff_at: { ...enteredTime(date === club.today ? given.now : null, club.zone), open: true },
     landing_at: enteredTime(null, club.zone),
     place: '',
     remarks: '',

@@ -1,0 +1,134 @@
+import { recordedLanding } from '@yawstring/domain';
+import { mayBeNoFlight } from '@yawstring/domain/tracks/detector';
+import { counted, stopwatch } from '@yawstring/format';
+import { useStore } from 'zustand';
+import { ownerOf, type Recording } from '../../../application/tracks/recorder.ts';
+import {
+  Button,
+  FieldError,
+  Figures,
+  Inline,
+  Section,
+  Text,
+  Toggle,
+} from '../../components/index.ts';
+import { useSpace } from '../../state/app.ts';
+import { useClock } from '../../state/clock.ts';
+import { say } from '../../state/messages.ts';
+import { ACCESS_OFF, heightText, phaseOf } from './trackWords.ts';
+import { useGpsAccess, useRecorder, useRecording } from './useRecorder.ts';
+import type { Tracing } from './useTracing.ts';
+
+const SILENT_AFTER_SECONDS = 15;
+const KMH_PER_MS = 3.6;
+
+const TROUBLES = {
+  storage_full: "This device's storage is full. Keep the app open until you have saved the flight.",
+  gps_failed: "GPS didn't start. Check that location is switched on.",
+};
+
+function notesOn({ flights: [flight, ...later] }: Recording): string[] {
+  if (!flight) return [];
+  const { takeoff, landing, sawRoll } = flight;
+  return [
+    !sawRoll && 'GPS missed the ground roll, so check the takeoff time.',
+    mayBeNoFlight(flight) && 'GPS saw no climb. If this was a drive, discard the recording.',
+    landing !== null &&
+      recordedLanding(takeoff, landing).lengthened &&
+      `It lasted ${Math.round((landing - takeoff) / 1000)} s and is recorded as 1 minute.`,
+    later.length > 0 &&
+      `The recording holds ${counted(later.length, 'more flight')}. Save this one first.`,
+  ].filter((note) => note !== false);
+}
+
+function SignalAge({ heardAt }: { heardAt: number }) {
+  const { device, backend } = useSpace();
+  const correction = backend.now() - device.now();
+  const seconds = useClock((now) => Math.max(0, Math.round((now - heardAt - correction) / 1000)));
+  return (
+    <Text as="secondary" ink={seconds > SILENT_AFTER_SECONDS ? 'caution' : undefined}>
+      Last reading {seconds < 120 ? `${seconds} s` : `${Math.floor(seconds / 60)} min`} ago
+    </Text>
+  );
+}
+
+function Instruments({ recording: { latest, current: flight } }: { recording: Recording }) {
+  const until = flight?.landing ?? latest?.time;
+  return (
+    <Figures
+      figures={[
+        {
+          label: 'km/h',
+          value: latest?.speed === undefined ? '–' : Math.round(latest.speed * KMH_PER_MS),
+        },
+        { label: 'GPS height', value: heightText(latest?.height) },
+        { label: 'Flight time', value: stopwatch(flight && until ? until - flight.takeoff : 0) },
+      ]}
+    />
+  );
+}
+
+function LivePanel() {
+  const owner = ownerOf(useSpace());
+  const recorder = useRecorder();
+  const recording = useRecording((whole) => whole);
+  const trouble = useStore(recorder.store, (state) => state.trouble);
+  if (!recording) return null;
+  const { running, heardAt, flights, current, entry } = recording;
+
+  async function discard() {
+    const { undo } = await recorder.moveOn(owner, entry);
+    say({ text: 'Recording discarded', undo });
+  }
+  return (
+    <>
+      {running && <Instruments recording={recording} />}
+      <Section>
+        <Inline spread>
+          <Text as="strong" ink={current?.landing ? 'go' : 'info'} role="status">
+            {phaseOf(recording)}
+          </Text>
+          {running && heardAt !== undefined && <SignalAge heardAt={heardAt} />}
+        </Inline>
+        <FieldError>{trouble && TROUBLES[trouble]}</FieldError>
+        {trouble === 'gps_failed' && <Button label="Try again" onPress={recorder.resume} />}
+        {notesOn(recording).map((note) => (
+          <Text key={note} as="secondary">
+            {note}
+          </Text>
+        ))}
+        {(!running || !!flights[0]?.landing) && (
+          <Button look="danger" icon="trash-2" label="Discard recording" onPress={discard} />
+        )}
+      </Section>
+    </>
+  );
+}
+
+/** Flight entry's GPS toggle, and under it what the recording shows. */
+export function GpsSection({ tracing: { canRecord, isRecorded, record } }: { tracing: Tracing }) {
+  const owner = ownerOf(useSpace());
+  const recorder = useRecorder();
+  const isDenied = useGpsAccess() === 'denied';
+  const on = !!useRecording(({ running }) => running) && isRecorded;
+  const isTaken = !!useRecording(() => true) && !isRecorded;
+  if (!canRecord) return null;
+
+  const whileOn = recorder.gps.worksInBackground
+    ? 'You can lock the phone and put it away'
+    : 'Keep this page open and the screen on';
+  const whileOff = isTaken ? 'In use for another flight' : 'Fills in both times for you';
+  return (
+    <>
+      <Toggle
+        icon="navigation"
+        title="Record by GPS"
+        detail={isDenied ? ACCESS_OFF : on ? whileOn : whileOff}
+        on={on}
+        disabled={!on && (isDenied || isTaken)}
+        onChange={(wanted) => (wanted ? record() : recorder.stop(owner))}
+      />
+      {isRecorded && <LivePanel />}
+    </>
+  );
+}
