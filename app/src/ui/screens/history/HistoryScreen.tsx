@@ -12,8 +12,7 @@ import { changesBetween, eventTitle, senderText } from './historyWords.ts';
 function EventSection({ event, table }: { event: HistoryEvent; table: Table }) {
   const club = useClub();
   const { kind, before, after } = event;
-  const summary = !before && describeRecord(club, after);
-  const summaryText = summary && [summary.title, summary.detail].filter(Boolean).join('\n');
+  const { title, detail } = describeRecord(club, after);
   return (
     <Section>
       <Stack gap="none">
@@ -22,8 +21,8 @@ function EventSection({ event, table }: { event: HistoryEvent; table: Table }) {
         </Text>
         <Text as="secondary">{senderText(club, event)}</Text>
       </Stack>
-      {summaryText ? (
-        <Text selectable>{summaryText}</Text>
+      {!before ? (
+        <Text selectable>{`${title}\n${detail}`.trim()}</Text>
       ) : (
         changesBetween(club, before, after).map(({ label, from, to }) => (
           <Stack key={label} gap="none">

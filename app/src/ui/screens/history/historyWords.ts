@@ -51,6 +51,7 @@ function valueText(club: ClubView, field: string, value: unknown): string {
   if (Array.isArray(value)) return value.map((each) => valueText(club, field, each)).join(', ');
   if (field.endsWith('grade')) return GRADE_LOOKS[value as Row<'grades'>['grade']].name;
   const text = String(value);
+  if (field === 'state' || field === 'launch') return capitalised(text);
   if (field === 'aircraft_id') return club.rows.find('aircraft', text)?.registration ?? 'Unknown';
   if (/_(ids?|by)$/.test(field)) return club.nameOf(text);
   return field.endsWith('_at') ? momentText(club, text) : text;
