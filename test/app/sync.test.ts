@@ -231,3 +231,14 @@ test('copies of sent writes are kept for two weeks', async () => {
   }
   expect(copies).toEqual([1, 2, 2]);
 });
+
+test('a launch whose pull broke off does not hide the landing that follows it', async () => {
+  device.transport = (request) =>
+    request.json ? backend.transport(request) : Promise.reject(new Error('Timed out'));
+  await log({ landing_at: null });
+  await wait();
+  device.transport = backend.transport;
+  await space().save(editing('flights', (await shownFlights())[0], { landing_at: toIso(NOW) }));
+  await wait();
+  expect(await shownFlights()).toMatchObject([{ duration_min: 60 }]);
+});

@@ -1,12 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import getPort from 'get-port';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { ApiUser } from '../../dev/apiUser.ts';
 import { Inbox } from '../../dev/inbox.ts';
 import { SAMPLE_PASSWORD } from '../../dev/logins.ts';
 import { createDatabase, databaseUrl, dropDatabase, runOnce } from '../../dev/postgres.ts';
+import { launchServer } from '../../dev/serverProcess.ts';
 import { makeClub } from '../support/testClub.ts';
 import { newDatabaseName } from '../support/testSite.ts';
 
@@ -18,25 +16,8 @@ const sql = (text, values?) => runOnce(databaseUrl(database), text, values);
 const eventually = (check) => vi.waitFor(check, { timeout: 50_000 });
 let smtp, first, second, club;
 
-async function launch(settings = {}) {
-  const PORT = await getPort({ host: '127.0.0.1' });
-  const url = `http://127.0.0.1:${PORT}`;
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
-    env: {
-      ...process.env,
-      DATABASE_URL: databaseUrl(database),
-      PUBLIC_URL: url,
-      SMTP_URL: smtp.smtpUrl,
-      MAIL_FROM: 'club@club.example',
-      PORT,
-      ...settings,
-    },
-  });
-  const server = { url, inbox, child, output: '', ended: once(child, 'close') };
-  for (const stream of [child.stdout, child.stderr])
-    stream.on('data', (text) => (server.output += text));
-  return server;
-}
+const launch = async (settings = {}) =>
+  Object.assign(await launchServer(database, { SMTP_URL: smtp.smtpUrl, ...settings }), { inbox });
 
 const through = (site, user) => Object.assign(new ApiUser(site, user.email), user, { site });
 
@@ -69,7 +50,7 @@ beforeAll(async () => {
   await createDatabase(database);
   smtp = await inbox.listen();
   [first, second] = await Promise.all([launch(), launch()]);
-  for (const { url } of [first, second]) await eventually(() => fetch(`${url}/health`));
+  await Promise.all([first.ready(), second.ready()]);
 });
 afterAll(async () => {
   for (const { child } of [first, second]) child.kill('SIGKILL');

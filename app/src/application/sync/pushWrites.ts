@@ -48,36 +48,38 @@ function problemWith(item: PushItem, result: PushResult | undefined): Problem | 
 }
 
 /**
- * Sends the waiting writes in order, and parks those that did not get through. It returns the others
- * and adds their ids to `accepted`. They stay in the outbox until a pull has brought their rows.
+ * Sends the waiting writes in order, parks those that the server turns down, and returns the others.
+ * They stay in the outbox until a pull has brought their rows.
  */
-export async function pushWrites(space: ClubSpace, accepted: Set<string>): Promise<OutboxItem[]> {
+export async function pushWrites(space: ClubSpace): Promise<OutboxItem[]> {
   const { outbox } = space;
-  const unsent = outbox.waiting.filter((item) => !accepted.has(item.id));
-  const queue = [...unsent];
+  const queue = [...outbox.waiting];
+  const taken: OutboxItem[] = [];
   while (queue.length > 0) {
     const items = nextBatch(queue);
-    queue.splice(0, items.length);
-    const { results } = await space
-      .call<PushAnswer>({ method: 'POST', path: '/push', json: { items } })
-      .catch(async (error: unknown) => {
-        // The rest only wait behind the first, so a long queue is not rewritten at every try.
-        await ignoreFailure(
-          outbox.update(
-            items.slice(0, 1).map(({ id }) => id),
-            (item) => ({ ...item, attempts: item.attempts + 1 }),
-          ),
-        );
-        throw error;
-      });
+    let answer: PushAnswer;
+    try {
+      answer = await space.call({ method: 'POST', path: '/push', json: { items } });
+    } catch (error) {
+      // The rest only wait behind the first, so a long queue is not rewritten at every try.
+      await ignoreFailure(
+        outbox.update(
+          items.slice(0, 1).map(({ id }) => id),
+          (item) => ({ ...item, attempts: item.attempts + 1 }),
+        ),
+      );
+      // What got through is settled first, so that a weak signal still makes headway.
+      if (taken.length > 0) break;
+      throw error;
+    }
 
     const problems = new Map<string, Problem>();
-    items.forEach((item, index) => {
-      const problem = problemWith(item, results[index]);
+    queue.splice(0, items.length).forEach((item, index) => {
+      const problem = problemWith(item, answer.results[index]);
       if (problem) problems.set(item.id, problem);
-      else accepted.add(item.id);
+      else taken.push(item);
     });
     await outbox.update(problems.keys(), (item) => ({ ...item, problem: problems.get(item.id) }));
   }
-  return unsent.filter((item) => accepted.has(item.id));
+  return taken;
 }

@@ -26,8 +26,6 @@ export interface SyncState {
 /** Runs one pass at a time (push, pull, then tracks and audio) and decides when the next is due. */
 export class SyncLoop {
   readonly store = createStore<SyncState>(() => ({}));
-  /** Items that the server has taken. Forgetting them only means sending them again, which is harmless. */
-  private readonly accepted = new Set<string>();
   private hasServerSummaries = false;
   private isWatched = true;
   private failures = 0;
@@ -89,16 +87,14 @@ export class SyncLoop {
   }
 
   private async exchange(): Promise<void> {
-    const { space, accepted } = this;
+    const { space } = this;
     await space.cache.catchUp();
-    const taken = await pushWrites(space, accepted);
+    const taken = await pushWrites(space);
     const { position } = space.cache;
     const pull = () => pullRows(space, (progress) => this.store.setState({ progress }));
     await pull();
     // A cache that was closed meanwhile has filed nothing, so the items must stay.
     if (!space.cache.isOpen) return;
-    // What a broken-off pass got through is sent once more: the database may have been restored since.
-    accepted.clear();
     if (taken.length > 0) {
       await ignoreFailure(keepSentWrites(space, taken));
       await space.outbox.remove(taken.map(({ id }) => id));
