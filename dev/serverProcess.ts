@@ -5,10 +5,22 @@ import getPort from 'get-port';
 import { databaseUrl } from './postgres.ts';
 
 /** A server as its own process on a free port: the production entry, unless another is named. */
-export async function launchServer(database: string, settings: Record<string, string>, entry = 'server/src/main.ts') {
+export async function launchServer(
+  database: string,
+  settings: Record<string, string>,
+  entry = 'server/src/main.ts',
+) {
   const port = await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
-  const env = { ...process.env, DATABASE_URL: databaseUrl(database), PUBLIC_URL: url, MAIL_FROM: 'club@club.example', HOST: '127.0.0.1', PORT: String(port), ...settings };
+  const env = {
+    ...process.env,
+    DATABASE_URL: databaseUrl(database),
+    PUBLIC_URL: url,
+    MAIL_FROM: 'club@club.example',
+    HOST: '127.0.0.1',
+    PORT: String(port),
+    ...settings,
+  };
   const child = spawn(process.execPath, ['--import', 'tsx', entry], { env });
   const server = {
     url,
@@ -22,6 +34,7 @@ export async function launchServer(database: string, settings: Record<string, st
       }
     },
   };
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (server.output += text));
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (text) => (server.output += text));
   return server;
 }

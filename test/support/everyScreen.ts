@@ -8,6 +8,7 @@ export const EVERY_SCREEN = [
   ['students/:studentId/comments/:commentId', 'head', 'Delete comment'],
   ['students/:studentId/exercises/:exerciseId', 'head', 'Grades, latest first'],
   ['students/:studentId/earlier-experience', 'head', 'From the old logbook'],
+  ['recordings', 'head', 'Nothing to review'],
   ['new-flight', 'head', 'Save as in the air'],
   ['pilots/:pilotId/flights', 'head', 'By role and aircraft'],
   ['pilots/:pilotId/flights/:flightId', 'head', 'Grades and comment'],

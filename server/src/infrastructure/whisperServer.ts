@@ -4,7 +4,7 @@ import { UnreadableAudio, type Transcribe } from '../application/ports.ts';
 
 const USUAL_PATH = '/v1/audio/transcriptions';
 const TIMEOUT_MS = 240_000;
-const LONGEST_ANSWER_BYTES = 64 * 1024;
+const LONGEST_ANSWER_BYTES = 512 * 1024;
 
 // All are sent every time: whisper.cpp 1.8 carries a failed request's fields into the next.
 const FIELDS = {

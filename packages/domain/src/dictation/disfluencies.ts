@@ -1,5 +1,5 @@
 import type { Language } from './language.ts';
-import type { Word } from './words.ts';
+import { isVital, type Word } from './words.ts';
 
 // Each function takes one sentence. In doubt a word stays: a stray "like" costs less than a lost "not".
 
@@ -7,9 +7,6 @@ const LONGEST_FALSE_START = 4;
 const PAUSE = /^(,|\.{2,}|…| ?[-–—]+)$/;
 
 const keysOf = (words: Word[]) => words.map(({ key }) => key).join(' ');
-
-const isVital = ({ key }: Word, { vital, numbers }: Language) =>
-  /\d/.test(key) || key.split('-').some((part) => vital.includes(part) || numbers.includes(part));
 
 /** "The, um, approach" needs neither comma; "too fast, um, but safe" needs one. */
 function closeGap(previous: Word, removed: Word, language: Language): Word {
@@ -55,10 +52,24 @@ function isFalseStart(first: Word[], again: Word[], opens: boolean, language: La
   return !last.after && !mayDouble;
 }
 
+/** "B-b-brakes" and "the-the", but not "re-release" or "so-so". */
+function withoutStammer(word: Word, language: Language): Word {
+  const starts = word.key.split('-');
+  const key = starts.pop() ?? '';
+  const isStammer =
+    starts.length > 0 &&
+    starts.every((start) => key.startsWith(start)) &&
+    ((starts.length > 1 && key.length > 1) ||
+      [...language.leadIns, ...language.subjects].includes(key));
+  return isStammer && !isVital(word, language)
+    ? { ...word, key, text: word.text.slice(-key.length) }
+    : word;
+}
+
 export function withoutStutters(sentence: Word[], language: Language): Word[] {
   const kept: Word[] = [];
   for (const word of sentence) {
-    kept.push(word);
+    kept.push(withoutStammer(word, language));
     for (let length = 1; length <= LONGEST_FALSE_START && 2 * length <= kept.length; length++) {
       const start = kept.length - 2 * length;
       if (isFalseStart(kept.slice(start, -length), kept.slice(-length), start === 0, language)) {

@@ -1,7 +1,7 @@
 import { spelling, SPELLING_ALPHABET, wordList, type Language } from './language.ts';
 
 // "Look out" and "round out" are verbs too; only after one of these are they nouns.
-const AS_NOUN = '(?<=\\b(?:the|a|your|his|their|good|poor|nice|smooth|late|early) )';
+const AS_NOUN = '(?<=\\b(?:the|a|your|his|their|good|much better|poor|nice|smooth|late|early) )';
 
 export const ENGLISH: Language = {
   hesitation: /^(u+h*m+|u+h+|er|e+r+m+|a+h+|eh|h+m+|mmm+)$/,
@@ -9,7 +9,8 @@ export const ENGLISH: Language = {
   tags: ['you know', 'basically'],
   opener:
     /^(?:(?:so|well|ok|okay|alright|anyway|basically|like|you know), |(?:ok|okay) (?=so\b))(?!(?:but|not|though|except|apart|done|flown|above|below|clear)\b)/i,
-  firstOpener: /^(?:(?:(?:all )?right|ok|okay),? )?so(?:,|(?= (?:the|that|today|we|you|your)\b)) /i,
+  firstOpener:
+    /^(?:(?:(?:all )?right|ok|okay|yeah),? )?so(?:,|(?= (?:the|that|today|we|you|your)\b)) /i,
   vital: [
     ...wordList(`
       no not never none nothing neither nor without cannot can't don't doesn't didn't won't isn't

@@ -5,11 +5,9 @@ import { LANGUAGES } from './languages.ts';
 import { spokenPart } from './nonSpeech.ts';
 import { toSentences, toText, toWords, type Word } from './words.ts';
 
-const STAMMER = /(?<![\p{L}-])(\p{L}{1,2})-(?:\1-)+(?=\1\p{L})/giu;
-
 function fluent(sentences: Word[][], language: Language): Word[][] {
   return sentences
-    .map((sentence) => toText(withoutFillers(sentence, language)).replace(STAMMER, ''))
+    .map((sentence) => toText(withoutFillers(sentence, language)))
     .filter(Boolean)
     .map((sentence, index) => {
       let text = index === 0 ? sentence.replace(language.firstOpener, '') : sentence;
@@ -24,7 +22,7 @@ const respelt = (sentence: string, spellings: Language['spellings'] = []) =>
 const punctuated = (sentence: string) =>
   sentence
     .replace(/^["“„(¿¡]?\p{Ll}/u, (start) => start.toUpperCase())
-    .replace(/([\p{L}\p{N}%°)])(?:[,;:]| ?[-–—])?$/u, '$1.');
+    .replace(/([\p{L}\p{N}%°][)"”]?)(?:[,;:]| ?[-–—])?$/u, '$1.');
 
 /**
  * A speech engine's transcript as a written comment; empty when nobody spoke. It never drops a
@@ -37,7 +35,7 @@ export function tidyTranscript(
 ): string {
   const language = LANGUAGES[languageCode];
   const codesByKey = new Map(codes.map((code) => [code.toLowerCase().replace(/[ -]/g, ''), code]));
-  const sentences = toSentences(toWords(spokenPart(transcript.normalize())), language);
+  const sentences = toSentences(toWords(spokenPart(transcript.normalize(), language)), language);
   return (language ? fluent(sentences, language) : sentences)
     .map((sentence) => toText(withExerciseCodes(sentence, codesByKey, language)))
     .map((sentence) => punctuated(respelt(sentence, language?.spellings)))

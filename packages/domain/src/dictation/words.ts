@@ -28,6 +28,11 @@ export function toWords(text: string): Word[] {
 export const toText = (words: Word[]): string =>
   words.map(({ before, text, after }) => before + text + after).join(' ');
 
+/** A negation, a direction or a number. */
+export const isVital = ({ key }: Word, language: Language | undefined): boolean =>
+  /\d/.test(key) ||
+  key.split('-').some((part) => language?.vital.includes(part) || language?.numbers.includes(part));
+
 /** Three dots are a pause, "e.g." is an abbreviation, and "3." may be an ordinal. */
 function endsSentence({ key, after }: Word, next: Word, language: Language | undefined): boolean {
   if (/[!?]/.test(after)) return true;

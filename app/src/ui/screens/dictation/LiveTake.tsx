@@ -47,27 +47,27 @@ export function LiveTake({ takeRef, onEnd }: Props) {
   });
 
   const millis = reading?.millis ?? 0;
-  const left = LONGEST_TAKE_MS - millis;
+  const status =
+    millis < LONGEST_TAKE_MS - WARNING_MS
+      ? 'Listening'
+      : `Stops at ${minutesAndSeconds(LONGEST_TAKE_MS)}`;
   return (
     <Stack gap="md">
+      {/* Cancel stands far from the button that stops, for a gloved thumb. */}
       <Inline spread>
-        <Stack gap="none">
-          <Text as="label" ink={reading && 'alert'} role="status">
-            {!reading
-              ? 'Starting…'
-              : left > WARNING_MS
-                ? 'Listening'
-                : `Stops at ${minutesAndSeconds(LONGEST_TAKE_MS)}`}
-          </Text>
-          <Text as="figure" role="timer">
-            {minutesAndSeconds(millis)}
-          </Text>
-        </Stack>
         <Button
           label="Cancel"
           spoken="Cancel dictation"
           onPress={() => takeRef.current?.end('cancelled')}
         />
+        <Stack gap="none">
+          <Text as="label" align="right" ink={reading && 'alert'} role="status">
+            {reading ? status : 'Starting…'}
+          </Text>
+          <Text as="figure" align="right" role="timer">
+            {minutesAndSeconds(millis)}
+          </Text>
+        </Stack>
       </Inline>
       <Meter label="Microphone level" share={reading?.level ?? 0} />
     </Stack>

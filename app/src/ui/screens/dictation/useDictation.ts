@@ -61,10 +61,10 @@ export function useDictation(sheet: GradeSheet, form: Form<WriteUpDraft>) {
     });
   }
 
+  const isSettled = ({ answer, attempts }: Upload) => !!answer || attempts > 0 || offline;
   // While the microphone is live there is no field to fill or open.
   const settled = recordings.find(
-    ({ id, answer, attempts }) =>
-      !live && awaited.current.has(id) && (answer || attempts > 0 || offline),
+    (each) => !live && awaited.current.has(each.id) && isSettled(each),
   );
   const settle = useEffectEvent(() => {
     if (!settled || !awaited.current.delete(settled.id)) return;
@@ -101,6 +101,7 @@ export function useDictation(sheet: GradeSheet, form: Form<WriteUpDraft>) {
     /** Those whose text is not in the comment. */
     recordings,
     accept,
+    isAwaited: (recording: Upload) => awaited.current.has(recording.id) && !isSettled(recording),
 
     toggle() {
       if (live) return takeRef.current?.end();

@@ -41,7 +41,9 @@ function KeptRecording({ recording, dictation }: { recording: Upload; dictation:
         <RecordingStatus recording={recording} />
       )}
       {/* Playing would end a phone's recording. */}
-      {!dictation.live && <RecordingButtons recording={recording} />}
+      {!dictation.live && !dictation.isAwaited(recording) && (
+        <RecordingButtons recording={recording} />
+      )}
     </Section>
   );
 }
