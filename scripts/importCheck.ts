@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readFile, stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { ImportQuestion } from '@yawstring/contract/imports';
@@ -7,8 +8,8 @@ import { newClubRows, RowSet } from '@yawstring/domain';
 import { ImportPlan } from '@yawstring/domain/flightLists/importPlan';
 import { LARGEST_LIST_BYTES, LIST_TOO_LARGE } from '@yawstring/domain/flightLists/limits';
 import { Questions } from '@yawstring/domain/flightLists/questions';
-import { readFlightList, type FlightList } from '@yawstring/domain/flightLists/readFlightList';
-import { listText } from '@yawstring/server/src/application/imports/listText.ts';
+import type { FlightList } from '@yawstring/domain/flightLists/readFlightList';
+import { readListFile } from '@yawstring/server/src/application/imports/listFile.ts';
 
 const USAGE =
   'Usage: npm run -s import:check -- FILE --zone ZONE [--dates day-first|month-first] [--encoding windows-1252]';
@@ -24,7 +25,7 @@ function whyUnread(open: ImportQuestion[]): string | undefined {
 }
 
 /** What importing the list into a new, empty club would do. */
-function importIntoNewClub(list: FlightList, timeZone: string, questions: Questions) {
+async function importIntoNewClub(list: FlightList, timeZone: string, questions: Questions) {
   const now = Date.now();
   const { club, member } = newClubRows(
     { name: '', airfield_icao: 'ZZZZ', lat: 0, lon: 0, display_name: '' },
@@ -38,7 +39,7 @@ function importIntoNewClub(list: FlightList, timeZone: string, questions: Questi
     importId: randomUUID(),
     questions,
   };
-  const plan = new ImportPlan(list, setting);
+  const plan = await ImportPlan.of(list, setting);
   plan.decide(plan.flights, { sameIds: [], nearby: [] });
   const toTheSecond = (instant: string) => instant.replace('.000Z', 'Z');
   return {
@@ -66,8 +67,7 @@ async function check() {
   if ((await stat(path)).size > LARGEST_LIST_BYTES) throw new Error(LIST_TOO_LARGE);
 
   const questions = new Questions(answers);
-  const text = await listText(await readFile(path), answers.encoding, questions);
-  const list = text === undefined ? undefined : readFlightList(text, timeZone, questions);
+  const list = await readListFile(createReadStream(path), answers.encoding, timeZone, questions);
   const unread = whyUnread(questions.all.filter(({ answer }) => answer === null));
   if (!list || unread) throw new Error(unread);
   return importIntoNewClub(list, timeZone, questions);

@@ -17,6 +17,7 @@ import {
   text,
   title,
 } from './fixtures.ts';
+import { checkScreen } from './screenChecks.ts';
 
 async function chooseFile(page, content) {
   const chooser = page.waitForEvent('filechooser');
@@ -66,6 +67,7 @@ test("an imported list reaches a student's logbook, once, and can be undone", as
   );
   await expect(row(page, 'Jörg Müller')).toContainText('New student');
   expect(await club.head.rows('flights')).toEqual([]);
+  await checkScreen(page, 'import preview', 'phone');
   await button(page, 'Import 2 flights').click();
   await expect(panel(page, 'Past imports')).toContainText('2 flights imported');
 

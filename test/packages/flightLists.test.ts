@@ -12,9 +12,14 @@ import { clubInMemory } from '../support/clubInMemory.ts';
 import { sheet, SHEET_HEADINGS } from '../support/files.ts';
 import { holds } from '../support/properties.ts';
 
-function read(text, answers = {}, zone = 'Europe/Berlin') {
+/** The text arrives in pieces, which end anywhere in a row. */
+async function read(text, answers = {}, zone = 'Europe/Berlin') {
   const questions = new Questions(answers);
-  const list = readFlightList(text, zone, questions);
+  const list = await readFlightList(
+    text.match(text.length < 9_999 ? /[^]{1,7}/g : /[^]{1,9999}/g),
+    zone,
+    questions,
+  );
   return {
     ...list,
     questions: questions.all,
@@ -116,17 +121,17 @@ const waysOfSaving = fc.record({
 
 test.each(LISTS)(
   'a $layout list reads the same however it is saved',
-  ({ layout, rows, flights }) => {
-    holds(
-      fc.property(
+  async ({ layout, rows, flights }) => {
+    await holds(
+      fc.asyncProperty(
         waysOfSaving,
-        ({ delimiter, newline, quotes, spaced, reversed, title, respell }) => {
+        async ({ delimiter, newline, quotes, spaced, reversed, title, respell }) => {
           const lines = [...rows, rows[0]].map((row) =>
             (reversed ? row.split(';').reverse() : row.split(';'))
               .map((cell) => Papa.unparse([[cell]], { delimiter, quotes }))
               .join(spaced ? `${delimiter} ` : delimiter),
           );
-          const list = read(respell(title + lines.join(newline)));
+          const list = await read(respell(title + lines.join(newline)));
           expect([list.layout, list.flights.map(brief), list.skipped.length]).toEqual([
             layout,
             flights,
@@ -151,8 +156,8 @@ test.each([
   '19. Juli 2025',
   '45857',
   '2025-07-19T00:00:00',
-])('the date %s is read', (date) =>
-  expect(oneFlight({ date }).flights[0].takeoff_at).toBe('2025-07-19T11:05:00.000Z'),
+])('the date %s is read', async (date) =>
+  expect((await oneFlight({ date })).flights[0].takeoff_at).toBe('2025-07-19T11:05:00.000Z'),
 );
 
 test.each([
@@ -164,8 +169,8 @@ test.each([
   '11:05Z',
   '0.545139',
   '2025-07-19T12:05:00+01:00',
-])('the time %s is read', (takeoff) =>
-  expect(oneFlight({ takeoff }).flights[0].takeoff_at).toBe('2025-07-19T11:05:00.000Z'),
+])('the time %s is read', async (takeoff) =>
+  expect((await oneFlight({ takeoff })).flights[0].takeoff_at).toBe('2025-07-19T11:05:00.000Z'),
 );
 
 test.each([
@@ -175,42 +180,42 @@ test.each([
   { takeoff: '9.5' },
   { takeoff: '0.45' },
   { landing: '#REF!' },
-])('%o is skipped, and quoted in the reason', (cells) =>
-  expect(oneFlight(cells).skipped).toEqual([
+])('%o is skipped, and quoted in the reason', async (cells) =>
+  expect((await oneFlight(cells)).skipped).toEqual([
     { line: 2, reason: expect.stringContaining(Object.values(cells)[0]) },
   ]),
 );
 
-test('a date that could be day/month or month/day is asked, never guessed', () => {
-  expect(oneFlight({ date: '07/06/2025' })).toMatchObject({
+test('a date that could be day/month or month/day is asked, never guessed', async () => {
+  expect(await oneFlight({ date: '07/06/2025' })).toMatchObject({
     flights: [],
     open: [{ key: 'dates' }],
   });
   expect(
-    oneFlight({ date: '07/06/2025' }, { dates: 'month-first' }).flights[0].takeoff_at,
+    (await oneFlight({ date: '07/06/2025' }, { dates: 'month-first' })).flights[0].takeoff_at,
   ).toContain('2025-07-06');
   for (const date of ['06/06/2025', '07.06.2025'])
-    expect(oneFlight({ date }).flights[0].takeoff_at).toContain('2025-06');
+    expect((await oneFlight({ date })).flights[0].takeoff_at).toContain('2025-06');
 });
 
-test('the time zone can be changed', () => {
-  const { key, answer } = oneFlight({}).questions.find(({ kind }) => kind === 'zone');
+test('the time zone can be changed', async () => {
+  const { key, answer } = (await oneFlight({})).questions.find(({ kind }) => kind === 'zone');
   expect(answer).toBe('Europe/Berlin');
-  expect(oneFlight({}, { [key]: 'UTC' }).flights[0].takeoff_at).toContain('T13:05');
+  expect((await oneFlight({}, { [key]: 'UTC' })).flights[0].takeoff_at).toContain('T13:05');
 });
 
-test('a flight may pass midnight UTC, but a slip of the pen is no night flight', () => {
-  const landing = (...given) => oneFlight(...given).flights[0].landing_at;
-  expect(landing({ takeoff: '22:00Z', landing: '03:00Z' }, {}, 'Pacific/Auckland')).toContain(
+test('a flight may pass midnight UTC, but a slip of the pen is no night flight', async () => {
+  const landing = async (...given) => (await oneFlight(...given)).flights[0].landing_at;
+  expect(await landing({ takeoff: '22:00Z', landing: '03:00Z' }, {}, 'Pacific/Auckland')).toContain(
     '07-20T03:00',
   );
-  expect(landing({ takeoff: '12:50', landing: '2:10' })).toContain('07-19T00:10');
+  expect(await landing({ takeoff: '12:50', landing: '2:10' })).toContain('07-19T00:10');
 });
 
-test('unknown columns can be mapped, with or without headings', () => {
+test('unknown columns can be mapped, with or without headings', async () => {
   for (const headings of ['Kiedy;Kto;Czym;Jak;Od;Do\n', '']) {
     const text = `${headings}19.07.2025;Ida Berg;SP-1;winch;10:00;10:05`;
-    const { open, questions } = read(text);
+    const { open, questions } = await read(text);
     expect(open).toHaveLength(5);
     const titles = [
       'Date',
@@ -224,7 +229,7 @@ test('unknown columns can be mapped, with or without headings', () => {
       questions.find(({ subject }) => subject === title).key,
       `${index}`,
     ]);
-    expect(read(text, Object.fromEntries(answers)).flights.map(brief)).toEqual([
+    expect((await read(text, Object.fromEntries(answers))).flights.map(brief)).toEqual([
       'Ida Berg SP-1 winch 2025-07-19T08:00',
     ]);
   }
@@ -233,15 +238,23 @@ test('unknown columns can be mapped, with or without headings', () => {
 test.each([
   'Date;P1;P2;Glider;Launch;Up;Down',
   'Datum;Pilot;Begleiter/FI;Lfz.;S.-Art;Start;Landung',
-])('who instructs is asked under %s', (headings) => {
+])('who instructs is asked under %s', async (headings) => {
   const text = `${headings}\n19.07.2025;Ann Lee;Ida Berg;G-DABC;W;10:00;10:05`;
-  const [{ key }] = read(text).open;
-  expect(read(text, { [key]: 'student' }).flights).toMatchObject([
+  const [{ key }] = (await read(text)).open;
+  expect((await read(text, { [key]: 'student' })).flights).toMatchObject([
     { pilot: 'Ida Berg', instructor: 'Ann Lee' },
   ]);
 });
 
-test('a skipped row is named by its line in the file', () => {
+test('cells with line breaks are read whole, far into a file', async () => {
+  const row = '2025-07-19, Ida Berg, , D-0815, winch, 10:00, 10:05, "said, ""up""\r\nand away"\r';
+  const { flights } = await read(sheet(...Array(80).fill(row)));
+  expect(flights.map(({ line, remarks }) => [line, remarks])).toEqual(
+    Array.from({ length: 80 }, (_, index) => [2 + 2 * index, 'said, "up"\nand away']),
+  );
+});
+
+test('a skipped row is named by its line in the file', async () => {
   const row = '2025-07-19,Ida Berg,,D-0815,winch,10:00,10:05';
   const text = [
     'July',
@@ -254,7 +267,7 @@ test('a skipped row is named by its line in the file', () => {
     `${row},${'x'.repeat(2_001)}`,
     'Total,,,,,,0:20,',
   ];
-  const { flights, skipped } = read(text.join('\r\n'));
+  const { flights, skipped } = await read(text.join('\r\n'));
   expect(flights).toMatchObject([{ line: 4, remarks: 'two\nlines' }]);
   expect(skipped.map(({ line }) => line)).toEqual([7, 8, 9]);
 });
@@ -268,28 +281,31 @@ test.each([
     sheet('2025-07-19,"Ida,,D-1,w,10:00,10:05,', '2025-07-19,Eva,,D-1,w,11:00,11:05,'),
   ],
   ['more than 60,000 rows', sheet('x\n'.repeat(LONGEST_LIST + 1))],
-])('a file is refused: %s', (message, text) => expect(() => read(text)).toThrow(message));
+])(
+  'a file is refused: %s',
+  async (message, text) => await expect(read(text)).rejects.toThrow(message),
+);
 
-test('any flight survives our own export, and no cell is a formula', () => {
+test('any flight survives our own export, and no cell is a formula', async () => {
   const club = clubInMemory(Date.now());
   const columns = flightColumns(club.rows.all('clubs')[0], club.rows);
   const base = club.flight();
   const texts = fc
     .string({ unit: fc.constantFrom(...'=+-@\'",;\n Ł1a') })
     .map((text) => text.trim());
-  holds(
-    fc.property(
+  await holds(
+    fc.asyncProperty(
       fc.integer({ min: 1e9, max: 17e8 }),
       fc.integer({ min: 60, max: 50_400 }),
       texts,
-      (second, length, remarks) => {
+      async (second, length, remarks) => {
         const flight = {
           takeoff_at: toIso(second * 1000),
           landing_at: toIso((second + length) * 1000),
           remarks,
         };
         const csv = csvHeadings(columns) + csvRows(columns, [{ ...base, ...flight }]);
-        expect(read(csv).flights).toMatchObject([flight]);
+        expect((await read(csv)).flights).toMatchObject([flight]);
         expect(
           Papa.parse(csv, { delimiter: ',' })
             .data.flat()

@@ -1,4 +1,4 @@
-import type { Club, Flight, Row, Table } from '@yawstring/contract';
+import type { Club, Flight, Payload, PushItem, Row, Table } from '@yawstring/contract';
 import type { ImportAnswers, ImportQuestion, ShownFlight } from '@yawstring/contract/imports';
 import { clubDate, HOUR_MS, toIso, toMillis } from '@yawstring/format';
 import { derivedId } from '../club/derivedIds.ts';
@@ -10,6 +10,7 @@ import { decideWrite } from '../writes/decideWrite.ts';
 import { referencesOf } from '../writes/references.ts';
 import { RowSet } from '../writes/rowSet.ts';
 import { keyOf, oncePerText } from './cells.ts';
+import { eachWithPauses } from './pauses.ts';
 import type { Questions } from './questions.ts';
 import type { FlightList, Skipped } from './readFlightList.ts';
 import { aircraftRecogniser, personRecogniser, type Recognised } from './recognise.ts';
@@ -38,6 +39,13 @@ interface Setting extends WriteContext {
   questions: Questions;
 }
 
+const upsert = <T extends Table>(table: T, payload: Payload<T>): PushItem<T> => ({
+  id: payload.id,
+  table,
+  op: 'upsert',
+  payload,
+});
+
 /** An undo clears `import_id`. A flight that somebody deleted keeps it, and must stay deleted. */
 const wasUndone = (flight: Flight) => flight.deleted && flight.import_id === null;
 
@@ -49,11 +57,19 @@ export class ImportPlan {
   /** By pilot and takeoff, so that each pilot's record changes in as few steps as can be. */
   readonly flights: PlannedFlight[] = [];
   private readonly newcomers = new Map<string, { question: ImportQuestion; used: boolean }>();
+  private readonly stamp: string;
   private readonly dayIds: Map<string, string>;
   private readonly placeOf: (written: string) => string | null;
 
   /** The setting's rows are the club's members, aircraft and flight days. */
-  constructor(
+  static async of(list: FlightList, setting: Setting): Promise<ImportPlan> {
+    const plan = new ImportPlan(list, setting);
+    await plan.identify(list.flights);
+    plan.flights.sort((a, b) => compareText(a.pilot_id, b.pilot_id));
+    return plan;
+  }
+
+  private constructor(
     list: FlightList,
     private readonly setting: Setting,
   ) {
@@ -62,11 +78,8 @@ export class ImportPlan {
     this.dayIds = new Map(days.map((day) => [day.date, day.id]));
     const home = ['', NO_ICAO_CODE, club.airfield_icao, club.name].map(keyOf);
     this.placeOf = oncePerText((place) => (home.includes(keyOf(place)) ? null : place));
+    this.stamp = toIso(setting.now);
     this.skipped = [...list.skipped];
-    this.identify(list.flights);
-    this.flights.sort(
-      (a, b) => compareText(a.pilot_id, b.pilot_id) || compareText(a.takeoff_at, b.takeoff_at),
-    );
   }
 
   /** A run of circuits stays in one batch, where its flights compete for the logged ones. */
@@ -108,7 +121,7 @@ export class ImportPlan {
         this.alreadyLogged++;
         continue;
       }
-      const verdict = decideWrite(this.write('flights', this.fieldsOf(flight)), context);
+      const verdict = decideWrite(upsert('flights', this.payloadOf(flight)), context);
       if (verdict.status === 'refused') this.skip(flight.listed, verdict.problems[0].message);
       else if (verdict.status === 'superseded') this.alreadyLogged++;
       else {
@@ -146,7 +159,7 @@ export class ImportPlan {
     };
   }
 
-  private identify(flights: ListedFlight[]): void {
+  private identify(flights: ListedFlight[]): Promise<void> {
     const { rows, questions } = this.setting;
     const person = personRecogniser(flights, rows, questions);
     const aircraft = aircraftRecogniser(flights, rows, questions);
@@ -154,7 +167,8 @@ export class ImportPlan {
     const lines = new Map<string, number>();
 
     // Oldest first, so that a newcomer joins on the day of their first flight.
-    for (const listed of [...flights].sort((a, b) => compareText(a.takeoff_at, b.takeoff_at))) {
+    const inOrder = [...flights].sort((a, b) => compareText(a.takeoff_at, b.takeoff_at));
+    return eachWithPauses(inOrder, (listed) => {
       const { takeoff_at, landing_at } = listed;
       let reason: string | undefined;
       const idOf = (found: Recognised) => {
@@ -170,10 +184,7 @@ export class ImportPlan {
       // The same row always makes the same flight, however that flight is corrected later.
       const id = derivedId('listed flight', pilot_id, aircraft_id, takeoff_at, landing_at);
       if (lines.has(id)) reason ??= `The same flight as on line ${lines.get(id)}.`;
-      if (reason) {
-        this.skip(listed, reason);
-        continue;
-      }
+      if (reason) return this.skip(listed, reason);
       lines.set(id, listed.line);
       this.flights.push({
         id,
@@ -185,7 +196,7 @@ export class ImportPlan {
         landing_at,
         listed,
       });
-    }
+    });
   }
 
   private welcome(
@@ -198,8 +209,9 @@ export class ImportPlan {
     const used = rows.find(table, id) !== undefined;
     if (!this.newcomers.has(id)) this.newcomers.set(id, { question, used });
     if (!used) {
-      const row = { ...fields, id, ...(table === 'members' && { joined_at: firstFlight }) };
-      rows.put(table, applyPayload(this.write<Table>(table, row), undefined, actor) as never);
+      const joining = table === 'members' && { joined_at: firstFlight };
+      const payload = { ...fields, ...joining, id, updated_at: this.stamp };
+      rows.put<Table>(table, applyPayload(upsert<Table>(table, payload), undefined, actor));
     }
     return id;
   }
@@ -214,10 +226,11 @@ export class ImportPlan {
     }
   }
 
-  private fieldsOf({ listed, ...planned }: PlannedFlight): Partial<Flight> & { id: string } {
+  private payloadOf(flight: PlannedFlight): Payload<'flights'> {
+    const { listed, ...ids } = flight;
     const { club, importId } = this.setting;
     return {
-      ...planned,
+      updated_at: this.stamp,
       deleted: false,
       day_id: this.dayIds.get(clubDate(listed.takeoff_at, club.time_zone)) ?? null,
       guest_name: listed.guest,
@@ -225,12 +238,8 @@ export class ImportPlan {
       place: this.placeOf(listed.place),
       remarks: listed.remarks,
       import_id: importId,
+      ...ids,
     };
-  }
-
-  private write<T extends Table>(table: T, fields: Partial<Row<T>> & { id: string }) {
-    const payload = { ...fields, updated_at: toIso(this.setting.now) };
-    return { id: fields.id, table, op: 'upsert' as const, payload };
   }
 
   private skip({ line }: ListedFlight, reason: string): void {

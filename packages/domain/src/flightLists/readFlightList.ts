@@ -2,9 +2,10 @@ import { isAmong, isYes, keyOf, oncePerText, tidied } from './cells.ts';
 import { chooseColumns, type Columns } from './columns.ts';
 import { withoutFormulaGuard } from './csv.ts';
 import { INSTRUCTOR_HEADINGS, type Field } from './layouts.ts';
+import { eachWithPauses } from './pauses.ts';
 import type { Questions } from './questions.ts';
 import { rowReader, type ListedFlight, type ListRow } from './rowReader.ts';
-import { findTable, headingKey, type Table } from './table.ts';
+import { findTable, headingKey, type FileText, type Table } from './table.ts';
 import { dateReader } from './writtenDates.ts';
 
 export interface Skipped {
@@ -31,16 +32,22 @@ const isFurniture = (row: ListRow, pilotHeading: string) =>
   !/\d/.test(`${row.date}${row.takeoff}`) &&
   (!row.pilot || !row.registration || row.pilot === pilotHeading);
 
-function readRows({ layout, headings, eachRow }: Table, columns: Columns, skipped: Skipped[]) {
+async function readRows(
+  { layout, headings, eachRow }: Table,
+  columns: Columns,
+  skipped: Skipped[],
+) {
   const fields = Object.entries(columns) as [Field, number][];
   const flags = headings.flatMap((heading, index) =>
     isAmong(headingKey(heading), layout.lessonFlags) ? index : [],
   );
   const textOf = oncePerText(layout.verbatim ? withoutFormulaGuard : tidied);
-  const remarksOf = layout.verbatim ? withoutFormulaGuard : remarksIn;
+  // A cell is a view of its piece of the file, and a copy lets that piece go.
+  const remarksOf = (cell: string) =>
+    cell && structuredClone(layout.verbatim ? withoutFormulaGuard(cell) : remarksIn(cell));
   const saysYes = oncePerText(isYes);
   const rows: ListRow[] = [];
-  eachRow((cells, line) => {
+  await eachRow((cells, line) => {
     const row: ListRow = { line, isLesson: flags.some((index) => saysYes(cells[index] ?? '')) };
     for (const [field, index] of fields)
       row[field] = (field === 'remarks' ? remarksOf : textOf)(cells[index] ?? '');
@@ -76,15 +83,19 @@ function chooseZone(table: Table, columns: Columns, clubZone: string, questions:
 }
 
 /** Reads a flight list in any known layout, for a club whose clocks follow `clubZone`. */
-export function readFlightList(text: string, clubZone: string, questions: Questions): FlightList {
-  const table = findTable(text);
+export async function readFlightList(
+  text: FileText,
+  clubZone: string,
+  questions: Questions,
+): Promise<FlightList> {
+  const table = await findTable(text);
   const { layout, headings } = table;
   const nothingYet = { layout: layout.name, flights: [], skipped: [] };
   const columns = chooseColumns(table, questions);
   if (!columns) return nothingYet;
 
   const skipped: Skipped[] = [];
-  const rows = readRows(table, columns, skipped);
+  const rows = await readRows(table, columns, skipped);
   const zone = chooseZone(table, columns, clubZone, questions);
   const dateOf = dateReader(new Set(rows.map((row) => row.date ?? '')), questions);
   if (!dateOf) return nothingYet;
@@ -101,10 +112,10 @@ export function readFlightList(text: string, clubZone: string, questions: Questi
     hasPurposes: 'purpose' in columns,
   });
   const flights: ListedFlight[] = [];
-  for (const row of rows) {
+  await eachWithPauses(rows, (row) => {
     const result = read(row);
     if (typeof result === 'string') skipped.push({ line: row.line, reason: result });
     else flights.push(result);
-  }
+  });
   return { layout: layout.name, flights, skipped };
 }

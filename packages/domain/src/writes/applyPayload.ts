@@ -131,7 +131,7 @@ export const withDerivedFields = <T extends Table>(
   table: T,
   row: Row<T>,
   before: Row<T> | undefined,
-): Row<T> => ({ ...row, ...shapes[table].derive?.(row, before) });
+): Row<T> => Object.assign({}, row, shapes[table].derive?.(row, before));
 
 /** The fields that this payload would need to make a new row. */
 export const missingFields = <T extends Table>({ table, payload }: PushItem<T>): string[] =>
@@ -155,13 +155,12 @@ export function applyPayload<T extends Table>(
   const { id, updated_at } = item.payload;
   const before = startsAfresh(item, stored) ? undefined : stored;
   const base = before ?? { deleted: false, ...shape.defaults(updated_at, author) };
-  const row = {
-    ...base,
-    ...(item.op === 'delete' ? { deleted: true } : item.payload),
+  // Node 20 builds a new hidden class each time a spread copy gains fields, which is far slower.
+  const row = Object.assign({}, base, item.op === 'delete' ? { deleted: true } : item.payload, {
     id,
     updated_at,
     club_id: author.club_id,
-  } as Row<T>;
+  }) as Row<T>;
   for (const field of [...(shape.owned ?? []), ...((before && shape.setOnce) ?? [])]) {
     row[field] = (base as Row<T>)[field];
   }

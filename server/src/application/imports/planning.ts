@@ -1,5 +1,4 @@
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
+import { createGunzip } from 'node:zlib';
 import type { Member } from '@yawstring/contract';
 import type { ImportAnswers } from '@yawstring/contract/imports';
 import { RowSet } from '@yawstring/domain';
@@ -10,13 +9,12 @@ import {
 } from '@yawstring/domain/flightLists/importPlan';
 import { UnreadableList } from '@yawstring/domain/flightLists/limits';
 import { Questions } from '@yawstring/domain/flightLists/questions';
-import { readFlightList } from '@yawstring/domain/flightLists/readFlightList';
 import { selectByIds } from '../../infrastructure/postgres/bulk.ts';
 import type { Sql } from '../../infrastructure/postgres/database.ts';
 import { selectFlightsAround, selectImport } from '../../infrastructure/postgres/imports.ts';
 import { selectClub, selectTables } from '../../infrastructure/postgres/records.ts';
 import { Refusal } from '../refusal.ts';
-import { listText } from './listText.ts';
+import { readListFile } from './listFile.ts';
 
 let queue: Promise<unknown> = Promise.resolve();
 
@@ -43,10 +41,15 @@ export async function planImport(sql: Sql, head: Member, importId: string, answe
     await selectTables(sql, clubId, { members: 'true', aircraft: 'true', flight_days: 'true' }),
   );
   const questions = new Questions(answers, club.import_answers);
-  const text = await listText(await promisify(gunzip)(gzipped), answers.encoding, questions);
-  const list = text === undefined ? undefined : readFlightList(text, club.time_zone, questions);
+  const bytes = createGunzip().end(gzipped);
+  const list = await readListFile(bytes, answers.encoding, club.time_zone, questions);
   const setting = { club, actor: head, now: Date.now(), rows, importId, questions };
-  return { questions, rows, layout: list?.layout, plan: list && new ImportPlan(list, setting) };
+  return {
+    questions,
+    rows,
+    layout: list?.layout,
+    plan: list && (await ImportPlan.of(list, setting)),
+  };
 }
 
 export async function heldFor(sql: Sql, clubId: string, batch: PlannedFlight[]): Promise<Held> {

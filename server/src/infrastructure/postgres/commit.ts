@@ -40,7 +40,7 @@ export async function commit(
 
   for (const table of TABLES)
     step(
-      rows.all(table).map((row) => ({ ...row, first_stamp: nextStamp, stamp: nextStamp++ })),
+      rows.all(table).map((row) => ({ first_stamp: nextStamp, stamp: nextStamp++, ...row })),
       (json) => upsert(table, json),
     );
   step(
