@@ -15,6 +15,7 @@ function readCsv(bytes: Uint8Array): Reading[] {
     new TextDecoder().decode(bytes),
     {
       header: true,
+      newline: '\n',
       skipEmptyLines: 'greedy',
       transformHeader: (name) => name.trim().toLowerCase(),
       transform: (cell) => cell.trim(),

@@ -3,6 +3,7 @@ import { SHORTEST_FLIGHT_MS } from '../flights/flightTimes.ts';
 import {
   cameToRest,
   endOfRoll,
+  isJitter,
   isOnField,
   LANDING_SECONDS,
   looksLanded,
@@ -44,7 +45,7 @@ class Streak {
   samples: Moving[] = [];
   private millis = 0;
 
-  constructor(private readonly passes: (speed: number) => boolean) {}
+  constructor(private readonly passes: (sample: Moving, streak: Moving[]) => boolean) {}
 
   hasLasted(seconds: number): boolean {
     return this.millis >= seconds * 1000;
@@ -53,7 +54,7 @@ class Streak {
   add(sample: Moving, previous: Sample | undefined): void {
     const last = this.samples.at(-1);
     const from = sample.averagedFrom ?? sample.time;
-    const passes = this.passes(sample.speed);
+    const passes = this.passes(sample, this.samples);
     if (passes && last && from - last.time <= LONGEST_SILENCE_MS) {
       this.samples.push(sample);
       this.millis += sample.time - (previous ?? last).time;
@@ -71,8 +72,10 @@ export class Detector {
   latest: Sample | undefined;
   private readonly points: TrackPoint[] = [];
   private readonly sieve = new Sieve();
-  private readonly fast = new Streak((speed) => speed > FLYING_SPEED);
-  private readonly slow = new Streak((speed) => speed < LANDED_SPEED);
+  private readonly fast = new Streak(({ speed }) => speed > FLYING_SPEED);
+  private readonly slow = new Streak(
+    (sample, slow) => sample.speed < LANDED_SPEED || isJitter(sample, slow),
+  );
   /** Since the last takeoff or landing. */
   private recent: Moving[] = [];
   private field: Field = {};

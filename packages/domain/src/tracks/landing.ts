@@ -36,6 +36,8 @@ const isLevel = (a: number | undefined, b: number | undefined, metres = HEIGHT_D
 const allAgree = <Value>(values: Value[], agree: (a: Value, b: Value) => boolean) =>
   values.every((a) => values.every((b) => agree(a, b)));
 
+const staysLevel = (samples: Moving[]) => allAgree(thirds(samples).map(heightOf), isLevel);
+
 export function isOnField(samples: Moving[], field: Field): boolean {
   const height = heightOf(samples);
   return (
@@ -57,14 +59,22 @@ const standsStill = (samples: Moving[]) =>
  * level, but it never stops wandering. Only on its own field may it be moving, pushed off the runway.
  */
 export const looksLanded = (slow: Moving[], field: Field): boolean =>
-  allAgree(thirds(slow).map(heightOf), (a, b) => isLevel(a, b)) &&
-  (isOnField(slow, field) || standsStill(slow));
+  staysLevel(slow) && (isOnField(slow, field) || standsStill(slow));
 
 /** For a recording that ends before a landing is proved: a stop is then enough. */
 export function cameToRest(slow: Moving[], field: Field): boolean {
   const stop = slow.findIndex(({ speed }) => speed < STANDING_SPEED);
-  return slow.length > 0 && looksLanded(lastSeconds(slow.slice(stop), LANDING_SECONDS), field);
+  const rest = lastSeconds(slow.slice(stop), LANDING_SECONDS);
+  // So few positions cannot be averaged, and the speed since the stop must do.
+  const hasJustStopped =
+    rest[0] === slow[stop] && (median(rest.map(({ speed }) => speed)) ?? 0) < STANDING_SPEED;
+  return rest.length > 0 && ((hasJustStopped && staysLevel(rest)) || looksLanded(rest, field));
 }
+
+/** A jittering position can look quick from one second to the next, but it stays on the spot. */
+export const isJitter = ({ averagedFrom, position }: Moving, slow: Moving[]): boolean =>
+  averagedFrom !== undefined &&
+  (metresApart(position, centreOf(lastSeconds(slow, 10))) ?? Infinity) < SAME_SPOT_M;
 
 /** Goes back from the samples that proved the landing to the end of the ground roll. */
 export function endOfRoll(recent: Moving[], slow: Moving[], last: Moving): number {
