@@ -18,7 +18,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|uuid))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|metar-taf-parser|suncalc|uuid))',
     '/node_modules/@react-native/babel-preset/',
   ],
 });
