@@ -3,61 +3,48 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-
-import type { Member } from '@yawstring/contract';
-import type { ComponentType } from 'react';
-import type { TrackRoutes } from '../screens/tracks/routes.ts';
-import type { FileRoutes } from '../screens/files/routes.ts';
-import type { HistoryRoutes } from '../screens/history/routes.ts';
-import type { DictationRoutes } from '../screens/dictation/routes.ts';
+import type { Table } from '@yawstring/contract';
 
 export type TabName = 'Students' | 'MyProgress' | 'Days' | 'Logbook' | 'Stats' | 'Club';
 
-export type Routes = DictationRoutes &
-  HistoryRoutes &
-  FileRoutes &
-  TrackRoutes & {
-    Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
-    Briefing: { studentId: string };
-    Progress: { studentId: string };
-    Comments: { studentId: string };
-    EditComment: { studentId: string; commentId: string };
-    ExerciseHistory: { studentId: string; exerciseId: string };
-    EarlierExperience: { studentId: string };
-    PilotLogbook: { pilotId: string };
-    Flight: { pilotId: string; flightId: string };
-    NewFlight: { pilotId?: string; date?: string; repairs?: string } | undefined;
-    EditFlight: { pilotId: string; flightId: string; asks?: 'landing' };
-    Grades: { studentId: string; flightId?: string };
-    Day: { date: string };
-    PlanDay: { date?: string; only?: 'students' } | undefined;
-    Weather: { date: string };
-    Members: undefined;
-    Member: { memberId: string };
-    AddMembers: undefined;
-    ClubDetails: undefined;
-    Minimums: undefined;
-    Syllabus: undefined;
-    Exercise: { exerciseId?: string; phase?: string } | undefined;
-    Phase: { phase: string };
-    Aircraft: { aircraftId?: string } | undefined;
-    Invites: { memberId?: string } | undefined;
-    JoinClub: { code?: string } | undefined;
-    Outbox: undefined;
-    Settings: undefined;
-    Name: undefined;
-    Password: undefined;
-  };
+export type Routes = {
+  Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+  Briefing: { studentId: string };
+  Progress: { studentId: string };
+  Comments: { studentId: string };
+  EditComment: { studentId: string; commentId: string };
+  ExerciseHistory: { studentId: string; exerciseId: string };
+  EarlierExperience: { studentId: string };
+  PilotLogbook: { pilotId: string };
+  Flight: { pilotId: string; flightId: string };
+  NewFlight: { pilotId?: string; date?: string; repairs?: string } | undefined;
+  EditFlight: { pilotId: string; flightId: string; asks?: 'landing' };
+  Grades: { studentId: string; flightId?: string };
+  Day: { date: string };
+  PlanDay: { date?: string; only?: 'students' } | undefined;
+  Weather: { date: string };
+  Members: undefined;
+  Member: { memberId: string };
+  AddMembers: undefined;
+  ClubDetails: undefined;
+  Minimums: undefined;
+  Syllabus: undefined;
+  Exercise: { exerciseId?: string; phase?: string } | undefined;
+  Phase: { phase: string };
+  Aircraft: { aircraftId?: string } | undefined;
+  Invites: { memberId?: string } | undefined;
+  JoinClub: { code?: string } | undefined;
+  Outbox: undefined;
+  Settings: undefined;
+  Name: undefined;
+  Password: undefined;
+  DeleteAccount: undefined;
+  Recordings: undefined;
+  Import: undefined;
+  History: { table: Table; rowId: string };
+  DeletedFlights: { cursor?: string } | undefined;
+};
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 export const useRoutes = () => useNavigation<NativeStackNavigationProp<Routes>>();
-
-export type ScreenTable<Names extends keyof Routes> = {
-  [Name in Names]: {
-    /** Its address in the browser. It must not be one of the server's own routes. */
-    path: string;
-    component: ComponentType<ScreenProps<Name>>;
-    openTo?: (me: Member) => boolean;
-  };
-};

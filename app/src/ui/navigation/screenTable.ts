@@ -1,4 +1,7 @@
+import type { Member } from '@yawstring/contract';
 import { instructs, isHead } from '@yawstring/domain';
+import { createElement, type ComponentType } from 'react';
+import { onDemand } from '../components/index.ts';
 import { AnotherClubScreen } from '../screens/account/AnotherClubScreen.tsx';
 import { AddMembersScreen } from '../screens/club/AddMembersScreen.tsx';
 import { AircraftScreen } from '../screens/club/AircraftScreen.tsx';
@@ -13,12 +16,13 @@ import { SyllabusScreen } from '../screens/club/SyllabusScreen.tsx';
 import { DayScreen } from '../screens/days/DayScreen.tsx';
 import { PlanDayScreen } from '../screens/days/PlanDayScreen.tsx';
 import { WeatherScreen } from '../screens/days/WeatherScreen.tsx';
-import { DICTATION_SCREENS } from '../screens/dictation/screens.ts';
-import { FILE_SCREENS } from '../screens/files/screens.ts';
+import { RecordingsScreen } from '../screens/dictation/RecordingsScreen.tsx';
+import { DeleteAccountScreen } from '../screens/files/DeleteAccountScreen.tsx';
 import { EditFlightScreen, NewFlightScreen } from '../screens/flights/FlightEntryScreens.tsx';
 import { FlightScreen } from '../screens/flights/FlightScreen.tsx';
 import { GradesScreen } from '../screens/grading/GradesScreen.tsx';
-import { HISTORY_SCREENS } from '../screens/history/screens.ts';
+import { DeletedFlightsScreen } from '../screens/history/DeletedFlightsScreen.tsx';
+import { HistoryScreen } from '../screens/history/HistoryScreen.tsx';
 import { PilotLogbookScreen } from '../screens/logbook/LogbookScreens.tsx';
 import { CommentsScreen } from '../screens/progress/CommentsScreen.tsx';
 import { EarlierExperienceScreen } from '../screens/progress/EarlierExperienceScreen.tsx';
@@ -30,13 +34,27 @@ import { PasswordScreen } from '../screens/settings/PasswordScreen.tsx';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
 import { BriefingScreen } from '../screens/students/BriefingScreen.tsx';
 import { OutboxScreen } from '../screens/sync/OutboxScreen.tsx';
-import { TRACK_SCREENS } from '../screens/tracks/screens.ts';
-import type { Routes, ScreenTable } from './routes.ts';
+import type { Routes, ScreenProps } from './routes.ts';
+import { Screen } from './Screen.tsx';
 
 export type ScreenName = Exclude<keyof Routes, 'Home'>;
 
+type ScreenTable = {
+  [Name in ScreenName]: {
+    /** The URL path. It must not collide with an API route. */
+    path: string;
+    component: ComponentType<ScreenProps<Name>>;
+    openTo?: (me: Member) => boolean;
+  };
+};
+
+const ImportScreen = onDemand<ScreenProps<'Import'>>(
+  async () => (await import('../screens/files/ImportScreen.tsx')).ImportScreen,
+  (children) => createElement(Screen, { title: 'Import flights', children }),
+);
+
 /** Every screen that opens over the tabs. */
-export const SCREENS: ScreenTable<ScreenName> = {
+export const SCREENS: ScreenTable = {
   Briefing: { path: 'students/:studentId', component: BriefingScreen, openTo: instructs },
   Grades: {
     path: 'students/:studentId/grade/:flightId?',
@@ -87,15 +105,16 @@ export const SCREENS: ScreenTable<ScreenName> = {
   Syllabus: { path: 'club/syllabus', component: SyllabusScreen, openTo: isHead },
   Exercise: { path: 'club/exercise/:exerciseId?', component: ExerciseScreen, openTo: isHead },
   Phase: { path: 'club/phase/:phase', component: PhaseScreen, openTo: isHead },
+  Import: { path: 'club/import', component: ImportScreen, openTo: isHead },
+  DeletedFlights: { path: 'club/deleted-flights', component: DeletedFlightsScreen, openTo: isHead },
+  History: { path: 'history/:table/:rowId', component: HistoryScreen, openTo: isHead },
 
   Settings: { path: 'settings', component: SettingsScreen },
   Name: { path: 'settings/name', component: NameScreen },
   Password: { path: 'settings/password', component: PasswordScreen },
   JoinClub: { path: 'join', component: AnotherClubScreen },
   Outbox: { path: 'sync', component: OutboxScreen },
-
-  ...DICTATION_SCREENS,
-  ...FILE_SCREENS,
-  ...HISTORY_SCREENS,
-  ...TRACK_SCREENS,
+  DeleteAccount: { path: 'settings/delete-account', component: DeleteAccountScreen },
+  // No role check: a former instructor must still be able to discard their recordings.
+  Recordings: { path: 'recordings', component: RecordingsScreen },
 };

@@ -19,7 +19,6 @@ import {
   Notice,
   Panel,
   Remark,
-  Section,
   Text,
 } from '../../components/index.ts';
 import { useRoutes, type ScreenProps } from '../../navigation/routes.ts';

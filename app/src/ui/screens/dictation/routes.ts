@@ -1,1 +1,0 @@
-export type DictationRoutes = { Recordings: undefined };

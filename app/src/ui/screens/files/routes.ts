@@ -1,1 +1,0 @@
-export type FileRoutes = { Import: undefined; DeleteAccount: undefined };

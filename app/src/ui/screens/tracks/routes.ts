@@ -1,1 +1,0 @@
-export type TrackRoutes = Record<never, never>;
