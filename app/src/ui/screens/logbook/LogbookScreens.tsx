@@ -1,5 +1,5 @@
 import type { Member } from '@yawstring/contract';
-import { logbookTotals } from '@yawstring/domain';
+import { compareNaturally, logbookTotals } from '@yawstring/domain';
 import { useMemo, useState } from 'react';
 import { instructorShelves, pilotShelf } from '../../../application/records/shelves.ts';
 import { EmptyState, Fold, Loading, LongList, Options, Section } from '../../components/index.ts';
@@ -53,7 +53,7 @@ function Logbook({ member }: { member: Member }) {
   );
   const aircraft = aircraftIds
     .map((aircraft_id) => ({ value: aircraft_id, label: registrationOf(club, { aircraft_id }) }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareNaturally(a.label, b.label));
   const isMine = member.id === club.me.id;
 
   return (
