@@ -1,13 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties, withInfoPlist } from 'expo/config-plugins';
 
-const NIGHT = '#0D0F0E';
+const BACKGROUND_COLOR = '#0D0F0E';
 const APP_ID = process.env.APP_ID ?? 'org.yawstring.app';
 /** Optional. With it Android draws the map through react-native-maps. */
 const MAPS_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
 
 /** Android's default of 6 MB holds only a small club. */
-const withRoomForLargeClubs = (config: ExpoConfig) =>
+const withLargeAsyncStorage = (config: ExpoConfig) =>
   withGradleProperties(config, (gradle) => {
     const key = 'AsyncStorage_db_size_in_MB';
     gradle.modResults = gradle.modResults.filter(
@@ -32,6 +32,8 @@ const config: ExpoConfig = {
   version: '1.0.0',
   scheme: 'yawstring',
   icon: './assets/icon.png',
+  // In landscape a phone's keyboard, header and main action leave no height for a form. iPads still rotate.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
@@ -48,18 +50,22 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
-      backgroundColor: NIGHT,
+      backgroundColor: BACKGROUND_COLOR,
     },
     // Android refuses the jobs that carry readings to the background task without this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // The project template and the libraries' manifests declare these for features that the app does not use.
     blockedPermissions: [
+      'ACCESS_WIFI_STATE',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'SYSTEM_ALERT_WINDOW',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'VIBRATE',
     ].map((name) => `android.permission.${name}`),
   },
-  web: { favicon: './assets/icon.png', themeColor: NIGHT },
+  web: { favicon: './assets/icon.png', themeColor: BACKGROUND_COLOR },
   extra: { hasMapsKey: MAPS_KEY !== undefined },
   plugins: [
     [
@@ -69,9 +75,12 @@ const config: ExpoConfig = {
           "Yawstring records your flight to fill in takeoff and landing. The track goes only to your club's own server.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested. expo-location links CoreMotion, so the App Store rejects a build without this text.
+        motionUsagePermission: 'Yawstring does not read your motion or fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        // The default is the launcher icon, which the status bar renders as a solid shape.
+        androidForegroundServiceIcon: './assets/notificationIcon.png',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
@@ -84,9 +93,13 @@ const config: ExpoConfig = {
         enableBackgroundRecording: false,
       },
     ],
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NIGHT }],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 240, backgroundColor: BACKGROUND_COLOR },
+    ],
   ],
 };
 
-export default withoutBackgroundFetch(withRoomForLargeClubs(config));
+export default withoutBackgroundFetch(withLargeAsyncStorage(config));

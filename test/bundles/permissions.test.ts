@@ -1,64 +1,88 @@
 import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { promisify } from 'node:util';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 import { beforeAll, expect, test } from 'vitest';
+import { dependencies } from '../../app/package.json';
 
 /** The manifest and Info.plist that a phone build would get. */
-async function introspect(mapsKey) {
+async function introspectConfig(mapsKey) {
   const { stdout } = await promisify(execFile)(
     'npx',
     ['expo', 'config', '--type', 'introspect', '--json'],
-    {
-      cwd: 'app',
-      env: { ...process.env, GOOGLE_MAPS_ANDROID_KEY: mapsKey },
-    },
+    { cwd: 'app', env: { ...process.env, GOOGLE_MAPS_ANDROID_KEY: mapsKey } },
   );
   const { extra, _internal } = JSON.parse(stdout);
   const { android, ios } = _internal.modResults;
-  const { manifest } = android.manifest;
-  return {
-    plist: ios.infoPlist,
-    permissions: manifest['uses-permission']
-      .filter(({ $ }) => $['tools:node'] !== 'remove')
-      .map(({ $ }) => $['android:name'].replace('android.permission.', '')),
-    maps: [
-      extra.hasMapsKey,
-      manifest.application[0]['meta-data']?.find(({ $ }) =>
-        $['android:name'].endsWith('geo.API_KEY'),
-      )?.$['android:value'],
-    ],
-  };
+  return { extra, infoPlist: ios.infoPlist, manifest: android.manifest };
 }
 
-let keyless, keyed;
+/** Gradle merges these into the app's manifest, and introspection does not show them. */
+const readLibraryManifests = () =>
+  Promise.all(
+    Object.keys(dependencies)
+      .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      .filter((path) => existsSync(path))
+      .map((path) => XML.readXMLAsync({ path })),
+  );
+
+function getMergedPermissions(manifests) {
+  const entries = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
+  const getName = ({ $ }) => $['android:name'].replace('android.permission.', '');
+  const blockedNames = entries.filter(({ $ }) => $['tools:node'] === 'remove').map(getName);
+  return [...new Set(entries.map(getName))].filter((name) => !blockedNames.includes(name)).sort();
+}
+
+const getMapsKey = ({ manifest }) =>
+  AndroidConfig.Manifest.getMainApplicationMetaDataValue(
+    manifest,
+    'com.google.android.geo.API_KEY',
+  );
+
+let defaultConfig, configWithMapsKey;
 beforeAll(async () => {
-  [keyless, keyed] = await Promise.all([introspect(''), introspect('made-up')]);
+  [defaultConfig, configWithMapsKey] = await Promise.all(['', 'test-key'].map(introspectConfig));
 });
 
-test('Android asks only for what the app uses', () => {
-  expect(keyless.permissions.sort()).toEqual([
-    'ACCESS_COARSE_LOCATION',
-    'ACCESS_FINE_LOCATION',
-    'FOREGROUND_SERVICE',
-    'FOREGROUND_SERVICE_LOCATION',
-    'INTERNET',
-    'MODIFY_AUDIO_SETTINGS',
-    'RECEIVE_BOOT_COMPLETED',
-    'RECORD_AUDIO',
-  ]);
+test('Android declares only the permissions that the app uses', async () => {
+  expect(getMergedPermissions([defaultConfig.manifest, ...(await readLibraryManifests())])).toEqual(
+    [
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'RECEIVE_BOOT_COMPLETED',
+      'RECORD_AUDIO',
+    ],
+  );
 });
 
-test('iOS asks only for the microphone and for location while in use, and says why', () => {
-  const texts = Object.entries(keyless.plist).filter(([key]) => key.endsWith('UsageDescription'));
-  expect(Object.fromEntries(texts)).toEqual({
+test('iOS has a purpose string for each protected API that the binary links, and no other', () => {
+  const purposeStrings = Object.entries(defaultConfig.infoPlist).filter(([key]) =>
+    key.endsWith('UsageDescription'),
+  );
+  expect(Object.fromEntries(purposeStrings)).toEqual({
     NSLocationWhenInUseUsageDescription: expect.stringContaining('takeoff and landing'),
     NSMicrophoneUsageDescription: expect.stringContaining('debrief'),
+    NSMotionUsageDescription: expect.stringContaining('does not read'),
   });
-  expect(keyless.plist.UIBackgroundModes).toEqual(['location']);
 });
 
-test('the app knows whether its Android build has the key that react-native-maps needs', () => {
-  expect([keyless.maps, keyed.maps]).toEqual([
-    [false, undefined],
-    [true, 'made-up'],
+test('location is the only iOS background mode', () => {
+  expect(defaultConfig.infoPlist.UIBackgroundModes).toEqual(['location']);
+});
+
+test('hasMapsKey matches the Google Maps key in the manifest', () => {
+  expect(
+    [defaultConfig, configWithMapsKey].map((config) => [
+      config.extra.hasMapsKey,
+      getMapsKey(config),
+    ]),
+  ).toEqual([
+    [false, null],
+    [true, 'test-key'],
   ]);
 });
