@@ -17,6 +17,15 @@ const platform = {
   regex: '^(react|expo|@expo|@react-|axios|idb-keyval|node:|pg$|fastify)',
   message: 'This layer knows no platform. Reach it through a port.',
 };
+const timeZonePlugin = {
+  regex: '^dayjs/plugin/timezone',
+  message: 'It parses locale text, which Hermes cannot do. Use @yawstring/format.',
+};
+const randomUuids = {
+  regex: '^uuid$',
+  importNames: ['v1', 'v4', 'v6', 'v7'],
+  message: 'Hermes has no crypto.getRandomValues. Use Device.newId.',
+};
 const layers = (...names) => ({
   regex: `(^|/)(${names.join('|')})/`,
   message: 'Imports point inward.',
@@ -27,6 +36,42 @@ const forbid = (files, ...patterns) => ({
     '@typescript-eslint/no-restricted-imports': ['error', { patterns: [standIns, ...patterns] }],
   },
 });
+
+const NOT_IN_HERMES = 'Neither Hermes nor Expo implements this.';
+/** Features that Node and browsers have, and that the phone runtime lacks. */
+const hermesRules = {
+  'no-restricted-imports': ['error', { patterns: [timeZonePlugin, randomUuids] }],
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'crypto', 'FinalizationRegistry', 'Iterator', 'SharedArrayBuffer'].map(
+      (name) => ({ name, message: NOT_IN_HERMES }),
+    ),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { property: 'toSorted' },
+      { property: 'formatRange' },
+      { object: 'Array', property: 'fromAsync' },
+      { object: 'Map', property: 'groupBy' },
+      { object: 'Object', property: 'groupBy' },
+      { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+    ].map((restriction) => ({ ...restriction, message: NOT_IN_HERMES })),
+    {
+      property: 'localeCompare',
+      message: 'Hermes constructs a platform collator for each call. Use compareNaturally.',
+    },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no RegExp v flag.' },
+    {
+      selector:
+        "NewExpression[callee.name='TextDecoder'][arguments.0]:not([arguments.0.value=/^utf-?8$/i])",
+      message: "Expo's TextDecoder supports only UTF-8.",
+    },
+  ],
+};
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/test-results/']),
@@ -45,6 +90,12 @@ export default defineConfig(
     files: ['app/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['app/index.ts', 'app/src/**', 'packages/{domain,format,tokens}/src/**'],
+    // These run only in a browser or on the server.
+    ignores: ['app/src/infrastructure/browser/**', 'packages/domain/src/flightLists/**'],
+    rules: hermesRules,
   },
   { files: ['test/phone/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbid(['server/src/**']),
