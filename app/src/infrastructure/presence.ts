@@ -1,13 +1,21 @@
-import { addNetworkStateListener } from 'expo-network';
+import { dequal } from 'dequal/lite';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import type { Presence } from '../application/ports.ts';
 
 export const presence: Presence = {
   isInForeground: () => AppState.currentState !== 'background',
   onChange(listener) {
+    let previousState: NetworkState | undefined;
     const subscriptions = [
-      addNetworkStateListener(listener),
-      AppState.addEventListener('change', (state) => state === 'active' && listener()),
+      // Android repeats the state whenever signal strength or bandwidth changes, which would
+      // bypass the retry delays.
+      addNetworkStateListener((networkState) => {
+        if (dequal(networkState, previousState)) return;
+        previousState = networkState;
+        listener();
+      }),
+      AppState.addEventListener('change', (appState) => appState === 'active' && listener()),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },

@@ -6,13 +6,21 @@ import type { Services } from '../application/services.ts';
 import { CrashBoundary } from './components/layout/CrashBoundary.tsx';
 import { Frame } from './components/layout/Frame.tsx';
 import { EmptyState } from './components/readouts/EmptyState.tsx';
+import { GestureRoot } from './GestureRoot.tsx';
 import { Entrance } from './navigation/Entrance.tsx';
 import { AppContext, type RunningApp } from './state/app.ts';
 import { loadFonts } from './theme/fonts.ts';
+import { SystemBars } from './theme/SystemBars.tsx';
 import { ThemeProvider } from './theme/ThemeProvider.tsx';
 
-/** The one place where the app is wired. Production, development and tests all come through it. */
-async function wire(makeServices: () => Promise<Services>): Promise<RunningApp> {
+interface Props {
+  makeServices: () => Promise<Services>;
+  /** Called once the first screen, or the start-up error, has rendered. */
+  onReady?: () => void;
+}
+
+/** The composition root for production, development and tests. */
+async function initializeApp(makeServices: Props['makeServices']): Promise<RunningApp> {
   const fonts = loadFonts();
   const services = await makeServices();
   const account = new Account(services);
@@ -21,46 +29,51 @@ async function wire(makeServices: () => Promise<Services>): Promise<RunningApp> 
   return { services, account, preferences };
 }
 
-export function App({
-  makeServices,
-  onShown,
-}: {
-  makeServices: () => Promise<Services>;
-  onShown?: () => void;
-}) {
+function AppContent({ makeServices, onReady }: Props) {
   const [app, setApp] = useState<RunningApp | Error>();
-  const [attempt, setAttempt] = useState(0);
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
-    const starting = wire(makeServices).catch((error: Error) => new Error(error.message));
-    void starting.then(setApp).then(onShown);
+    const startup = initializeApp(makeServices).catch((error: Error) => new Error(error.message));
+    void startup.then(setApp);
     return () =>
-      void starting.then((started) =>
-        started instanceof Error ? undefined : started.account.stop(),
-      );
-  }, [makeServices, onShown, attempt]);
+      void startup.then((result) => (result instanceof Error ? undefined : result.account.stop()));
+  }, [makeServices, retryCount]);
+
+  useEffect(() => {
+    if (app) onReady?.();
+  }, [app, onReady]);
 
   if (!app) return null;
+  if (app instanceof Error)
+    return (
+      <Frame title="Yawstring">
+        <SystemBars />
+        <EmptyState
+          icon="alert-triangle"
+          title="Yawstring couldn't start"
+          text={app.message}
+          action={{ label: 'Try again', onPress: () => setRetryCount(retryCount + 1) }}
+        />
+      </Frame>
+    );
   return (
-    <SafeAreaProvider>
-      {app instanceof Error ? (
-        <Frame title="Yawstring">
-          <EmptyState
-            icon="alert-triangle"
-            title="Yawstring couldn't start"
-            text={app.message}
-            action={{ label: 'Try again', onPress: () => setAttempt(attempt + 1) }}
-          />
-        </Frame>
-      ) : (
-        <AppContext value={app}>
-          <ThemeProvider>
-            <CrashBoundary>
-              <Entrance />
-            </CrashBoundary>
-          </ThemeProvider>
-        </AppContext>
-      )}
-    </SafeAreaProvider>
+    <AppContext value={app}>
+      <ThemeProvider>
+        <CrashBoundary>
+          <Entrance />
+        </CrashBoundary>
+      </ThemeProvider>
+    </AppContext>
+  );
+}
+
+export function App(props: Props) {
+  return (
+    <GestureRoot>
+      <SafeAreaProvider>
+        <AppContent {...props} />
+      </SafeAreaProvider>
+    </GestureRoot>
   );
 }

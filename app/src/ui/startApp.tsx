@@ -6,5 +6,5 @@ import { App } from './App.tsx';
 /** What an entry point calls, with the services that the app is to run on. */
 export function startApp(makeServices: () => Promise<Services>): void {
   void SplashScreen.preventAutoHideAsync();
-  registerRootComponent(() => <App makeServices={makeServices} onShown={SplashScreen.hide} />);
+  registerRootComponent(() => <App makeServices={makeServices} onReady={SplashScreen.hide} />);
 }

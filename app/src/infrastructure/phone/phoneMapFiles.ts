@@ -8,14 +8,15 @@ import { basemapAsset } from '../basemapAsset.ts';
 const canDrawNatively = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasMapsKey === true;
 
 async function unpackTiles(tiles: Map<string, Uint8Array>): Promise<string> {
-  const folder = new Directory(Paths.cache, `tiles-${basemapAsset().hash}`);
+  const directory = new Directory(Paths.cache, `tiles-${basemapAsset().hash}`);
   for (const [name, bytes] of tiles) {
-    const file = new File(folder, name);
-    if (file.exists) continue;
-    file.create({ intermediates: true });
+    const file = new File(directory, name);
+    // A write that was interrupted, or that ran out of space, leaves a truncated file.
+    if (file.exists && file.size === bytes.length) continue;
+    file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
   }
-  return folder.uri.replace(/\/$/, '');
+  return directory.uri.replace(/\/$/, '');
 }
 
 export const phoneMapFiles: MapFiles = {

@@ -3,56 +3,58 @@ import { Platform } from 'react-native';
 import type { Storage } from '../../application/ports.ts';
 
 // Android cannot read back a value of about 2 MB, and a character can take three bytes. A longer
-// text is stored in parts, which Android writes in one transaction. iOS has no such limit.
-const LONGEST_VALUE = Platform.OS === 'android' ? 330_000 : Infinity;
-const IN_PARTS = 'parts:';
+// value is stored as chunks plus a header, which Android writes in one transaction. iOS has no limit.
+const MAX_VALUE_LENGTH = Platform.OS === 'android' ? 330_000 : Infinity;
+const HEADER_PREFIX = 'chunks:';
 
-const partKey = (key: string, index: number) => `part:${key}#${index}`;
+type KeyValue = [key: string, value: string];
 
-const ownerOfPart = (key: string) => /^part:(.*)#\d+$/.exec(key)?.[1] ?? '';
+const getChunkKey = (key: string, index: number) => `chunk:${key}#${index}`;
 
-const partKeysOf = (key: string, stored: string | null | undefined) =>
-  stored?.startsWith(IN_PARTS)
-    ? Array.from({ length: Number(stored.slice(IN_PARTS.length)) }, (_, index) =>
-        partKey(key, index),
-      )
-    : [];
+const getParentKey = (chunkKey: string) => /^chunk:(.*)#\d+$/.exec(chunkKey)?.[1] ?? '';
 
-function split([key, text]: [string, string]): [string, string][] {
-  if (text.length <= LONGEST_VALUE) return [[key, text]];
-  const parts: [string, string][] = [];
-  for (let start = 0, end; start < text.length; start = end) {
-    end = start + LONGEST_VALUE;
-    // Half of an emoji would not survive the database.
-    if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end += 1;
-    parts.push([partKey(key, parts.length), text.slice(start, end)]);
+function splitIntoChunks([key, value]: KeyValue): KeyValue[] {
+  if (value.length <= MAX_VALUE_LENGTH) return [[key, value]];
+  const chunks: KeyValue[] = [];
+  for (let start = 0, end; start < value.length; start = end) {
+    end = start + MAX_VALUE_LENGTH;
+    // SQLite would corrupt half of a surrogate pair.
+    if ((value.codePointAt(end - 1) ?? 0) > 0xffff) end += 1;
+    chunks.push([getChunkKey(key, chunks.length), value.slice(start, end)]);
   }
-  return [...parts, [key, IN_PARTS + parts.length]];
+  return [...chunks, [key, HEADER_PREFIX + chunks.length]];
 }
 
-async function readRaw(keys: string[]): Promise<(string | undefined)[]> {
-  const found = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
-  return keys.map((key) => found.get(key) ?? undefined);
+async function readStoredValues(keys: string[]): Promise<(string | undefined)[]> {
+  const valuesByKey = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
+  return keys.map((key) => valuesByKey.get(key) ?? undefined);
+}
+
+/** Returns `storedValue` itself, or the joined chunks if it is a header. */
+async function resolveValue(key: string, storedValue?: string): Promise<string | undefined> {
+  if (!storedValue?.startsWith(HEADER_PREFIX)) return storedValue;
+  const chunkCount = Number(storedValue.slice(HEADER_PREFIX.length));
+  const chunkKeys = Array.from({ length: chunkCount }, (_, index) => getChunkKey(key, index));
+  // The header is read again with the chunks, because a write may have changed it since.
+  const [currentValue, ...chunks] = await readStoredValues([key, ...chunkKeys]);
+  return currentValue === storedValue ? chunks.join('') : resolveValue(key, currentValue);
 }
 
 export const phoneStorage: Storage = {
   async read(keys) {
-    const stored = await readRaw(keys);
-    return Promise.all(
-      keys.map(async (key, index) => {
-        const parts = partKeysOf(key, stored[index]);
-        return parts.length > 0 ? (await readRaw(parts)).join('') : stored[index];
-      }),
-    );
+    const storedValues = await readStoredValues(keys);
+    return Promise.all(keys.map((key, index) => resolveValue(key, storedValues[index])));
   },
   async write(entries) {
-    if (entries.length > 0) await AsyncStorage.multiSet(entries.flatMap(split));
+    if (entries.length > 0) await AsyncStorage.multiSet(entries.flatMap(splitIntoChunks));
   },
   async remove(keys) {
-    // Parts are looked up by name, so that those left by a value that has since shrunk go too.
-    const owners = new Set(keys);
-    const parts = (await AsyncStorage.getAllKeys()).filter((key) => owners.has(ownerOfPart(key)));
-    if (keys.length > 0) await AsyncStorage.multiRemove([...keys, ...parts]);
+    if (keys.length === 0) return;
+    // Chunks are found by key, so that those left by a value that has since shrunk are removed too.
+    const parentKeys = new Set(keys);
+    const allKeys = await AsyncStorage.getAllKeys();
+    const chunkKeys = allKeys.filter((key) => parentKeys.has(getParentKey(key)));
+    await AsyncStorage.multiRemove([...keys, ...chunkKeys]);
   },
   keysUnder: async (prefix) =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),

@@ -1,10 +1,10 @@
 import { palettes } from '@yawstring/tokens';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../state/app.ts';
+import { SystemBars } from './SystemBars.tsx';
 import { PaletteContext } from './theme.ts';
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
@@ -13,7 +13,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const scheme = (choice === 'system' ? systemIsDark : choice === 'dark') ? 'dark' : 'light';
   const palette = palettes[choice === 'system' ? scheme : choice];
 
-  // The keyboard, the scroll bars and the navigation bar follow the chosen theme too.
+  // The keyboard, the scroll bars and native dialogs follow the chosen theme too.
   useEffect(() => {
     void setBackgroundColorAsync(palette.canvas);
     if (Platform.OS !== 'web')
@@ -24,7 +24,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
 
   return (
     <PaletteContext value={palette}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBars />
       {children}
     </PaletteContext>
   );

@@ -1,4 +1,4 @@
-import { corner, space, target } from '@yawstring/tokens';
+import { corner, space, target, typeScale, type TypeStyle } from '@yawstring/tokens';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { textWidth, usePalette } from '../../theme/theme.ts';
@@ -13,20 +13,29 @@ interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** The box alone, for a field whose label stands elsewhere. */
+// Android paints `selectionColor` at full opacity, which would hide the selected text.
+const getSelectionColors = (color: string) =>
+  Platform.OS === 'android'
+    ? { selectionColor: `${color}40`, cursorColor: color, selectionHandleColor: color }
+    : { selectionColor: color };
+
+/** The input alone, for a field whose label is rendered elsewhere. */
 export function Input({ label, error, as = 'body', style, ...rest }: InputProps) {
   const palette = usePalette();
-  // A phone's box grows with its text; a browser's must be told.
+  // A native multiline input grows with its text; a browser's needs an explicit height.
   const [height, setHeight] = useState<number>();
-  const growing = rest.multiline && Platform.OS === 'web';
+  const needsExplicitHeight = rest.multiline && Platform.OS === 'web';
   return (
     <TextInput
       aria-label={label}
       aria-invalid={!!error}
       placeholderTextColor={palette.softInk}
-      selectionColor={palette.go}
+      {...getSelectionColors(palette.go)}
+      maxFontSizeMultiplier={(typeScale[as] as TypeStyle).mostScale}
+      // iOS scrolls the page to the caret only if the input does not scroll itself.
+      scrollEnabled={rest.multiline ? false : undefined}
       onContentSizeChange={
-        growing
+        needsExplicitHeight
           ? ({ nativeEvent }) => setHeight(Math.max(height ?? 0, nativeEvent.contentSize.height))
           : undefined
       }
@@ -34,6 +43,8 @@ export function Input({ label, error, as = 'body', style, ...rest }: InputProps)
       style={[
         typeStyles[as],
         styles.input,
+        // With a line height, iOS draws single-line text below the centre and clips descenders.
+        Platform.OS === 'ios' && !rest.multiline && { lineHeight: undefined },
         {
           color: palette.ink,
           backgroundColor: palette.card,

@@ -1,6 +1,7 @@
 import { space, widths } from '@yawstring/tokens';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import {
+  BackHandler,
   KeyboardAvoidingView,
   Platform,
   ScrollView,
@@ -41,6 +42,20 @@ interface Props extends FrameProps {
   hidden?: boolean;
 }
 
+/** Routes Android's back button to `onBack`, which may be a step that the navigator has no route for. */
+function useHardwareBack(onBack: (() => void) | undefined): void {
+  const isEnabled = Platform.OS === 'android' && onBack !== undefined;
+  const goBack = useEffectEvent(() => onBack?.());
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
+
 /** Every screen's frame: safe areas, keyboard, header, scrolling and the main action, handled once. */
 export function Frame({
   title,
@@ -62,6 +77,7 @@ export function Frame({
   const divider = useDivider();
   const column = [styles.column, wide && styles.wide];
 
+  useHardwareBack(hidden ? undefined : onBack);
   useEffect(() => {
     if (Platform.OS === 'web' && !hidden) document.title = `${title} · Yawstring`;
   }, [title, hidden]);
@@ -115,6 +131,8 @@ export function Frame({
 export const pageScrolling = (wide?: boolean) =>
   ({
     keyboardShouldPersistTaps: 'handled',
+    // On iOS neither the number pad nor a multiline field has a key that dismisses the keyboard.
+    keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
     // Lets a keyboard scroll a page that holds no control.
     tabIndex: Platform.OS === 'web' ? 0 : undefined,
     contentContainerStyle: [styles.column, styles.page, wide && styles.wide],

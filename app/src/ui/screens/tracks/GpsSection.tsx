@@ -3,6 +3,7 @@ import { mayBeNoFlight } from '@yawstring/domain/tracks/detector';
 import { counted, stopwatch } from '@yawstring/format';
 import { useStore } from 'zustand';
 import { ownerOf, type Recording } from '../../../application/tracks/recorder.ts';
+import { useAnnouncement } from '../../components/basics/useAnnouncement.ts';
 import {
   Button,
   FieldError,
@@ -73,10 +74,15 @@ function LivePanel() {
   const recorder = useRecorder();
   const recording = useRecording((whole) => whole);
   const trouble = useStore(recorder.store, (state) => state.trouble);
+  useAnnouncement(recording && phaseOf(recording));
   if (!recording) return null;
   const { running, heardAt, flights, current, entry } = recording;
 
-  async function discard() {
+  // A one-time location permission expires when the app is closed.
+  async function retryGps() {
+    if (await recorder.askAccess()) await recorder.resume();
+  }
+  async function discardRecording() {
     const { undo } = await recorder.moveOn(owner, entry);
     say({ text: 'Recording discarded', undo });
   }
@@ -91,14 +97,19 @@ function LivePanel() {
           {running && heardAt !== undefined && <SignalAge heardAt={heardAt} />}
         </Inline>
         <FieldError>{trouble && TROUBLES[trouble]}</FieldError>
-        {trouble === 'gps_failed' && <Button label="Try again" onPress={recorder.resume} />}
+        {trouble === 'gps_failed' && <Button label="Try again" onPress={retryGps} />}
         {notesOn(recording).map((note) => (
           <Text key={note} as="secondary">
             {note}
           </Text>
         ))}
         {(!running || !!flights[0]?.landing) && (
-          <Button look="danger" icon="trash-2" label="Discard recording" onPress={discard} />
+          <Button
+            look="danger"
+            icon="trash-2"
+            label="Discard recording"
+            onPress={discardRecording}
+          />
         )}
       </Section>
     </>
@@ -110,23 +121,28 @@ export function GpsSection({ tracing: { canRecord, isRecorded, record } }: { tra
   const owner = ownerOf(useSpace());
   const recorder = useRecorder();
   const isDenied = useGpsAccess() === 'denied';
+  const hasFailed = useStore(recorder.store, (state) => state.trouble === 'gps_failed');
   const on = !!useRecording(({ running }) => running) && isRecorded;
-  const isTaken = !!useRecording(() => true) && !isRecorded;
+  const isInUse = !!useRecording(() => true) && !isRecorded;
   if (!canRecord) return null;
 
-  const whileOn = recorder.gps.worksInBackground
-    ? 'You can lock the phone and put it away'
-    : 'Keep this page open and the screen on';
-  const whileOff = isTaken ? 'In use for another flight' : 'Fills in both times for you';
+  function getDetail() {
+    if (isDenied) return ACCESS_OFF;
+    if (!on) return isInUse ? 'In use for another flight' : 'Fills in both times for you';
+    if (hasFailed) return 'Not recording yet';
+    return recorder.gps.worksInBackground
+      ? 'You can lock the phone and put it away'
+      : 'Keep this page open and the screen on';
+  }
   return (
     <>
       <Toggle
         icon="navigation"
         title="Record by GPS"
-        detail={isDenied ? ACCESS_OFF : on ? whileOn : whileOff}
+        detail={getDetail()}
         on={on}
-        disabled={!on && (isDenied || isTaken)}
-        onChange={(wanted) => (wanted ? record() : recorder.stop(owner))}
+        disabled={!on && (isDenied || isInUse)}
+        onChange={(enabled) => (enabled ? record() : recorder.stop(owner))}
       />
       {isRecorded && <LivePanel />}
     </>

@@ -21,33 +21,33 @@ import { ringRadii, thinned, type MapProps } from './scene.ts';
 import { TileMap } from './TileMap.tsx';
 import { useLoaded } from './useLoaded.ts';
 
-const TILES_AROUND = 2;
-const MOST_LINE_POINTS = 10_000;
+const TILE_MARGIN = 2;
+const MAX_POLYLINE_POINTS = 10_000;
 
-function coordinateOf(point: WorldPoint) {
+function toCoordinate(point: WorldPoint) {
   const { lat, lon } = fromWorld(point);
   return { latitude: lat, longitude: longitudeNear(lon, 0) };
 }
 
-function regionOf(camera: Camera): Region {
+function toRegion(camera: Camera): Region {
   const [from, to] = cornersOf(camera);
   return {
-    ...coordinateOf(camera),
+    ...toCoordinate(camera),
     latitudeDelta: fromWorld(from).lat - fromWorld(to).lat,
     longitudeDelta: (to.x - from.x) * 360,
   };
 }
 
-const showing = ({ latitude, longitude, longitudeDelta }: Region, camera: Camera): Camera => ({
+const toCamera = ({ latitude, longitude, longitudeDelta }: Region, camera: Camera): Camera => ({
   ...camera,
   ...toWorld({ lat: latitude, lon: longitudeNear(longitude, fromWorld(camera).lon) }),
   zoom: Math.log2((360 * camera.width) / TILE_SIZE / ((longitudeDelta + 360) % 360)),
 });
 
-function tilesAround(camera: Camera): Tile[] {
+function getTilesAround(camera: Camera): Tile[] {
   const [from, to] = cornersOf(camera);
   return Array.from({ length: DEEPEST_TILE_ZOOM + 1 }, (_, z) => {
-    const margin = TILES_AROUND / 2 ** z;
+    const margin = TILE_MARGIN / 2 ** z;
     return tilesBetween(
       { x: from.x - margin, y: from.y - margin },
       { x: to.x + margin, y: to.y + margin },
@@ -61,35 +61,51 @@ export function NativeMap(props: MapProps & { basemap: Basemap }) {
   const { scene, camera, move, marks, basemap } = props;
   const { mapFiles } = useApp().services;
   const palette = usePalette();
-  const map = useRef<NativeMapView>(null);
-  const [opening] = useState(camera);
-  const shown = useRef(camera);
-  const { value: ready, failure } = useLoaded(
+  const mapRef = useRef<NativeMapView>(null);
+  const [initialCamera] = useState(camera);
+  const displayedCamera = useRef(camera);
+  const { value: resources, failure } = useLoaded(
     useCallback(
       async () => ({
         // Importing it throws in a browser.
         library: await import('react-native-maps'),
-        folder: await mapFiles.unpackTiles?.(basemap.pictures(tilesAround(opening))),
+        tileDirectory: await mapFiles.unpackTiles?.(
+          basemap.pictures(getTilesAround(initialCamera)),
+        ),
       }),
-      [basemap, mapFiles, opening],
+      [basemap, mapFiles, initialCamera],
     ),
   );
 
   useEffect(() => {
-    if (camera !== shown.current) map.current?.animateToRegion(regionOf(camera), 200);
+    if (camera === displayedCamera.current) return;
+    displayedCamera.current = camera;
+    // No animation: it would ignore the reduced-motion setting, and lag behind the scale bar.
+    mapRef.current?.animateToRegion(toRegion(camera), 0);
   }, [camera]);
-  const line = useMemo(() => thinned(scene.path, MOST_LINE_POINTS).map(coordinateOf), [scene]);
+  const coordinates = useMemo(
+    () => thinned(scene.path, MAX_POLYLINE_POINTS).map(toCoordinate),
+    [scene],
+  );
+
+  function handleRegionChange(region: Region) {
+    // A map that is not laid out yet reports an empty region, whose zoom would be infinite.
+    if (region.longitudeDelta % 360 === 0) return;
+    const nextCamera = toCamera(region, camera);
+    displayedCamera.current = nextCamera;
+    move(() => nextCamera);
+  }
 
   if (failure) return <TileMap {...props} />;
-  // The tile overlay reads its folder and zoom limit only when it is first mounted.
-  if (!ready) return <Loading />;
-  const { default: MapView, Circle, Marker, Polyline, UrlTile } = ready.library;
+  // The tile overlay reads its directory and zoom limit only when it is first mounted.
+  if (!resources) return <Loading />;
+  const { default: MapView, Circle, Marker, Polyline, UrlTile } = resources.library;
   return (
     <MapView
-      ref={map}
+      ref={mapRef}
       style={StyleSheet.absoluteFill}
-      initialRegion={regionOf(opening)}
-      onRegionChangeComplete={(region) => move((from) => (shown.current = showing(region, from)))}
+      initialRegion={toRegion(initialCamera)}
+      onRegionChangeComplete={handleRegionChange}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       userInterfaceStyle="light"
       minZoomLevel={WIDEST_ZOOM}
@@ -100,24 +116,25 @@ export function NativeMap(props: MapProps & { basemap: Basemap }) {
       moveOnMarkerPress={false}
     >
       <UrlTile
-        urlTemplate={`${ready.folder}/{z}/{x}/{y}`}
-        tileCachePath={ready.folder}
+        urlTemplate={`${resources.tileDirectory}/{z}/{x}/{y}`}
+        tileCachePath={resources.tileDirectory}
         maximumNativeZ={DEEPEST_TILE_ZOOM}
         offlineMode
         shouldReplaceMapContent
         zIndex={-1}
       />
-      {ringRadii(camera).map((metres) => (
+      {/* Keyed by index, so that zooming updates the native overlays instead of remounting them. */}
+      {ringRadii(camera).map((metres, index) => (
         <Circle
-          key={metres}
-          center={coordinateOf(scene.ringCentre)}
+          key={index}
+          center={toCoordinate(scene.ringCentre)}
           radius={metres}
           strokeColor={palette.edge}
         />
       ))}
-      <Polyline coordinates={line} strokeColor={palette.info} strokeWidth={3} />
+      <Polyline coordinates={coordinates} strokeColor={palette.info} strokeWidth={3} />
       {marks.map((mark) => (
-        <Marker key={keyOf(mark)} coordinate={coordinateOf(mark)} anchor={{ x: 0.5, y: 0.5 }}>
+        <Marker key={keyOf(mark)} coordinate={toCoordinate(mark)} anchor={{ x: 0.5, y: 0.5 }}>
           <MapMark {...mark} />
         </Marker>
       ))}
