@@ -8,42 +8,45 @@ import type { Reading } from '@yawstring/domain/tracks/readings';
 import { toIso } from '@yawstring/format';
 import Papa from 'papaparse';
 
-const WITH_ZONE = /^\d{4}-\d\d-\d\d[T ].+(Z|[+-]\d\d:?\d\d)$/i;
+const ZONED_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ].+(Z|[+-]\d\d:?\d\d)$/i;
+
+type CsvRow = Record<string, string | undefined>;
+
+function parseReading(row: CsvRow, rowIndex: number): Reading {
+  const createCellError = (column: string, expected: string) =>
+    new Error(`Row ${rowIndex + 1}: ${column} "${row[column] ?? ''}" is not ${expected}.`);
+  const parseNumber = (column: string) => {
+    const value = row[column] ? Number(row[column]) : null;
+    if (Number.isNaN(value)) throw createCellError(column, 'a number such as 51.25');
+    return value;
+  };
+  const timestamp = row.time ?? '';
+  const time = ZONED_TIMESTAMP.test(timestamp) ? Date.parse(timestamp) : NaN;
+  if (Number.isNaN(time)) throw createCellError('time', 'a timestamp such as 2026-05-16T10:42:00Z');
+  return {
+    time,
+    lat: parseNumber('lat'),
+    lon: parseNumber('lon'),
+    alt_m: parseNumber('alt_m'),
+    speed: parseNumber('speed'),
+  };
+}
 
 function readCsv(bytes: Uint8Array): Reading[] {
-  const { data, meta } = Papa.parse<Record<string, string | undefined>>(
-    new TextDecoder().decode(bytes),
-    {
-      header: true,
-      newline: '\n',
-      skipEmptyLines: 'greedy',
-      transformHeader: (name) => name.trim().toLowerCase(),
-      transform: (cell) => cell.trim(),
-    },
-  );
-  const has = (name: string) => meta.fields?.includes(name);
-  if (!has('time') || !(has('speed') || (has('lat') && has('lon'))))
+  // Papa Parse supports one line ending per file.
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const { data, meta } = Papa.parse<CsvRow>(text, {
+    header: true,
+    skipEmptyLines: 'greedy',
+    transformHeader: (column) => column.trim().toLowerCase(),
+    transform: (cell) => cell.trim(),
+  });
+  const hasColumn = (column: string) => meta.fields?.includes(column);
+  if (!hasColumn('time') || !(hasColumn('speed') || (hasColumn('lat') && hasColumn('lon'))))
     throw new Error(
       'The first line must name the columns: time, with lat, lon and alt_m or speed.',
     );
-
-  return data.map((row, index) => {
-    const refuse = (name: string, wanted: string): never => {
-      throw new Error(`Row ${index + 1}: ${name} "${row[name] ?? ''}" is not ${wanted}.`);
-    };
-    const number = (name: string) => {
-      const value = row[name] ? Number(row[name]) : null;
-      return Number.isNaN(value) ? refuse(name, 'a number such as 51.25') : value;
-    };
-    const time = WITH_ZONE.test(row.time ?? '') ? Date.parse(row.time ?? '') : NaN;
-    return {
-      time: isNaN(time) ? refuse('time', 'a time such as 2026-05-16T10:42:00Z') : time,
-      lat: number('lat'),
-      lon: number('lon'),
-      alt_m: number('alt_m'),
-      speed: number('speed'),
-    };
-  });
+  return data.map(parseReading);
 }
 
 function readTrace(file: string): Reading[] {

@@ -52,6 +52,8 @@ test.each([
   ['with Unix line ends', file.replaceAll('\r', '')],
   ['with old Mac line ends', file.replaceAll('\n', '')],
   ['with the older date line', file.replace('DATE:311226,01', '311226')],
+  ['with a space in the date header', file.replace('DATE:', 'DATE: ')],
+  ['without an A record', file.replace(/^A.*/, '')],
   ['cut off in its last line', file.slice(0, -20)],
   ['with pressure altitude only', file.replace(fix, '$1A$3$2')],
   ['with every fix marked V', file.replace(fix, '$1V$3$2')],

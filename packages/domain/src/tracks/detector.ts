@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '@yawstring/format';
 import { SHORTEST_FLIGHT_MS } from '../flights/flightTimes.ts';
 import {
-  cameToRest,
   endOfRoll,
-  isJitter,
+  isLandedAtEnd,
+  isLandingConfirmed,
   isOnField,
+  isPositionJitter,
   LANDING_SECONDS,
-  looksLanded,
   type Field,
 } from './landing.ts';
 import { centreOf, heightOf, lastSeconds, type Moving } from './motion.ts';
@@ -33,34 +33,34 @@ export const mayBeNoFlight = ({ takeoff, landing, climbed }: DetectedFlight): bo
 
 const TAKEOFF_SECONDS = 5;
 // Two readings further apart than this say nothing about the time between them.
-const LONGEST_SILENCE_MS = 15_000;
+const MAX_SAMPLE_GAP_MS = 15_000;
 // Nobody is launched out of a strange field sooner than this.
 const QUICKEST_RETRIEVE_MS = 5 * MINUTE_MS;
 const REMEMBERED_SECONDS = 20 * 60;
 const LEAST_CLIMB_M = 15;
 const TRACK_MARGIN_MS = 40_000;
 
-/** The latest samples that all pass a test, and for how long they show that it held. */
+/** The latest consecutive samples that satisfy `predicate`, and the duration that they cover. */
 class Streak {
   samples: Moving[] = [];
-  private millis = 0;
+  private durationMs = 0;
 
-  constructor(private readonly passes: (sample: Moving, streak: Moving[]) => boolean) {}
+  constructor(private readonly predicate: (sample: Moving, previousSamples: Moving[]) => boolean) {}
 
   hasLasted(seconds: number): boolean {
-    return this.millis >= seconds * 1000;
+    return this.durationMs >= seconds * 1000;
   }
 
-  add(sample: Moving, previous: Sample | undefined): void {
-    const last = this.samples.at(-1);
-    const from = sample.averagedFrom ?? sample.time;
-    const passes = this.passes(sample, this.samples);
-    if (passes && last && from - last.time <= LONGEST_SILENCE_MS) {
+  addSample(sample: Moving, previousSample: Sample | undefined): void {
+    const lastMatch = this.samples.at(-1);
+    const startTime = sample.averagedFrom ?? sample.time;
+    const isMatch = this.predicate(sample, this.samples);
+    if (isMatch && lastMatch && startTime - lastMatch.time <= MAX_SAMPLE_GAP_MS) {
       this.samples.push(sample);
-      this.millis += sample.time - (previous ?? last).time;
+      this.durationMs += sample.time - (previousSample ?? lastMatch).time;
     } else {
-      this.samples = passes ? [sample] : [];
-      this.millis = passes ? sample.time - from : 0;
+      this.samples = isMatch ? [sample] : [];
+      this.durationMs = isMatch ? sample.time - startTime : 0;
     }
   }
 }
@@ -74,7 +74,7 @@ export class Detector {
   private readonly sieve = new Sieve();
   private readonly fast = new Streak(({ speed }) => speed > FLYING_SPEED);
   private readonly slow = new Streak(
-    (sample, slow) => sample.speed < LANDED_SPEED || isJitter(sample, slow),
+    (sample, slowSamples) => sample.speed < LANDED_SPEED || isPositionJitter(sample, slowSamples),
   );
   /** Since the last takeoff or landing. */
   private recent: Moving[] = [];
@@ -88,7 +88,7 @@ export class Detector {
       const isNewSecond = Math.floor(time / 1000) * 1000 > (this.points.at(-1)?.time ?? -Infinity);
       if (position && isNewSecond)
         this.points.push({ time, lat: position.lat, lon: position.lon, alt_m: height });
-      if (speed !== undefined) this.follow(sample as Moving);
+      if (speed !== undefined) this.processSample(sample as Moving);
       this.latest = sample;
     }
   }
@@ -96,12 +96,14 @@ export class Detector {
   /** The flights, given that no more readings will come. */
   flightsOnStopping(): DetectedFlight[] {
     const { recent, slow, field } = this;
-    const last = slow.samples.at(-1);
-    const rest =
-      last && cameToRest(slow.samples, field) ? endOfRoll(recent, slow.samples, last) : null;
+    const lastSample = slow.samples.at(-1);
+    const landingTime =
+      lastSample && isLandedAtEnd(slow.samples, field)
+        ? endOfRoll(recent, slow.samples, lastSample)
+        : null;
     return this.flights.map((flight) => ({
       ...flight,
-      landing: flight.landing ?? rest,
+      landing: flight.landing ?? landingTime,
       settled: true,
     }));
   }
@@ -112,17 +114,17 @@ export class Detector {
     return this.points.filter(({ time }) => time >= from && time <= to);
   }
 
-  private follow(sample: Moving): void {
-    this.fast.add(sample, this.latest);
-    this.slow.add(sample, this.latest);
+  private processSample(sample: Moving): void {
+    this.fast.addSample(sample, this.latest);
+    this.slow.addSample(sample, this.latest);
     if (this.recent.push(sample) % 4096 === 0)
       this.recent = lastSeconds(this.recent, REMEMBERED_SECONDS);
     const flight = this.flights.at(-1);
-    if (flight?.landing === null) this.inTheAir(sample, flight);
-    else this.onTheGround(sample, flight);
+    if (flight?.landing === null) this.detectLanding(sample, flight);
+    else this.detectTakeoff(sample, flight);
   }
 
-  private inTheAir(sample: Moving, flight: DetectedFlight): void {
+  private detectLanding(sample: Moving, flight: DetectedFlight): void {
     const { slow, field } = this;
     if (!flight.climbed && sample.height !== undefined) {
       this.firstHeight ??= sample.height;
@@ -130,14 +132,14 @@ export class Detector {
       if (climbed !== flight.climbed) this.revise({ climbed });
     }
     if (!slow.hasLasted(LANDING_SECONDS)) return;
-    const rest = lastSeconds(slow.samples, LANDING_SECONDS);
-    if (!looksLanded(rest, field)) return;
+    const landingSamples = lastSeconds(slow.samples, LANDING_SECONDS);
+    if (!isLandingConfirmed(landingSamples, field)) return;
     const landing = endOfRoll(this.recent, slow.samples, sample);
-    this.revise({ landing, settled: isOnField(rest, field) });
-    this.recent = rest;
+    this.revise({ landing, settled: isOnField(landingSamples, field) });
+    this.recent = landingSamples;
   }
 
-  private onTheGround(sample: Moving, previous: DetectedFlight | undefined): void {
+  private detectTakeoff(sample: Moving, previous: DetectedFlight | undefined): void {
     const { fast, recent } = this;
     const tookOff =
       (fast.hasLasted(TAKEOFF_SECONDS) && leadsSomewhere(fast.samples)) ||

@@ -27,8 +27,11 @@ const FIELD_HEIGHT_M = 30;
 // How far a parked receiver's averaged position and height wander in half a minute.
 const DRIFT_M = 5;
 const HEIGHT_DRIFT_M = 10;
-const SAME_SPOT_M = 15;
+const JITTER_RADIUS_M = 15;
 const LONGEST_ROLL_OUT_MS = 20_000;
+// Two fixes that are one thermalling turn apart can have the same position.
+const MIN_LANDING_SAMPLE_COUNT = 3;
+const JITTER_WINDOW_SECONDS = 10;
 
 const isLevel = (a: number | undefined, b: number | undefined, metres = HEIGHT_DRIFT_M) =>
   Math.abs(rise(a, b) ?? 0) <= metres;
@@ -36,7 +39,7 @@ const isLevel = (a: number | undefined, b: number | undefined, metres = HEIGHT_D
 const allAgree = <Value>(values: Value[], agree: (a: Value, b: Value) => boolean) =>
   values.every((a) => values.every((b) => agree(a, b)));
 
-const staysLevel = (samples: Moving[]) => allAgree(thirds(samples).map(heightOf), isLevel);
+const hasConstantHeight = (samples: Moving[]) => allAgree(thirds(samples).map(heightOf), isLevel);
 
 export function isOnField(samples: Moving[], field: Field): boolean {
   const height = heightOf(samples);
@@ -55,26 +58,37 @@ const standsStill = (samples: Moving[]) =>
   allAgree(thirds(samples).map(centreOf), (a, b) => (metresApart(a, b) ?? 0) <= DRIFT_M);
 
 /**
- * Whether slow samples are on the ground. In wave or ridge lift a glider can be as slow and as
- * level, but it never stops wandering. Only on its own field may it be moving, pushed off the runway.
+ * Whether `slowSamples` are on the ground. In wave or ridge lift a glider can have the same speed
+ * and a constant height, but its position drifts. Movement is allowed only on the takeoff `field`,
+ * where a glider is pushed off the runway at once.
  */
-export const looksLanded = (slow: Moving[], field: Field): boolean =>
-  staysLevel(slow) && (isOnField(slow, field) || standsStill(slow));
+const isOnGround = (slowSamples: Moving[], field: Field): boolean =>
+  hasConstantHeight(slowSamples) && (isOnField(slowSamples, field) || standsStill(slowSamples));
 
-/** For a recording that ends before a landing is proved: a stop is then enough. */
-export function cameToRest(slow: Moving[], field: Field): boolean {
-  const stop = slow.findIndex(({ speed }) => speed < STANDING_SPEED);
-  const rest = lastSeconds(slow.slice(stop), LANDING_SECONDS);
-  // So few positions cannot be averaged, and the speed since the stop must do.
-  const hasJustStopped =
-    rest[0] === slow[stop] && (median(rest.map(({ speed }) => speed)) ?? 0) < STANDING_SPEED;
-  return rest.length > 0 && ((hasJustStopped && staysLevel(rest)) || looksLanded(rest, field));
+export const isLandingConfirmed = (slowSamples: Moving[], field: Field): boolean =>
+  slowSamples.length >= MIN_LANDING_SAMPLE_COUNT && isOnGround(slowSamples, field);
+
+/** The landing test for a recording that ends before `isLandingConfirmed` holds. */
+export function isLandedAtEnd(slowSamples: Moving[], field: Field): boolean {
+  const stopIndex = slowSamples.findIndex(({ speed }) => speed < STANDING_SPEED);
+  const samplesSinceStop = stopIndex === -1 ? slowSamples.slice(-1) : slowSamples.slice(stopIndex);
+  const finalSamples = lastSeconds(samplesSinceStop, LANDING_SECONDS);
+  const medianSpeed = median(finalSamples.map(({ speed }) => speed));
+  if (medianSpeed === undefined) return false;
+  // There may be too few positions to average, so the median speed is sufficient.
+  if (medianSpeed < STANDING_SPEED && hasConstantHeight(finalSamples)) return true;
+  // Some receivers low-pass filter the height, which then decays for minutes after the landing.
+  if (finalSamples.length >= MIN_LANDING_SAMPLE_COUNT && standsStill(finalSamples)) return true;
+  return isOnGround(finalSamples, field);
 }
 
-/** A jittering position can look quick from one second to the next, but it stays on the spot. */
-export const isJitter = ({ averagedFrom, position }: Moving, slow: Moving[]): boolean =>
-  averagedFrom !== undefined &&
-  (metresApart(position, centreOf(lastSeconds(slow, 10))) ?? Infinity) < SAME_SPOT_M;
+/** Whether the speed of `sample` is derived from position noise around the latest `slowSamples`. */
+export function isPositionJitter(sample: Moving, slowSamples: Moving[]): boolean {
+  if (sample.averagedFrom === undefined) return false;
+  const centroid = centreOf(lastSeconds(slowSamples, JITTER_WINDOW_SECONDS));
+  const distanceMetres = metresApart(sample.position, centroid);
+  return distanceMetres !== undefined && distanceMetres < JITTER_RADIUS_M;
+}
 
 /** Goes back from the samples that proved the landing to the end of the ground roll. */
 export function endOfRoll(recent: Moving[], slow: Moving[], last: Moving): number {
@@ -88,7 +102,7 @@ export function endOfRoll(recent: Moving[], slow: Moving[], last: Moving): numbe
         (time >= slowSince && isLevel(height, ground)) ||
         ((time >= slowSince || averagedFrom !== undefined) &&
           speed < LANDED_SPEED &&
-          (metresApart(position, spot) ?? Infinity) < SAME_SPOT_M),
+          (metresApart(position, spot) ?? Infinity) < JITTER_RADIUS_M),
     ) ?? last;
   const [stop = down] = slowest(
     recent.filter(({ time }) => time >= down.time && time <= down.time + LONGEST_ROLL_OUT_MS),

@@ -2,13 +2,19 @@ import { DAY_MS } from '@yawstring/format';
 import IGCParser from 'igc-parser';
 import type { Reading } from './readings.ts';
 
-function fixesIn(text: string): IGCParser.BRecord[] {
+// igc-parser requires an A record (the logger's id), which some programs omit and no fix depends on.
+const DEFAULT_A_RECORD = 'AXXX';
+// Loggers write "HFDTE030418", "HFDTEDATE:030418" or "HFDTEDATE: 030418"; igc-parser rejects the last.
+const DATE_HEADER_PREFIX = /^HFDTE[^\d\n]*/m;
+
+function parseFixes(text: string): IGCParser.BRecord[] {
+  const records = text.replaceAll('\r', '\n').replace(DATE_HEADER_PREFIX, 'HFDTE');
   try {
-    // Loggers bend the format's headers, and a flat battery cuts the last line short.
-    return IGCParser.parse(text.replaceAll('\r', '\n'), { lenient: true }).fixes;
+    // `lenient` skips malformed headers, and a last line that a power loss truncated.
+    return IGCParser.parse(`${DEFAULT_A_RECORD}\n${records}`, { lenient: true }).fixes;
   } catch (cause) {
     throw new Error(
-      "This is not an IGC file as a logger writes it: its first line (A…) or its date line (HFDTE…) can't be read.",
+      "This is not an IGC file as a logger writes it: its date line (HFDTE…) can't be read.",
       { cause },
     );
   }
@@ -16,7 +22,7 @@ function fixesIn(text: string): IGCParser.BRecord[] {
 
 /** A logger's file as readings. What it throws is meant for the person who chose the file. */
 export function readIgc(bytes: Uint8Array): Reading[] {
-  const fixes = fixesIn(new TextDecoder().decode(bytes)).filter((fix) => !isNaN(fix.timestamp));
+  const fixes = parseFixes(new TextDecoder().decode(bytes)).filter((fix) => !isNaN(fix.timestamp));
   const [first] = fixes;
   if (!first) throw new Error('This IGC file holds no positions with a date and a time.');
 
