@@ -14,24 +14,26 @@ import { readListFile } from '@yawstring/server/src/application/imports/listFile
 const USAGE =
   'Usage: npm run -s import:check -- FILE --zone ZONE [--dates day-first|month-first] [--encoding windows-1252]';
 
-function whyUnread(open: ImportQuestion[]): string | undefined {
-  const columns = open.filter(({ kind }) => kind === 'column').map(({ subject }) => subject);
+function describeBlockingQuestion(openQuestions: ImportQuestion[]): string | undefined {
+  const columns = openQuestions
+    .filter(({ kind }) => kind === 'column')
+    .map(({ subject }) => subject);
   if (columns.length > 0) return `No column's heading was recognised for: ${columns.join(', ')}.`;
-  const question = open.find(({ kind }) => kind === 'encoding' || kind === 'dates');
+  const question = openQuestions.find(({ kind }) => kind === 'encoding' || kind === 'dates');
   const choices = question?.options.map(
     ({ value, label }) => `${label} (--${question.kind} ${value})`,
   );
-  return question && `${question.subject} Is it ${choices?.join(', or ')}?`;
+  return question && `${question.subject} Options: ${choices?.join('; ')}.`;
 }
 
-/** What importing the list into a new, empty club would do. */
+/** Dry run: plans the import of `list` into an empty in-memory club. */
 async function importIntoNewClub(list: FlightList, timeZone: string, questions: Questions) {
   const now = Date.now();
   const { club, member } = newClubRows(
     { name: '', airfield_icao: 'ZZZZ', lat: 0, lon: 0, display_name: '' },
     { founder: { id: randomUUID(), email: '' }, timeZone, now, newId: randomUUID },
   );
-  const setting = {
+  const context = {
     club,
     actor: member,
     now,
@@ -39,22 +41,22 @@ async function importIntoNewClub(list: FlightList, timeZone: string, questions: 
     importId: randomUUID(),
     questions,
   };
-  const plan = await ImportPlan.of(list, setting);
-  plan.decide(plan.flights, { sameIds: [], nearby: [] });
-  const toTheSecond = (instant: string) => instant.replace('.000Z', 'Z');
+  const plan = await ImportPlan.create(list, context);
+  plan.planBatch(plan.flights, { sameIds: [], nearby: [] });
+  const stripMilliseconds = (instant: string) => instant.replace('.000Z', 'Z');
   return {
     flights: plan.accepted
       .sort((a, b) => a.listed.line - b.listed.line)
       .map((flight) => ({
         ...plan.show(flight),
-        takeoff_at: toTheSecond(flight.listed.takeoff_at),
-        landing_at: toTheSecond(flight.listed.landing_at),
+        takeoff_at: stripMilliseconds(flight.listed.takeoff_at),
+        landing_at: stripMilliseconds(flight.listed.landing_at),
       })),
     skipped: plan.skipped.sort((a, b) => a.line - b.line),
   };
 }
 
-async function check() {
+async function checkImport() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { zone: { type: 'string' }, dates: { type: 'string' }, encoding: { type: 'string' } },
@@ -68,13 +70,15 @@ async function check() {
 
   const questions = new Questions(answers);
   const list = await readListFile(createReadStream(path), answers.encoding, timeZone, questions);
-  const unread = whyUnread(questions.all.filter(({ answer }) => answer === null));
-  if (!list || unread) throw new Error(unread);
+  const errorMessage = describeBlockingQuestion(
+    questions.all.filter(({ answer }) => answer === null),
+  );
+  if (!list || errorMessage) throw new Error(errorMessage);
   return importIntoNewClub(list, timeZone, questions);
 }
 
 try {
-  console.log(JSON.stringify(await check()));
+  console.log(JSON.stringify(await checkImport()));
 } catch (error) {
   console.error((error as Error).message);
   process.exitCode = 1;

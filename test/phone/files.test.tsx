@@ -6,13 +6,13 @@ import { openApp } from './openApp.tsx';
 const club = clubInMemory(Date.now());
 club.flight();
 
-/** The stand-in server, with these answers for the paths that end in their names. */
-function answering(bodies) {
+/** A `MemoryBackend` transport with overrides: `handlers` is keyed by the last path segment. */
+function createTransport(handlers) {
   const backend = new MemoryBackend(club);
   return async (request) => {
-    const answer = bodies[request.path.split('/').at(-1)];
-    return answer
-      ? { status: 200, serverTime: Date.now(), body: answer(request) }
+    const handler = handlers[request.path.split('/').at(-1)];
+    return handler
+      ? { status: 200, serverTime: Date.now(), body: handler(request) }
       : backend.transport(request);
   };
 }
@@ -20,7 +20,7 @@ function answering(bodies) {
 test('a picked list is previewed, and saved with the answers given', async () => {
   const options = [{ value: 'winch', label: 'Winch' }];
   const save = jest.fn(() => ({ state: 'saved', flights: 3 }));
-  const transport = answering({
+  const transport = createTransport({
     save,
     preview: ({ json: { answers } }) => ({
       layout: 'Startkladde',
@@ -53,7 +53,7 @@ test('a picked list is previewed, and saved with the answers given', async () =>
 test('a training record goes to the share sheet', async () => {
   const bytes = new Uint8Array([1, 2, 3]);
   const offer = jest.fn();
-  const transport = answering({ 'training-record.pdf': () => bytes });
+  const transport = createTransport({ 'training-record.pdf': () => bytes });
   await openApp(club, club.tom, 'progress', { transport, documents: { offer } });
 
   fireEvent.press(await screen.findByText('Training record as PDF'));

@@ -38,20 +38,25 @@ export function tidied(cell: string): string {
   return /^([-–—?, ]*|#?n\/a|none|null)$/i.test(text) ? '' : text;
 }
 
-export const withoutBrackets = (text: string): string =>
-  text.replace(/[([][^()[\]]*[)\]]/g, ' ').trim();
+const INNERMOST_BRACKETS = /[([][^()[\]]*[)\]]/g;
 
-/** "MÜLLER, JÖRG (LSV)" reads "Jörg Müller". */
-export function personName(cell: string): string {
-  const name = withoutBrackets(cell).split(',').map(tidied).reverse().join(' ').trim();
+/** Removes bracketed text, nested up to two levels as in "(LSV (Nord))". */
+export const stripBrackets = (text: string): string =>
+  text.replace(INNERMOST_BRACKETS, ' ').replace(INNERMOST_BRACKETS, ' ').trim();
+
+/** Converts "MÜLLER, JÖRG (LSV)" to "Jörg Müller", and "Lee, Al, Jr." to "Al Lee Jr.". */
+export function parsePersonName(cell: string): string {
+  const [surname, givenName, ...suffixes] = stripBrackets(cell).split(',').map(tidied);
+  const name = [givenName, surname, ...suffixes].filter(Boolean).join(' ');
   const isInitials = !/\p{L}{3}/u.test(name);
-  if (isInitials || (name !== name.toUpperCase() && name !== name.toLowerCase())) return name;
-  return name.toLowerCase().replace(/(?<![\p{L}\p{M}])\p{L}/gu, (first) => first.toUpperCase());
+  const isMixedCase = name !== name.toUpperCase() && name !== name.toLowerCase();
+  if (isInitials || isMixedCase) return name;
+  return name.toLowerCase().replace(/(?<![\p{L}\p{M}])\p{L}/gu, (letter) => letter.toUpperCase());
 }
 
 /** "d-1234 (WW)" reads "D-1234". */
-export const registrationIn = (cell: string): string =>
-  tidied(withoutBrackets(cell.normalize('NFKC')))
+export const parseRegistration = (cell: string): string =>
+  tidied(stripBrackets(cell.normalize('NFKC')))
     .replace(/\p{Pd}/gu, '-')
     .replace(/\.$/, '')
     .toUpperCase();

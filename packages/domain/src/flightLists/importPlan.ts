@@ -10,7 +10,7 @@ import { decideWrite } from '../writes/decideWrite.ts';
 import { referencesOf } from '../writes/references.ts';
 import { RowSet } from '../writes/rowSet.ts';
 import { keyOf, oncePerText } from './cells.ts';
-import { eachWithPauses } from './pauses.ts';
+import { forEachNonBlocking } from './forEachNonBlocking.ts';
 import type { Questions } from './questions.ts';
 import type { FlightList, Skipped } from './readFlightList.ts';
 import { aircraftRecogniser, personRecogniser, type Recognised } from './recognise.ts';
@@ -33,13 +33,13 @@ export interface Held {
   nearby: TimedFlight[];
 }
 
-interface Setting extends WriteContext {
+interface ImportContext extends WriteContext {
   club: Club;
   importId: string;
   questions: Questions;
 }
 
-const upsert = <T extends Table>(table: T, payload: Payload<T>): PushItem<T> => ({
+const createUpsert = <T extends Table>(table: T, payload: Payload<T>): PushItem<T> => ({
   id: payload.id,
   table,
   op: 'upsert',
@@ -57,28 +57,28 @@ export class ImportPlan {
   /** By pilot and takeoff, so that each pilot's record changes in as few steps as can be. */
   readonly flights: PlannedFlight[] = [];
   private readonly newcomers = new Map<string, { question: ImportQuestion; used: boolean }>();
-  private readonly stamp: string;
+  private readonly updatedAt: string;
   private readonly dayIds: Map<string, string>;
   private readonly placeOf: (written: string) => string | null;
 
-  /** The setting's rows are the club's members, aircraft and flight days. */
-  static async of(list: FlightList, setting: Setting): Promise<ImportPlan> {
-    const plan = new ImportPlan(list, setting);
-    await plan.identify(list.flights);
+  /** `context.rows` must contain the club's members, aircraft and flight days. */
+  static async create(list: FlightList, context: ImportContext): Promise<ImportPlan> {
+    const plan = new ImportPlan(list, context);
+    await plan.resolveFlights(list.flights);
     plan.flights.sort((a, b) => compareText(a.pilot_id, b.pilot_id));
     return plan;
   }
 
   private constructor(
     list: FlightList,
-    private readonly setting: Setting,
+    private readonly context: ImportContext,
   ) {
-    const { club, rows } = setting;
+    const { club, rows } = context;
     const days = rows.all('flight_days').filter((day) => !day.deleted && day.state !== 'planned');
     this.dayIds = new Map(days.map((day) => [day.date, day.id]));
     const home = ['', NO_ICAO_CODE, club.airfield_icao, club.name].map(keyOf);
     this.placeOf = oncePerText((place) => (home.includes(keyOf(place)) ? null : place));
-    this.stamp = toIso(setting.now);
+    this.updatedAt = toIso(context.now);
     this.skipped = [...list.skipped];
   }
 
@@ -100,13 +100,13 @@ export class ImportPlan {
   }
 
   /** The rows to write for a batch: its new flights, and the newcomers first seen on them. */
-  decide(batch: PlannedFlight[], { sameIds, nearby }: Held): RowSet {
-    const { rows } = this.setting;
+  planBatch(batch: PlannedFlight[], { sameIds, nearby }: Held): RowSet {
+    const { rows } = this.context;
     const imported = new Set(sameIds.filter((flight) => !wasUndone(flight)).map(({ id }) => id));
-    const isOpen = ({ id }: TimedFlight) => !imported.has(id);
-    const logged = alreadyLogged(batch.filter(isOpen), nearby.filter(isOpen));
-    const context = {
-      ...this.setting,
+    const isNotImported = ({ id }: TimedFlight) => !imported.has(id);
+    const logged = alreadyLogged(batch.filter(isNotImported), nearby.filter(isNotImported));
+    const writeContext = {
+      ...this.context,
       rows: new RowSet({
         members: rows.all('members'),
         aircraft: rows.all('aircraft'),
@@ -121,7 +121,7 @@ export class ImportPlan {
         this.alreadyLogged++;
         continue;
       }
-      const verdict = decideWrite(upsert('flights', this.payloadOf(flight)), context);
+      const verdict = decideWrite(createUpsert('flights', this.buildPayload(flight)), writeContext);
       if (verdict.status === 'refused') this.skip(flight.listed, verdict.problems[0].message);
       else if (verdict.status === 'superseded') this.alreadyLogged++;
       else {
@@ -135,7 +135,7 @@ export class ImportPlan {
   /** Call it after the last batch. Newcomers with no flight accepted are not asked about. */
   withdrawUnusedNewcomers(): void {
     for (const { question, used } of this.newcomers.values())
-      if (!used) this.setting.questions.withdraw(question);
+      if (!used) this.context.questions.withdraw(question);
   }
 
   /** Newcomers are remembered by id, so that their name in the list survives a rename. */
@@ -143,12 +143,12 @@ export class ImportPlan {
     const added = [...this.newcomers]
       .filter(([, { used }]) => used)
       .map(([id, { question }]) => [question.key, id]);
-    return { ...this.setting.questions.toRemember(), ...Object.fromEntries(added) };
+    return { ...this.context.questions.toRemember(), ...Object.fromEntries(added) };
   }
 
   /** The flight under the names that the club knows. */
   show({ listed, pilot_id, instructor_id, aircraft_id }: PlannedFlight): ShownFlight {
-    const { rows } = this.setting;
+    const { rows } = this.context;
     return {
       pilot: rows.find('members', pilot_id)?.display_name ?? listed.pilot,
       instructor: rows.find('members', instructor_id)?.display_name ?? null,
@@ -159,33 +159,39 @@ export class ImportPlan {
     };
   }
 
-  private identify(flights: ListedFlight[]): Promise<void> {
-    const { rows, questions } = this.setting;
-    const person = personRecogniser(flights, rows, questions);
-    const aircraft = aircraftRecogniser(flights, rows, questions);
-    const ids = new Map<Recognised, string>();
-    const lines = new Map<string, number>();
+  private resolveFlights(flights: ListedFlight[]): Promise<void> {
+    const { rows, questions } = this.context;
+    const matchPerson = personRecogniser(flights, rows, questions);
+    const matchAircraft = aircraftRecogniser(flights, rows, questions);
+    const newRowIds = new Map<Recognised, string>();
+    const lineByFlightId = new Map<string, number>();
 
-    // Oldest first, so that a newcomer joins on the day of their first flight.
-    const inOrder = [...flights].sort((a, b) => compareText(a.takeoff_at, b.takeoff_at));
-    return eachWithPauses(inOrder, (listed) => {
+    // Ascending by takeoff, so that a new member's `joined_at` is their first takeoff.
+    const sortedFlights = [...flights].sort((a, b) => compareText(a.takeoff_at, b.takeoff_at));
+    return forEachNonBlocking(sortedFlights, (listed) => {
       const { takeoff_at, landing_at } = listed;
-      let reason: string | undefined;
-      const idOf = (found: Recognised) => {
-        if ('reason' in found) return (reason ??= found.reason);
-        const id = 'id' in found ? found.id : (ids.get(found) ?? this.welcome(found, takeoff_at));
-        ids.set(found, id);
+      let skipReason: string | undefined;
+      const resolveId = (match: Recognised): string => {
+        if ('id' in match) return match.id;
+        if ('reason' in match) {
+          skipReason ??= match.reason;
+          return '';
+        }
+        const id = newRowIds.get(match) ?? this.registerNewRow(match, takeoff_at);
+        newRowIds.set(match, id);
         return id;
       };
-      const pilot_id = idOf(person(listed.pilot));
-      const instructor_id = listed.instructor && idOf(person(listed.instructor));
-      const supervisor_id = listed.supervisor && idOf(person(listed.supervisor));
-      const aircraft_id = idOf(aircraft(listed.registration));
-      // The same row always makes the same flight, however that flight is corrected later.
+      const pilot_id = resolveId(matchPerson(listed.pilot));
+      const instructor_id = listed.instructor && resolveId(matchPerson(listed.instructor));
+      const supervisor_id = listed.supervisor && resolveId(matchPerson(listed.supervisor));
+      const aircraft_id = resolveId(matchAircraft(listed.registration));
+      if (skipReason) return this.skip(listed, skipReason);
+
+      // A deterministic id makes a repeated import idempotent, even after the flight is edited.
       const id = derivedId('listed flight', pilot_id, aircraft_id, takeoff_at, landing_at);
-      if (lines.has(id)) reason ??= `The same flight as on line ${lines.get(id)}.`;
-      if (reason) return this.skip(listed, reason);
-      lines.set(id, listed.line);
+      const duplicateLine = lineByFlightId.get(id);
+      if (duplicateLine) return this.skip(listed, `The same flight as on line ${duplicateLine}.`);
+      lineByFlightId.set(id, listed.line);
       this.flights.push({
         id,
         pilot_id,
@@ -199,19 +205,20 @@ export class ImportPlan {
     });
   }
 
-  private welcome(
+  /** Adds a new member or aircraft to `context.rows`, and returns its id. */
+  private registerNewRow(
     { table, fields, question }: Extract<Recognised, { table: Table }>,
-    firstFlight: string,
+    firstTakeoffAt: string,
   ): string {
-    const { rows, importId, actor } = this.setting;
+    const { rows, importId, actor } = this.context;
     const id = derivedId('newcomer', importId, question.key);
-    // An import that is run again finds the newcomers of its first run.
-    const used = rows.find(table, id) !== undefined;
-    if (!this.newcomers.has(id)) this.newcomers.set(id, { question, used });
-    if (!used) {
-      const joining = table === 'members' && { joined_at: firstFlight };
-      const payload = { ...fields, ...joining, id, updated_at: this.stamp };
-      rows.put<Table>(table, applyPayload(upsert<Table>(table, payload), undefined, actor));
+    // A resumed import finds the rows that its first run stored.
+    const isStored = rows.find(table, id) !== undefined;
+    if (!this.newcomers.has(id)) this.newcomers.set(id, { question, used: isStored });
+    if (!isStored) {
+      const memberFields = table === 'members' ? { joined_at: firstTakeoffAt } : {};
+      const payload = { ...fields, ...memberFields, id, updated_at: this.updatedAt };
+      rows.put<Table>(table, applyPayload(createUpsert<Table>(table, payload), undefined, actor));
     }
     return id;
   }
@@ -222,15 +229,15 @@ export class ImportPlan {
       const newcomer = this.newcomers.get(id);
       if (!newcomer || newcomer.used) continue;
       newcomer.used = true;
-      written.put(table, this.setting.rows.find(table, id) as Row);
+      written.put(table, this.context.rows.find(table, id) as Row);
     }
   }
 
-  private payloadOf(flight: PlannedFlight): Payload<'flights'> {
-    const { listed, ...ids } = flight;
-    const { club, importId } = this.setting;
+  private buildPayload(flight: PlannedFlight): Payload<'flights'> {
+    const { listed, ...plannedFields } = flight;
+    const { club, importId } = this.context;
     return {
-      updated_at: this.stamp,
+      updated_at: this.updatedAt,
       deleted: false,
       day_id: this.dayIds.get(clubDate(listed.takeoff_at, club.time_zone)) ?? null,
       guest_name: listed.guest,
@@ -238,7 +245,7 @@ export class ImportPlan {
       place: this.placeOf(listed.place),
       remarks: listed.remarks,
       import_id: importId,
-      ...ids,
+      ...plannedFields,
     };
   }
 

@@ -45,6 +45,8 @@ export interface Layout {
   purposes?: Spellings<Seating>;
   /** For a kind of flight that is not among the purposes. Without it the head is asked. */
   usualSeating?: Seating;
+  /** True if solo training has its own code, so that an `instructor` row needs a second name. */
+  requiresInstructorName?: boolean;
   /** Yes-or-no columns, any of which puts the instructor in the first seat. */
   lessonFlags?: string;
   /** Its cells were written by us, so they are read without any tidying. */
@@ -60,7 +62,16 @@ export const LAUNCH_WORDS: Spellings<LaunchMethod> = {
 
 /** Under one of these headings, the second name needs no kind of flight to explain it. */
 export const INSTRUCTOR_HEADINGS =
-  'instructor instructorname flightinstructor instructorfi fi instr fluglehrer lehrer instructeur instruktor moniteur';
+  'instructor instructorname instructorsname flightinstructor instructorfi instructorp1 instructorp2 p1instructor p2instructor fi instr fluglehrer lehrer instructeur instruktor moniteur';
+
+/**
+ * Fallback for a field without an exact match: a word anywhere in an unmapped heading. Without it,
+ * a "Duty instructor" column would be ignored and its dual flights imported as solo.
+ */
+export const HEADING_KEYWORDS: Spellings<Field> = {
+  second: `${INSTRUCTOR_HEADINGS} instructors inst coach teacher trainer p2`,
+  registration: 'registration reg kennzeichen',
+};
 
 export const KNOWN_LAYOUTS: Layout[] = [
   {
@@ -130,13 +141,14 @@ export const KNOWN_LAYOUTS: Layout[] = [
     },
     launchCodes: { winch: 'wa wb w', aerotow: 'fs at', self: 'es sl' },
     purposes: {
-      instructor: 'schul2 training2',
+      instructor: 'schul2 schulung2 training2',
       checker: 'refresher auffrischung auffrischungsschulung',
-      supervisor: 'schul1 training1',
+      supervisor: 'schul1 schulung1 training1',
       passenger: 'normal regular gast passenger',
       tug: 'schlepp tow towflight',
     },
     usualSeating: 'passenger',
+    requiresInstructorName: true,
   },
   {
     name: 'Gliding App',
@@ -168,8 +180,8 @@ export const TYPED_SHEET: Layout = {
   headings: {
     date: 'date datum flightdate dateofflight day tag',
     pilot:
-      'pilot student pilotstudent studentpilot pilotname studentname pupil trainee flugschuler schuler vlieger pilote p1 pic name member',
-    second: `${INSTRUCTOR_HEADINGS} p2 copilot secondseat secondpilot begleiter begleiterfi student pupil`,
+      'pilot student pilotstudent studentpilot pilotname pilotsname studentname studentsname pupil trainee flugschuler schuler vlieger pilote p1 pic pilotincommand name member',
+    second: `${INSTRUCTOR_HEADINGS} p2 copilot secondseat secondpilot begleiter begleiterfi student pupil p1 pic pilotincommand`,
     registration:
       'registration reg aircraftregistration aircraftreg gliderreg rego kennzeichen kennz lfz registratie immatriculation glider aircraft sailplane flugzeug callsign ac',
     launch: 'launchmethod launchtype startmethod startart sart startmethode method launch',
@@ -185,6 +197,6 @@ export const TYPED_SHEET: Layout = {
     place: 'place airfield site location startort flugplatz',
     remarks: 'remarks remark notes note comments comment bemerkung bemerkungen',
   },
-  launchCodes: { winch: 'w wl', aerotow: 'a at', self: 'sl', bungee: 'b' },
+  launchCodes: { winch: 'w wl', aerotow: 'a at f fs', self: 'sl e es', bungee: 'b' },
   purposes: { tug: 'tug schleppflug' },
 };

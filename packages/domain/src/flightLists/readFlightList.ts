@@ -1,11 +1,11 @@
-import { isAmong, isYes, keyOf, oncePerText, tidied } from './cells.ts';
+import { isAmong, isYes, keyOf, oncePerText, quoted, tidied } from './cells.ts';
 import { chooseColumns, type Columns } from './columns.ts';
 import { withoutFormulaGuard } from './csv.ts';
+import { forEachNonBlocking } from './forEachNonBlocking.ts';
 import { INSTRUCTOR_HEADINGS, type Field } from './layouts.ts';
-import { eachWithPauses } from './pauses.ts';
 import type { Questions } from './questions.ts';
-import { rowReader, type ListedFlight, type ListRow } from './rowReader.ts';
-import { findTable, headingKey, type FileText, type Table } from './table.ts';
+import { createRowParser, type ListedFlight, type ListRow } from './rowReader.ts';
+import { findTable, normaliseHeading, type TextChunks, type Table } from './table.ts';
 import { dateReader } from './writtenDates.ts';
 
 export interface Skipped {
@@ -20,7 +20,7 @@ export interface FlightList {
   skipped: Skipped[];
 }
 
-const remarksIn = (cell: string) =>
+const normaliseRemarks = (cell: string) =>
   tidied(cell) &&
   cell
     .normalize('NFC')
@@ -28,40 +28,51 @@ const remarksIn = (cell: string) =>
     .trim();
 
 /** Totals, units and headings that are repeated on each page. */
-const isFurniture = (row: ListRow, pilotHeading: string) =>
+const isNonDataRow = (row: ListRow, pilotHeading: string) =>
   !/\d/.test(`${row.date}${row.takeoff}`) &&
   (!row.pilot || !row.registration || row.pilot === pilotHeading);
 
-async function readRows(
-  { layout, headings, eachRow }: Table,
-  columns: Columns,
-  skipped: Skipped[],
-) {
-  const fields = Object.entries(columns) as [Field, number][];
-  const flags = headings.flatMap((heading, index) =>
-    isAmong(headingKey(heading), layout.lessonFlags) ? index : [],
+/** Fields that accept any text, so that a formula error would be imported as a name. */
+const NAME_FIELDS: Field[] = ['pilot', 'second', 'supervisor', 'guest', 'registration'];
+/** Matches "#REF!", "#NAME?", "#DIV/0!" and their translations. */
+const FORMULA_ERROR_PATTERN = /^#\S+[!?]$/;
+
+function getSkipReason(row: ListRow, extraCells: string[]): string | undefined {
+  if (extraCells.some((cell) => cell.trim()))
+    return 'More cells than headings. Put text with a separator in quotes.';
+  if (Object.values(row).some((value) => typeof value === 'string' && value.includes('\ufffd')))
+    return 'Letters were lost when the file was saved. Export it again.';
+  const formulaError = NAME_FIELDS.map((field) => row[field] ?? '').find((cell) =>
+    FORMULA_ERROR_PATTERN.test(cell),
   );
-  const textOf = oncePerText(layout.verbatim ? withoutFormulaGuard : tidied);
-  // A cell is a view of its piece of the file, and a copy lets that piece go.
-  const remarksOf = (cell: string) =>
-    cell && structuredClone(layout.verbatim ? withoutFormulaGuard(cell) : remarksIn(cell));
-  const saysYes = oncePerText(isYes);
+  return formulaError && `${quoted(formulaError)} is a spreadsheet's error, not a name.`;
+}
+
+async function readRows({ layout, headings, forEachRow }: Table, columns: Columns) {
+  const fieldIndexes = Object.entries(columns) as [Field, number][];
+  const lessonFlagIndexes = headings.flatMap((heading, index) =>
+    isAmong(normaliseHeading(heading), layout.lessonFlags) ? index : [],
+  );
+  const parseText = oncePerText(layout.verbatim ? withoutFormulaGuard : tidied);
+  // In V8 a substring retains its whole chunk; cloning lets the chunk be garbage-collected.
+  const parseRemarks = (cell: string) =>
+    cell && structuredClone(layout.verbatim ? withoutFormulaGuard(cell) : normaliseRemarks(cell));
+  const parseBoolean = oncePerText(isYes);
   const rows: ListRow[] = [];
-  await eachRow((cells, line) => {
-    const row: ListRow = { line, isLesson: flags.some((index) => saysYes(cells[index] ?? '')) };
-    for (const [field, index] of fields)
-      row[field] = (field === 'remarks' ? remarksOf : textOf)(cells[index] ?? '');
-    if (isFurniture(row, headings[columns.pilot ?? 0] ?? '')) return;
-    if (cells.slice(headings.length).some((cell) => cell.trim()))
-      skipped.push({
-        line,
-        reason: 'More cells than headings. Put text with a separator in quotes.',
-      });
-    else if (fields.some(([field]) => row[field]?.includes('\ufffd')))
-      skipped.push({ line, reason: 'Letters were lost when the file was saved. Export it again.' });
+  const skipped: Skipped[] = [];
+  await forEachRow((cells, line) => {
+    const isLesson = lessonFlagIndexes.some((index) => parseBoolean(cells[index] ?? ''));
+    const row: ListRow = { line, isLesson };
+    for (const [field, index] of fieldIndexes) {
+      const cell = cells[index] ?? '';
+      row[field] = field === 'remarks' ? parseRemarks(cell) : parseText(cell);
+    }
+    if (isNonDataRow(row, headings[columns.pilot ?? 0] ?? '')) return;
+    const reason = getSkipReason(row, cells.slice(headings.length));
+    if (reason) skipped.push({ line, reason });
     else rows.push(row);
   });
-  return rows;
+  return { rows, skipped };
 }
 
 function chooseZone(table: Table, columns: Columns, clubZone: string, questions: Questions) {
@@ -84,36 +95,35 @@ function chooseZone(table: Table, columns: Columns, clubZone: string, questions:
 
 /** Reads a flight list in any known layout, for a club whose clocks follow `clubZone`. */
 export async function readFlightList(
-  text: FileText,
+  chunks: TextChunks,
   clubZone: string,
   questions: Questions,
 ): Promise<FlightList> {
-  const table = await findTable(text);
+  const table = await findTable(chunks);
   const { layout, headings } = table;
-  const nothingYet = { layout: layout.name, flights: [], skipped: [] };
+  const emptyList = { layout: layout.name, flights: [], skipped: [] };
   const columns = chooseColumns(table, questions);
-  if (!columns) return nothingYet;
+  if (!columns) return emptyList;
 
-  const skipped: Skipped[] = [];
-  const rows = await readRows(table, columns, skipped);
+  const { rows, skipped } = await readRows(table, columns);
   const zone = chooseZone(table, columns, clubZone, questions);
   const dateOf = dateReader(new Set(rows.map((row) => row.date ?? '')), questions);
-  if (!dateOf) return nothingYet;
+  if (!dateOf) return emptyList;
 
   const secondHeading = headings[columns.second ?? -1] ?? '';
-  const isInstructor = isAmong(headingKey(secondHeading), INSTRUCTOR_HEADINGS);
-  const read = rowReader({
+  const isInstructorHeading = isAmong(normaliseHeading(secondHeading), INSTRUCTOR_HEADINGS);
+  const parseRow = createRowParser({
     layout,
     questions,
     zone,
     clubZone,
     dateOf,
-    openSecondHeading: isInstructor ? undefined : secondHeading,
+    openSecondHeading: isInstructorHeading ? undefined : secondHeading,
     hasPurposes: 'purpose' in columns,
   });
   const flights: ListedFlight[] = [];
-  await eachWithPauses(rows, (row) => {
-    const result = read(row);
+  await forEachNonBlocking(rows, (row) => {
+    const result = parseRow(row);
     if (typeof result === 'string') skipped.push({ line: row.line, reason: result });
     else flights.push(result);
   });

@@ -7,9 +7,9 @@ import {
   keyOf,
   meaningOf,
   oncePerText,
-  personName,
+  parsePersonName,
   quoted,
-  registrationIn,
+  parseRegistration,
 } from './cells.ts';
 import { LAUNCH_WORDS, type Field, type Layout, type Seating } from './layouts.ts';
 import { LEAVE_OUT, type Questions } from './questions.ts';
@@ -51,6 +51,7 @@ const TUG: Reason = "The tug's flight, not a glider's.";
 const LAUNCH_OPTIONS = LAUNCH_METHODS.map((value) => ({ value, label: capitalised(value) }));
 const SEATING_OPTIONS: { value: Seating; label: string }[] = [
   { value: 'instructor', label: 'The instructor' },
+  { value: 'supervisor', label: 'Watching from the ground' },
   { value: 'student', label: 'The student' },
   { value: 'passenger', label: 'A passenger' },
 ];
@@ -58,14 +59,19 @@ const SEATING_OPTIONS: { value: Seating; label: string }[] = [
 const unread = (cell: string | undefined, what: string): Reason =>
   cell ? `${quoted(cell)} cannot be read as a ${what}.` : `No ${what}.`;
 
+/** Normalised cell values that mark an empty second seat. */
+const EMPTY_SEAT_KEYS = 'solo alleinflug na nan nil no x 0';
+
 /** Reads a name, "(Flugauftrag: Name)" or "[passenger]". The last two say who sits there. */
 function readSecondSeat(cell: string): { name: string; seating?: Seating } {
   const key = keyOf(cell);
   if (isAmong(key, 'gast guest passenger passagier pax'))
     return { name: 'Guest', seating: 'passenger' };
   const [, supervisor] = /^\((?:flugauftrag|supervisor):(.*)\)$/i.exec(cell) ?? [];
-  if (supervisor) return { name: personName(supervisor), seating: 'supervisor' };
-  return { name: isAmong(key, 'solo alleinflug') ? '' : personName(cell) };
+  if (supervisor) return { name: parsePersonName(supervisor), seating: 'supervisor' };
+  const name = parsePersonName(cell);
+  const nameKey = keyOf(name);
+  return { name: nameKey === '' || isAmong(nameKey, EMPTY_SEAT_KEYS) ? '' : name };
 }
 
 function timesReader({ layout, zone, clubZone, dateOf }: Reading) {
@@ -105,18 +111,18 @@ function whyTooLong(flight: ListedFlight): Reason | undefined {
   );
 }
 
-/** Turns each row of one file into a flight, or into the reason why it is none. */
-export function rowReader(reading: Reading): (row: ListRow) => ListedFlight | Reason {
+/** Returns a parser that converts a row of one file to a flight, or to its skip reason. */
+export function createRowParser(reading: Reading): (row: ListRow) => ListedFlight | Reason {
   const { layout, questions, openSecondHeading, hasPurposes } = reading;
-  const asWritten = (cell: string) => cell;
-  const timesOf = timesReader(reading);
-  const nameOf = layout.verbatim ? asWritten : oncePerText(personName);
-  const registrationOf = layout.verbatim ? asWritten : oncePerText(registrationIn);
-  const secondOf = oncePerText<ReturnType<typeof readSecondSeat>>(
+  const keepVerbatim = (cell: string) => cell;
+  const readTimes = timesReader(reading);
+  const readName = layout.verbatim ? keepVerbatim : oncePerText(parsePersonName);
+  const readRegistration = layout.verbatim ? keepVerbatim : oncePerText(parseRegistration);
+  const readSecondName = oncePerText<ReturnType<typeof readSecondSeat>>(
     layout.verbatim ? (name) => ({ name }) : readSecondSeat,
   );
-  const purposeOf = oncePerText((cell) => meaningOf(cell, layout.purposes));
-  const launchOf = oncePerText((cell) =>
+  const readPurpose = oncePerText((cell) => meaningOf(cell, layout.purposes));
+  const readLaunch = oncePerText((cell) =>
     meaningOf<LaunchMethod | 'tug'>(cell, layout.launchCodes, LAUNCH_WORDS),
   );
   const askLaunch = oncePerText((code) =>
@@ -136,40 +142,45 @@ export function rowReader(reading: Reading): (row: ListRow) => ListedFlight | Re
       assumed: hasPurposes ? layout.usualSeating : undefined,
     }),
   );
-  const unstatedSeating = (row: ListRow) => {
+  const inferSeating = (row: ListRow) => {
     if (layout.lessonFlags) return row.isLesson ? 'student' : 'passenger';
     if (openSecondHeading === undefined) return 'instructor';
     return askSeating(row.purpose ?? '').answer as Seating | null;
   };
 
   return (row) => {
-    const purpose = purposeOf(row.purpose ?? '');
+    const purpose = readPurpose(row.purpose ?? '');
     const code = row.launch ?? '';
-    if (purpose === 'tug' || launchOf(code) === 'tug') return TUG;
-    const times = timesOf(row);
+    if (purpose === 'tug' || readLaunch(code) === 'tug') return TUG;
+    const times = readTimes(row);
     if (typeof times === 'string') return times;
-    const first = nameOf(row.pilot ?? '');
-    if (!first) return 'No pilot.';
-    const registration = registrationOf(row.registration ?? '').toUpperCase();
+    const firstSeatName = readName(row.pilot ?? '');
+    if (!firstSeatName) return 'No pilot.';
+    const registration = readRegistration(row.registration ?? '').toUpperCase();
     if (!registration) return 'No registration.';
 
-    const launch = launchOf(code) ?? askLaunch(code).answer;
+    const launch = readLaunch(code) ?? askLaunch(code).answer;
     if (!launch) return unread(code, 'launch method');
     if (launch === LEAVE_OUT.value) return `Launch method ${quoted(code)} is left out.`;
 
-    const second = secondOf(row.second ?? '');
-    const seating = second.name ? (second.seating ?? purpose ?? unstatedSeating(row)) : undefined;
+    const secondSeat = readSecondName(row.second ?? '');
+    const seating = secondSeat.name
+      ? (secondSeat.seating ?? purpose ?? inferSeating(row))
+      : undefined;
     if (seating === null) return 'The list does not say which of the two is the instructor.';
-    const secondAs = (...seatings: Seating[]) =>
-      seating && seatings.includes(seating) ? second.name : null;
-    const instructor = seating === 'student' ? first : secondAs('instructor', 'checker');
-    const supervisor = secondAs('supervisor') ?? (nameOf(row.supervisor ?? '') || null);
+    const getSecondNameIf = (...seatings: Seating[]) =>
+      seating && seatings.includes(seating) ? secondSeat.name : null;
+    const instructor =
+      seating === 'student' ? firstSeatName : getSecondNameIf('instructor', 'checker');
+    if (layout.requiresInstructorName && purpose === 'instructor' && !instructor)
+      return 'A dual flight, but no instructor is named.';
+    const supervisor = getSecondNameIf('supervisor') ?? (readName(row.supervisor ?? '') || null);
     const flight: ListedFlight = {
       line: row.line,
-      pilot: secondAs('student') ?? first,
+      pilot: getSecondNameIf('student') ?? firstSeatName,
       instructor,
       supervisor: instructor ? null : supervisor,
-      guest: secondAs('passenger') ?? (nameOf(row.guest ?? '') || null),
+      guest: getSecondNameIf('passenger') ?? (readName(row.guest ?? '') || null),
       inTraining: purpose
         ? purpose === 'instructor' || purpose === 'supervisor'
         : Boolean(instructor ?? supervisor),

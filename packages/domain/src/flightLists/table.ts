@@ -1,42 +1,44 @@
 import Papa from 'papaparse';
-import { isAmong, keyOf, tidied, withoutBrackets } from './cells.ts';
+import { isAmong, keyOf, tidied, stripBrackets } from './cells.ts';
 import { KNOWN_LAYOUTS, TYPED_SHEET, type Layout } from './layouts.ts';
 import { LONGEST_LIST, UnreadableList, WIDEST_LIST } from './limits.ts';
 
 const SEPARATORS = [';', ',', '\t', '|'];
 /** Titles and export details may stand above the headings. */
-const LINES_ABOVE_HEADINGS = 50;
-const LONGEST_LINE = 20_000;
-const OVERLONG_LINE = new RegExp(`^.{${LONGEST_LINE}}`, 'm');
+const HEADER_SEARCH_LINE_COUNT = 50;
+const MAX_LINE_LENGTH = 20_000;
+const OVERLONG_LINE_PATTERN = new RegExp(`^.{${MAX_LINE_LENGTH}}`, 'm');
 
-/** A file's text in pieces of any length, so that it need never be in memory all at once. */
-export type FileText = AsyncIterable<string> | string[];
+/** A decoded file as chunks of any length, so that it is never buffered in full. */
+export type TextChunks = AsyncIterable<string> | string[];
 
-type TakeRow = (cells: string[], line: number) => void;
+type RowCallback = (cells: string[], lineNumber: number) => void;
 
 export interface Table {
   layout: Layout;
   headings: string[];
-  /** Calls back for each row below the headings, with the line that it starts on. */
-  eachRow(take: TakeRow): Promise<void>;
+  /** Calls `onRow` for each non-empty data row. It consumes the stream, so call it only once. */
+  forEachRow(onRow: RowCallback): Promise<void>;
 }
 
 /** "Take-off (UTC)" is the heading "takeoff". */
-export const headingKey = (heading: string): string =>
-  keyOf(withoutBrackets(heading.normalize('NFKC')).replace(/[\s_](utc|gmt|local|lt)$/i, ''));
+export const normaliseHeading = (heading: string): string =>
+  keyOf(stripBrackets(heading.normalize('NFKC')).replace(/[\s_](utc|gmt|local|lt)$/i, ''));
 
-// Papa Parse takes a quotation mark after "; " for part of the text.
-const withoutSpaceBeforeQuotes = (text: string, separator: string) =>
-  text.includes(`${separator} "`)
-    ? text.replace(new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*"?)`, 'gm'), '$1$2')
-    : text;
+// Papa Parse treats a quote character after "; " as cell content.
+function stripSpacesBeforeQuotes(text: string, separator: string): string {
+  if (!text.includes(`${separator} "`)) return text;
+  // The closing quote is optional because `text` can end inside a quoted cell.
+  const quotedCellPattern = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*"?)`, 'gm');
+  return text.replace(quotedCellPattern, '$1$2');
+}
 
 function asHeadingLine(text: string, index: number, separator: string) {
-  const [cells = []] = Papa.parse<string[]>(withoutSpaceBeforeQuotes(text, separator), {
+  const [cells = []] = Papa.parse<string[]>(stripSpacesBeforeQuotes(text, separator), {
     delimiter: separator,
   }).data;
   const headings = cells.slice(0, WIDEST_LIST + 1).map(tidied);
-  const keys = [...new Set(headings.map(headingKey))];
+  const keys = [...new Set(headings.map(normaliseHeading))];
   const among = (spellings: string) => keys.filter((key) => isAmong(key, spellings)).length;
   const layout = KNOWN_LAYOUTS.find(({ telltales }) => among(telltales) >= 2) ?? TYPED_SHEET;
   const known = among(Object.values(layout.headings).join(' '));
@@ -56,100 +58,100 @@ function findHeadingLine(lines: string[]) {
   return best ?? candidates[0];
 }
 
-/** The text in pieces that end at a line's end, with every kind of line end made one. */
-async function* wholeLines(file: FileText): AsyncGenerator<string, void> {
-  let rest = '';
-  for await (const piece of file) {
-    // A piece can end between the two characters of a Windows line end.
-    const text = (rest + piece).replace(/\r\n|\r(?!$)/g, '\n');
-    const end = text.lastIndexOf('\n') + 1;
-    if (OVERLONG_LINE.test(text))
+/** Normalises line endings to LF, and splits `chunks` again so that each ends at a line boundary. */
+async function* alignChunksToLines(chunks: TextChunks): AsyncGenerator<string, void> {
+  let partialLine = '';
+  for await (const chunk of chunks) {
+    // A trailing CR is kept, because the LF of a CRLF pair may start the next chunk.
+    const text = (partialLine + chunk).replace(/\r\n|\r(?!$)/g, '\n');
+    if (OVERLONG_LINE_PATTERN.test(text))
       throw new UnreadableList('This file has lines too long for a flight list. Save it as CSV.');
-    rest = text.slice(end);
-    yield text.slice(0, end);
+    const endIndex = text.lastIndexOf('\n') + 1;
+    partialLine = text.slice(endIndex);
+    yield text.slice(0, endIndex);
   }
-  yield rest.trimEnd();
+  yield partialLine.trimEnd();
 }
 
-function linesBetween(text: string, from: number, to: number): number {
-  let lines = 0;
-  for (let at = text.indexOf('\n', from); at >= 0 && at < to; at = text.indexOf('\n', at + 1))
-    lines++;
-  return lines;
-}
+const countNewlines = (text: string) => text.split('\n').length - 1;
 
-// Such a mark swallows the rows after it, so skipping its own row would not be enough.
-const unclosedQuote = (line: number) =>
+// An unclosed quote makes the following rows part of its cell, so skipping one row is not enough.
+const createUnclosedQuoteError = (lineNumber: number) =>
   new UnreadableList(
-    `Line ${line} has a quotation mark that is not closed at the end of its cell. Remove it and try again.`,
+    `Line ${lineNumber} has a quotation mark that is not closed at the end of its cell. Remove it and try again.`,
   );
 
 async function parseRows(
-  pieces: AsyncIterable<string>,
+  chunks: AsyncIterable<string>,
   separator: string,
-  firstLine: number,
-  take: TakeRow,
+  firstLineNumber: number,
+  onRow: RowCallback,
 ) {
-  let [line, rows] = [firstLine, 0];
-  // A row with a line break inside a cell can reach into the next piece.
-  let unfinished = '';
-  for await (const piece of pieces) {
-    const text = withoutSpaceBeforeQuotes(unfinished + piece, separator);
+  let lineNumber = firstLineNumber;
+  let rowCount = 0;
+  // A row with a newline inside a quoted cell can continue in the next chunk.
+  let partialRow = '';
+  for await (const chunk of chunks) {
+    const text = stripSpacesBeforeQuotes(partialRow + chunk, separator);
     let cursor = 0;
     Papa.parse<string[]>(text, {
       delimiter: separator,
       newline: '\n',
       fastMode: false,
       step({ data, errors, meta }) {
-        if (errors.some(({ code }) => code !== 'MissingQuotes')) throw unclosedQuote(line);
+        if (errors.some(({ code }) => code !== 'MissingQuotes'))
+          throw createUnclosedQuoteError(lineNumber);
         if (errors.length > 0) return;
         if (data.some((cell) => cell.trim() !== '')) {
-          if (++rows > LONGEST_LIST)
+          rowCount++;
+          if (rowCount > LONGEST_LIST)
             throw new UnreadableList(
               `This list has more than ${LONGEST_LIST.toLocaleString('en')} rows. Export one year at a time.`,
             );
-          take(data, line);
+          onRow(data, lineNumber);
         }
-        line += linesBetween(text, cursor, meta.cursor);
+        lineNumber += countNewlines(text.slice(cursor, meta.cursor));
         cursor = meta.cursor;
       },
     });
-    unfinished = text.slice(cursor);
-    if (unfinished.length > LONGEST_LINE) break;
+    partialRow = text.slice(cursor);
+    if (partialRow.length > MAX_LINE_LENGTH) break;
   }
-  if (unfinished.trim()) throw unclosedQuote(line);
+  if (partialRow.trim()) throw createUnclosedQuoteError(lineNumber);
 }
 
-/** Finds the table in a file: its separator, its headings and the program that wrote it. */
-export async function findTable(file: FileText): Promise<Table> {
-  const pieces = wholeLines(file);
-  let opening = '';
-  while (linesBetween(opening, 0, opening.length) < LINES_ABOVE_HEADINGS) {
-    const { done, value } = await pieces.next();
+/** Detects the separator, the header row and the layout from the first lines of `input`. */
+export async function findTable(input: TextChunks): Promise<Table> {
+  const chunks = alignChunksToLines(input);
+  let prefix = '';
+  while (countNewlines(prefix) < HEADER_SEARCH_LINE_COUNT) {
+    const { done, value } = await chunks.next();
     if (done) break;
-    opening += value;
+    prefix += value;
   }
-  if (opening.trim() === '') throw new UnreadableList('This file is empty. Export the list again.');
-  const top = opening.split('\n', LINES_ABOVE_HEADINGS);
-  const found = findHeadingLine(top);
-  if (!found)
+  if (prefix.trim() === '') throw new UnreadableList('This file is empty. Export the list again.');
+  const firstLines = prefix.split('\n', HEADER_SEARCH_LINE_COUNT);
+  const header = findHeadingLine(firstLines);
+  if (!header)
     throw new UnreadableList(
       'This file holds no table of flights. Save the list as CSV, with one flight on each row.',
     );
-  if (found.headings.length > WIDEST_LIST)
+  if (header.headings.length > WIDEST_LIST)
     throw new UnreadableList(`This file has more than ${WIDEST_LIST} columns. Export fewer.`);
 
-  const { separator, layout } = found;
-  const isFlight = found.known < 3 && found.headings.some((cell) => /^\d\d?:\d\d/.test(cell));
-  const above = top.slice(0, isFlight ? found.index : found.index + 1);
-  const start = above.reduce((length, line) => length + line.length + 1, 0);
-  async function* body() {
-    yield opening.slice(start);
-    yield* pieces;
+  const { separator, layout } = header;
+  // In a file without a header row, the best candidate is the first data row.
+  const isDataRow = header.known < 3 && header.headings.some((cell) => /^\d\d?:\d\d/.test(cell));
+  const linesBeforeData = firstLines.slice(0, isDataRow ? header.index : header.index + 1);
+  const dataOffset = linesBeforeData.reduce((length, line) => length + line.length + 1, 0);
+  async function* readDataChunks() {
+    yield prefix.slice(dataOffset);
+    yield* chunks;
   }
   return {
     layout,
-    headings: found.headings.map((cell, index) => (!isFlight && cell) || `Column ${index + 1}`),
-    eachRow: (take) => parseRows(body(), separator, above.length + 1, take),
+    headings: header.headings.map((cell, index) => (!isDataRow && cell) || `Column ${index + 1}`),
+    forEachRow: (onRow) =>
+      parseRows(readDataChunks(), separator, linesBeforeData.length + 1, onRow),
   };
 }

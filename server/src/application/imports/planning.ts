@@ -29,7 +29,7 @@ export function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   return result;
 }
 
-/** Reads an uploaded file against the club as it is now. There is no plan until the file is text. */
+/** Plans upload `importId` against the club's current rows. `plan` is undefined if decoding fails. */
 export async function planImport(sql: Sql, head: Member, importId: string, answers: ImportAnswers) {
   const clubId = head.club_id;
   const { gzipped } = (await selectImport(sql, { clubId, importId })) ?? {};
@@ -41,14 +41,14 @@ export async function planImport(sql: Sql, head: Member, importId: string, answe
     await selectTables(sql, clubId, { members: 'true', aircraft: 'true', flight_days: 'true' }),
   );
   const questions = new Questions(answers, club.import_answers);
-  const bytes = createGunzip().end(gzipped);
-  const list = await readListFile(bytes, answers.encoding, club.time_zone, questions);
-  const setting = { club, actor: head, now: Date.now(), rows, importId, questions };
+  const byteStream = createGunzip().end(gzipped);
+  const list = await readListFile(byteStream, answers.encoding, club.time_zone, questions);
+  const context = { club, actor: head, now: Date.now(), rows, importId, questions };
   return {
     questions,
     rows,
     layout: list?.layout,
-    plan: list && (await ImportPlan.of(list, setting)),
+    plan: list && (await ImportPlan.create(list, context)),
   };
 }
 

@@ -46,7 +46,7 @@ export async function previewImport(
   return inTurn(async () => {
     const { plan, layout = null, questions } = await planImport(database, head, importId, answers);
     for (const batch of plan?.batches() ?? [])
-      plan?.decide(batch, await heldFor(database, head.club_id, batch));
+      plan?.planBatch(batch, await heldFor(database, head.club_id, batch));
     plan?.withdrawUnusedNewcomers();
     const skipped = (plan?.skipped ?? []).sort((a, b) => a.line - b.line);
     return {

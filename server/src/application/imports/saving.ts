@@ -94,7 +94,7 @@ async function saveBatches(database: Pool, head: Member, key: ImportKey, answers
       requireMember(rows.find('members', head.id), 'head');
 
       const held = await heldFor(sql, key.clubId, batch);
-      const written = plan.decide(batch, held);
+      const written = plan.planBatch(batch, held);
       const newcomerIds = [...written.all('members'), ...written.all('aircraft')].map(
         ({ id }) => id,
       );
