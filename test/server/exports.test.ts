@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { download, uploadList } from '../support/files.ts';
+import { pagesOf } from '../support/pdf.ts';
 import { daysAgo, makeClub, newUser, upsert } from '../support/testClub.ts';
 import { startTestSite } from '../support/testSite.ts';
 
@@ -19,18 +19,6 @@ const unzipped = async (user, path) =>
       strFromU8(bytes),
     ]),
   );
-
-async function pagesOf(bytes) {
-  const pdf = await getDocument(new Uint8Array(bytes)).promise;
-  const pages = Array.from({ length: pdf.numPages }, async (_, index) => {
-    const { items } = await (await pdf.getPage(index + 1)).getTextContent();
-    return items
-      .map(({ str }) => str)
-      .join(' ')
-      .replace(/\s+/g, ' ');
-  });
-  return Promise.all(pages);
-}
 
 /** Every table's rows that hold this text anywhere. */
 async function tablesHolding(text) {
@@ -100,6 +88,18 @@ test('a training record has the latest grades, the minimums and whole comments',
   expect(pages.join()).not.toContain('private');
   for (const name of ['logbook.csv', 'logbook.pdf', 'training-record.pdf'])
     await expect(fileOf(tom, name, ruth)).rejects.toThrow('403');
+});
+
+test('each page of a training record states the page count', async () => {
+  expect(await pagesOf(await fileOf(tom, 'training-record.pdf'))).toEqual([
+    expect.stringContaining('Page 1 of 2'),
+    expect.stringContaining('Page 2 of 2'),
+  ]);
+});
+
+test('a phase that spans a page break repeats the header row and its title', async () => {
+  const [, secondPage] = await pagesOf(await fileOf(tom, 'training-record.pdf'));
+  expect(secondPage).toContain('INSTRUCTOR COMPLETE Early solo and soaring, continued');
 });
 
 test('our own export imports back to the same flights', async () => {

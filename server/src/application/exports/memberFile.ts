@@ -43,29 +43,29 @@ async function openMemberFile({ database }: Services, viewer: Member, memberId: 
   return { file, reader };
 }
 
-type Opening = Parameters<typeof openMemberFile>;
+type ExportArguments = Parameters<typeof openMemberFile>;
 
-export async function exportLogbookCsv(...opening: Opening): Promise<string> {
-  const { club, rows, member, flights } = (await openMemberFile(...opening)).file;
+export async function exportLogbookCsv(...args: ExportArguments): Promise<string> {
+  const { club, rows, member, flights } = (await openMemberFile(...args)).file;
   const columns = flightColumns(club, rows, member.id);
   return csvHeadings(columns) + csvRows(columns, flights);
 }
 
 // The PDF library is loaded when it is first needed: most runs of the server never print.
 
-export async function exportLogbookPdf(...opening: Opening) {
-  const { file } = await openMemberFile(...opening);
-  return (await import('../../infrastructure/pdf/logbookPdf.ts')).logbookPdf(file);
+export async function exportLogbookPdf(...args: ExportArguments) {
+  const { file } = await openMemberFile(...args);
+  return (await import('../../infrastructure/pdf/logbookPdf.ts')).renderLogbookPdf(file);
 }
 
-export async function exportTrainingRecord(...opening: Opening) {
-  const { file, reader } = await openMemberFile(...opening);
+export async function exportTrainingRecord(...args: ExportArguments) {
+  const { file, reader } = await openMemberFile(...args);
   const { id } = file.member;
-  const [grades, comments, { trainingRecordPdf }] = await Promise.all([
+  const [grades, comments, { renderTrainingRecordPdf }] = await Promise.all([
     reader.all('grades', ['student_id = $2', id]),
     reader.all('comments', ['student_id = $2 and not deleted', id]),
     import('../../infrastructure/pdf/trainingRecordPdf.ts'),
   ]);
   const flights = file.flights.filter((flight) => flight.pilot_id === id);
-  return trainingRecordPdf({ ...file, comments, timeline: timelineOf({ flights, grades }) });
+  return renderTrainingRecordPdf({ ...file, comments, timeline: timelineOf({ flights, grades }) });
 }

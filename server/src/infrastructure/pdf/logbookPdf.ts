@@ -1,4 +1,4 @@
-import { setImmediate as otherRequests } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Flight } from '@yawstring/contract';
 import { capacityOf, logbookTotals, type Tallies } from '@yawstring/domain';
 import { flightColumns } from '@yawstring/domain/flightLists/flightColumns';
@@ -11,15 +11,15 @@ const CAPACITIES = ['dual', 'solo', 'instructing'] as const;
 const TALLIES = [...CAPACITIES, 'all'] as const;
 
 const DETAILS: Column[] = [
-  { title: 'No.', width: 34, right: true },
+  { title: 'No.', width: 30, right: true },
   { title: 'Date', width: 60 },
-  { title: 'Type', width: 72 },
+  { title: 'Type', width: 64 },
   { title: 'Registration', width: 64 },
-  { title: 'Place', width: 100 },
-  { title: 'Takeoff', width: 44 },
-  { title: 'Landing', width: 44 },
+  { title: 'Place', width: 90 },
+  { title: 'Takeoff UTC', width: 62 },
+  { title: 'Landing UTC', width: 62 },
   { title: 'Launch', width: 48 },
-  { title: 'Instructor, or student taught', width: 140 },
+  { title: 'Instructor, or student taught', width: 134 },
 ];
 const TIMES: Column[] = [
   { title: 'Dual', width: 44, right: true },
@@ -64,8 +64,8 @@ function flightCells({ club, rows, member }: MemberFile) {
   };
 }
 
-/** The pages of a paper logbook, each carrying its totals forward. */
-export async function logbookPdf(file: MemberFile): Promise<NodeJS.ReadableStream> {
+/** Renders `FLIGHTS_PER_PAGE` flights on each page, with page totals and running totals. */
+export async function renderLogbookPdf(file: MemberFile): Promise<NodeJS.ReadableStream> {
   const { club, member, flights, printedOn } = file;
   const pageCount = Math.max(1, Math.ceil(flights.length / FLIGHTS_PER_PAGE));
   const letterhead = {
@@ -75,10 +75,10 @@ export async function logbookPdf(file: MemberFile): Promise<NodeJS.ReadableStrea
     signers: ['Pilot', 'Instructor or head of training'],
     footnote: `Dates and times are UTC. Printed from Yawstring on ${printedOn}.`,
   };
-  const paper = new Paper(letterhead, 'landscape', pageCount);
-  const cellsOf = flightCells(file);
-  const totalRow = (title: string, totals: Tallies, style: 'soft' | 'bold') =>
-    paper.row(
+  const paper = new Paper(letterhead, { layout: 'landscape' });
+  const formatFlightCells = flightCells(file);
+  const drawTotalRow = (title: string, totals: Tallies, style: 'soft' | 'bold') =>
+    paper.drawRow(
       TOTAL_COLUMNS,
       [
         title,
@@ -88,20 +88,25 @@ export async function logbookPdf(file: MemberFile): Promise<NodeJS.ReadableStrea
       style,
     );
 
-  let before: Tallies = logbookTotals(member.id, [], member.earlier_experience);
-  for (let page = 0; page < pageCount; page++) {
-    const onPage = flights.slice(page * FLIGHTS_PER_PAGE, (page + 1) * FLIGHTS_PER_PAGE);
+  let runningTotals: Tallies = logbookTotals(member.id, [], member.earlier_experience);
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    const startIndex = pageIndex * FLIGHTS_PER_PAGE;
+    const pageFlights = flights.slice(startIndex, startIndex + FLIGHTS_PER_PAGE);
     paper.pdf.addPage();
-    paper.headings(COLUMNS);
-    onPage.forEach((flight, index) =>
-      paper.row(COLUMNS, cellsOf(flight, before.all.launches + index + 1)),
+    paper.drawPageNumber(pageIndex + 1, pageCount);
+    paper.drawHeaderRow(COLUMNS);
+    pageFlights.forEach((flight, index) =>
+      paper.drawRow(COLUMNS, formatFlightCells(flight, runningTotals.all.launches + index + 1)),
     );
-    const here = logbookTotals(member.id, onPage);
-    const fromEarlier = page === 0 && member.earlier_experience ? ' from earlier experience' : '';
-    totalRow('This page', here, 'soft');
-    totalRow(`Brought forward${fromEarlier}`, before, 'soft');
-    totalRow('Total', (before = sumOf(before, here)), 'bold');
-    await otherRequests();
+    if (flights.length === 0) paper.drawRow([{ width: 1 }], ['No flights have been logged.']);
+
+    const pageTotals = logbookTotals(member.id, pageFlights);
+    const suffix = pageIndex === 0 && member.earlier_experience ? ' from earlier experience' : '';
+    drawTotalRow('This page', pageTotals, 'soft');
+    drawTotalRow(`Brought forward${suffix}`, runningTotals, 'soft');
+    runningTotals = sumOf(runningTotals, pageTotals);
+    drawTotalRow('Total', runningTotals, 'bold');
+    await yieldToEventLoop();
   }
   paper.pdf.end();
   return paper.pdf;

@@ -18,13 +18,16 @@ const STYLES = {
   bold: ['bold', 8.5, ink],
   soft: ['text', 8, softInk],
   label: ['bold', 7, softInk],
+  header: ['bold', 7, 'white'],
 } as const;
+const ROW_BACKGROUNDS: Partial<Record<Style, string>> = { header: go, bold: raised, soft: raised };
 
 export const MARGIN = 36;
 export const ROW_HEIGHT = 15;
 export const CELL_PADDING = 4;
 const BODY_TOP = 84;
 const FOOT_HEIGHT = 44;
+const FOOTNOTE_OFFSET = 9;
 const SMALLEST_TEXT = 5.5;
 
 export type Style = keyof typeof STYLES;
@@ -48,23 +51,21 @@ export interface Letterhead {
 export class Paper {
   readonly pdf: PDFKit.PDFDocument;
   y = BODY_TOP;
-  private pageNumber = 0;
 
   constructor(
     private readonly letterhead: Letterhead,
-    layout: 'portrait' | 'landscape',
-    private readonly pageCount?: number,
+    options: Pick<PDFKit.PDFDocumentOptions, 'layout' | 'bufferPages'>,
   ) {
     this.pdf = new PdfDocument({
       size: 'A4',
-      layout,
+      ...options,
       margins: { top: BODY_TOP, bottom: MARGIN + FOOT_HEIGHT, left: MARGIN, right: MARGIN },
       autoFirstPage: false,
       lang: 'en',
       info: { Title: `${letterhead.title}: ${letterhead.holder}`, Creator: 'Yawstring' },
     });
     for (const [name, file] of Object.entries(FONTS)) this.pdf.registerFont(name, file);
-    // A long paragraph turns the page by itself, and must go on as it began.
+    // PDFKit also adds pages in the middle of a paragraph, so the body style is restored.
     this.pdf.on('pageAdded', () => {
       this.drawLetterhead();
       this.use('text');
@@ -76,9 +77,16 @@ export class Paper {
     return this.pdf.page.width - 2 * MARGIN;
   }
 
-  /** Turns the page unless this much still fits on it. */
-  need(height: number): void {
-    if (this.y + height > this.pdf.page.maxY()) this.pdf.addPage();
+  /** Adds a page if less than `height` points remain on this one. Returns whether it did. */
+  ensureSpace(height: number): boolean {
+    const isOverflowing = this.y + height > this.pdf.page.maxY();
+    if (isOverflowing) this.pdf.addPage();
+    return isOverflowing;
+  }
+
+  drawPageNumber(pageNumber: number, pageCount: number): void {
+    const y = this.pdf.page.height - MARGIN + FOOTNOTE_OFFSET;
+    this.write(`Page ${pageNumber} of ${pageCount}`, MARGIN, y, this.width, 'soft', true);
   }
 
   /** Centred on `y`. Text that is too wide is set smaller, then on two lines, and only then cut. */
@@ -99,9 +107,10 @@ export class Paper {
     else pdf.text(shown, left, y, { baseline: 'middle', lineBreak: false });
   }
 
-  row(columns: Omit<Column, 'title'>[], cells: string[], style: Style = 'text'): void {
-    this.need(ROW_HEIGHT);
-    if (style !== 'text') this.pdf.rect(MARGIN, this.y, this.width, ROW_HEIGHT).fill(raised);
+  drawRow(columns: Omit<Column, 'title'>[], cells: string[], style: Style = 'text'): void {
+    this.ensureSpace(ROW_HEIGHT);
+    const background = ROW_BACKGROUNDS[style];
+    if (background) this.pdf.rect(MARGIN, this.y, this.width, ROW_HEIGHT).fill(background);
     const scale = this.width / columns.reduce((sum, { width }) => sum + width, 0);
     const middle = this.y + ROW_HEIGHT / 2;
     let x = MARGIN + CELL_PADDING;
@@ -112,11 +121,11 @@ export class Paper {
     this.rule((this.y += ROW_HEIGHT));
   }
 
-  headings(columns: Column[]): void {
-    this.row(
+  drawHeaderRow(columns: Column[]): void {
+    this.drawRow(
       columns,
       columns.map(({ title }) => title.toUpperCase()),
-      'label',
+      'header',
     );
   }
 
@@ -156,8 +165,6 @@ export class Paper {
       this.rule(bottom - 14, x, signatureWidth, ink);
       this.write(`${signer}: date and signature`, x, bottom - 7, signatureWidth, 'soft');
     });
-    const page = `Page ${++this.pageNumber}${this.pageCount ? ` of ${this.pageCount}` : ''}`;
-    this.write(footnote, MARGIN, bottom + 9, width - 80, 'soft');
-    this.write(page, MARGIN, bottom + 9, width, 'soft', true);
+    this.write(footnote, MARGIN, bottom + FOOTNOTE_OFFSET, width - 80, 'soft');
   }
 }

@@ -1,4 +1,4 @@
-import { setImmediate as otherRequests } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Comment, GradeLetter } from '@yawstring/contract';
 import {
   compareText,
@@ -40,9 +40,10 @@ const EXERCISES: Column[] = [
   { title: 'Instructor', width: 90 },
   { title: 'Complete', width: 75, right: true },
 ];
+const PHASE_COLUMNS = [{ width: 5 }, { width: 1, right: true }];
 
-function section(paper: Paper, title: string): void {
-  paper.need(5 * ROW_HEIGHT);
+function drawSectionTitle(paper: Paper, title: string): void {
+  paper.ensureSpace(5 * ROW_HEIGHT);
   paper.write(title, MARGIN, paper.y + 8, paper.width, 'name');
   paper.y += 22;
 }
@@ -55,8 +56,8 @@ function drawProgress(paper: Paper, file: TrainingFile): void {
   const grades = currentGrades(timeline.grades);
   const totals = logbookTotals(member.id, timeline.flights, member.earlier_experience);
 
-  section(paper, 'Licence minimums');
-  paper.headings(MINIMUMS);
+  drawSectionTitle(paper, 'Licence minimums');
+  paper.drawHeaderRow(MINIMUMS);
   for (const { title, unit, have, need, met } of pathToLicence(
     totals,
     club.licence_minimums,
@@ -64,26 +65,28 @@ function drawProgress(paper: Paper, file: TrainingFile): void {
     grades,
   )) {
     const amount = unit === 'minutes' ? hoursAndMinutes : String;
-    paper.row(MINIMUMS, [title, amount(need), amount(have), met ? '✓ Yes' : 'Not yet']);
+    paper.drawRow(MINIMUMS, [title, amount(need), amount(have), met ? '✓ Yes' : 'Not yet']);
   }
 
   paper.y += ROW_HEIGHT;
-  section(paper, 'Exercises');
-  paper.headings(EXERCISES);
-  const repeatHeadings = () => paper.headings(EXERCISES);
-  paper.pdf.on('pageAdded', repeatHeadings);
-  const latest = new Map(timeline.grades.map((counted) => [counted.grade.exercise_id, counted]));
+  drawSectionTitle(paper, 'Exercises');
+  paper.drawHeaderRow(EXERCISES);
+  const latestGrades = new Map(
+    timeline.grades.map((counted) => [counted.grade.exercise_id, counted]),
+  );
   for (const { phase, exercises } of phasesOf(syllabus)) {
     const complete = exercises.filter((exercise) => isComplete(exercise, grades));
-    paper.need(2 * ROW_HEIGHT);
-    paper.row(
-      [{ width: 5 }, { width: 1, right: true }],
-      [phaseTitle(club, phase), `${complete.length} of ${exercises.length}`],
-      'bold',
-    );
+    const title = phaseTitle(club, phase);
+    const progress = `${complete.length} of ${exercises.length}`;
+    if (paper.ensureSpace(2 * ROW_HEIGHT)) paper.drawHeaderRow(EXERCISES);
+    paper.drawRow(PHASE_COLUMNS, [title, progress], 'bold');
     for (const exercise of exercises) {
-      const { grade, at = '' } = latest.get(exercise.id) ?? {};
-      const graded = grade && [
+      if (paper.ensureSpace(ROW_HEIGHT)) {
+        paper.drawHeaderRow(EXERCISES);
+        paper.drawRow(PHASE_COLUMNS, [`${title}, continued`, progress], 'bold');
+      }
+      const { grade, at = '' } = latestGrades.get(exercise.id) ?? {};
+      const gradeCells = grade && [
         GRADE_NAMES[grade.grade],
         clubDate(at, club.time_zone),
         nameIn(file, grade.instructor_id),
@@ -91,10 +94,9 @@ function drawProgress(paper: Paper, file: TrainingFile): void {
           ? '✓ Yes'
           : `Needs ${GRADE_NAMES[exercise.required_grade].toLowerCase()}`,
       ];
-      paper.row(EXERCISES, [exercise.code, exercise.title, ...(graded ?? ['–'])]);
+      paper.drawRow(EXERCISES, [exercise.code, exercise.title, ...(gradeCells ?? ['Not graded'])]);
     }
   }
-  paper.pdf.off('pageAdded', repeatHeadings);
 }
 
 async function drawComments(paper: Paper, file: TrainingFile): Promise<void> {
@@ -107,21 +109,21 @@ async function drawComments(paper: Paper, file: TrainingFile): Promise<void> {
     .sort((a, b) => compareText(a.at, b.at) || compareText(a.created_at, b.created_at));
 
   paper.y += ROW_HEIGHT;
-  section(paper, 'Comments');
+  drawSectionTitle(paper, 'Comments');
   if (comments.length === 0) paper.paragraph('No comments have been written.');
   for (const { at, author_id, text } of comments) {
     const byline = `${clubDate(at, file.club.time_zone)} · ${nameIn(file, author_id)}`;
-    paper.need(3 * ROW_HEIGHT);
+    if (paper.ensureSpace(3 * ROW_HEIGHT)) drawSectionTitle(paper, 'Comments, continued');
     paper.rule(paper.y);
     paper.write(byline, MARGIN + CELL_PADDING, paper.y + 9, paper.width, 'label');
     paper.y += ROW_HEIGHT;
     paper.paragraph(text);
     paper.y += CELL_PADDING + 1;
-    await otherRequests();
+    await yieldToEventLoop();
   }
 }
 
-export async function trainingRecordPdf(file: TrainingFile): Promise<NodeJS.ReadableStream> {
+export async function renderTrainingRecordPdf(file: TrainingFile): Promise<NodeJS.ReadableStream> {
   const letterhead = {
     title: 'Training record',
     holder: file.member.display_name,
@@ -129,10 +131,15 @@ export async function trainingRecordPdf(file: TrainingFile): Promise<NodeJS.Read
     signers: ['Student', 'Head of training'],
     footnote: `Dates follow the club's calendar, and the minimums are the club's. Printed from Yawstring on ${file.printedOn}.`,
   };
-  const paper = new Paper(letterhead, 'portrait');
+  const paper = new Paper(letterhead, { layout: 'portrait', bufferPages: true });
   paper.pdf.addPage();
   drawProgress(paper, file);
   await drawComments(paper, file);
+  const pageCount = paper.pdf.bufferedPageRange().count;
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    paper.pdf.switchToPage(pageIndex);
+    paper.drawPageNumber(pageIndex + 1, pageCount);
+  }
   paper.pdf.end();
   return paper.pdf;
 }
