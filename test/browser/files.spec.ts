@@ -97,6 +97,21 @@ test('a file that is too large, or no flight list, is refused with its reason', 
   await expect(text(page, 'This file is empty.')).toBeVisible();
 });
 
+test('a preview that failed on the network can be retried', async ({ page, club }) => {
+  await signIn(page, club.head, '/club/import');
+  await page.route('**/preview', (route) => route.abort(), { times: 1 });
+  await chooseFile(page, sheet('2025-06-14,Tom Okafor,,D-1234,Winch,10:00,10:07,'));
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Import 1 flight')).toBeVisible();
+});
+
+test('an unreadable file offers no retry', async ({ page, club }) => {
+  await signIn(page, club.head, '/club/import');
+  await chooseFile(page, 'Dear all, see you on Saturday.');
+  await expect(button(page, 'Choose another file')).toBeVisible();
+  await expect(button(page, 'Retry')).toHaveCount(0);
+});
+
 test('a student takes their records away, then deletes their account', async ({ page, club }) => {
   await club.ruth.write([club.flight({ remarks: '=1+1' })]);
   await signIn(page, club.tom);

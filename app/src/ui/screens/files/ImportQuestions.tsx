@@ -8,11 +8,18 @@ const WITH_FEW_ANSWERS = ['encoding', 'dates', 'launch', 'seating'];
 
 export type OnAnswer = (key: string, answer: string) => void;
 
+function formatLabel({ kind, subject }: ImportQuestion): string {
+  if (kind === 'person') return `Who is ${subject}?`;
+  if (kind === 'aircraft') return `Which aircraft is ${subject}?`;
+  if (kind === 'column') return `Column for ${subject.toLowerCase()}`;
+  return subject;
+}
+
 function QuestionField({ question, onAnswer }: { question: ImportQuestion; onAnswer: OnAnswer }) {
   const { members, aircraft } = useClub();
   const { key, kind, subject, options, answer } = question;
-  const field = {
-    label: subject,
+  const fieldProps = {
+    label: formatLabel(question),
     value: answer ?? undefined,
     onChoose: (value: string) => onAnswer(key, value),
   };
@@ -22,11 +29,11 @@ function QuestionField({ question, onAnswer }: { question: ImportQuestion; onAns
         <Text as="strong" aria-hidden>
           {subject}
         </Text>
-        <Options {...field} options={options} />
+        <Options {...fieldProps} options={options} />
       </Section>
     );
 
-  const inTheClub = [
+  const clubOptions = [
     ...(kind === 'person'
       ? members.map((each) => ({ value: each.id, label: each.display_name }))
       : []),
@@ -34,7 +41,7 @@ function QuestionField({ question, onAnswer }: { question: ImportQuestion; onAns
       ? aircraft.map((each) => ({ value: each.id, label: each.registration }))
       : []),
   ].filter((known) => !options.some(({ value }) => value === known.value));
-  return <Picker {...field} searchLabel="Search" options={[...options, ...inTheClub]} />;
+  return <Picker {...fieldProps} searchLabel="Search" options={[...options, ...clubOptions]} />;
 }
 
 /** Rows of a panel. A first import can bring hundreds of names, so they come a few at a time. */

@@ -17,17 +17,26 @@ interface Props {
 
 /** The preview of an uploaded list. Nothing is saved before its main action. */
 export function ImportReview({ list, onSaved, onLeave }: Props) {
-  const { preview, questions, answers, raised, isReading, failure, onAnswer, retry } =
-    usePreview(list);
+  const {
+    preview,
+    questions,
+    answers,
+    askedKeys,
+    isLoading,
+    errorMessage,
+    isRetryable,
+    onAnswer,
+    retry,
+  } = usePreview(list);
   const saving = useAttempt();
   const frame = { title: 'Import flights', context: list.name, onBack: onLeave };
-  const leave = { label: 'Choose another file', onPress: onLeave };
-  const whyUnread = !!failure && (
+  const leaveAction = { label: 'Choose another file', onPress: onLeave };
+  const errorNotice = !!errorMessage && (
     <Notice
       ink="alert"
       title="Couldn't read the list"
-      text={failure}
-      action={{ label: 'Retry', onPress: retry }}
+      text={errorMessage}
+      action={isRetryable ? { label: 'Retry', onPress: retry } : undefined}
     />
   );
 
@@ -39,80 +48,81 @@ export function ImportReview({ list, onSaved, onLeave }: Props) {
     );
   if (!preview)
     return (
-      <Screen {...frame} action={!!failure && leave}>
-        {whyUnread || <Loading text="Reading the list…" />}
+      <Screen {...frame} action={!!errorMessage && leaveAction}>
+        {errorNotice || <Loading text="Reading the list…" />}
       </Screen>
     );
 
-  const open = questions.filter(({ answer }) => answer === null).length;
-  const skipped = preview.skipped.reduce((sum, { lines }) => sum + lines.length, 0);
-  const hasRows = preview.new_flights + preview.already_logged + skipped > 0;
-  const asked = questions.filter(({ key }) => raised.has(key));
-  const settled = (...kinds: ImportQuestion['kind'][]) =>
-    questions.filter(({ key, kind }) => kinds.includes(kind) && !raised.has(key));
-  const fields = (shown: ImportQuestion[]) => (
+  const openCount = questions.filter(({ answer }) => answer === null).length;
+  const skippedCount = preview.skipped.reduce((sum, { lines }) => sum + lines.length, 0);
+  const hasRows = preview.new_flights + preview.already_logged + skippedCount > 0;
+  const askedQuestions = questions.filter(({ key }) => askedKeys.has(key));
+  const getDefaultedQuestions = (...kinds: ImportQuestion['kind'][]) =>
+    questions.filter(({ key, kind }) => kinds.includes(kind) && !askedKeys.has(key));
+  const renderQuestions = (subset: ImportQuestion[]) => (
     <ImportQuestions
-      questions={shown}
+      questions={subset}
       onAnswer={(key, answer) => {
         saving.clear();
         onAnswer(key, answer);
       }}
     />
   );
-  const panelOf = (title: string, shown: ImportQuestion[]) =>
-    shown.length > 0 && (
-      <Panel title={title} note={shown.length}>
-        {fields(shown)}
+  const renderPanel = (title: string, subset: ImportQuestion[]) =>
+    subset.length > 0 && (
+      <Panel title={title} note={subset.length}>
+        {renderQuestions(subset)}
       </Panel>
     );
 
-  const save = async () => {
-    if (open > 0) throw new Error(`Answer ${counted(open, 'more question')} first.`);
-    if (!isReading) onSaved(await list.save(answers));
+  const saveImport = async () => {
+    if (openCount > 0) throw new Error(`Answer ${counted(openCount, 'more question')} first.`);
+    if (!isLoading) onSaved(await list.save(answers));
   };
-  const importing = {
-    label: open > 0 || isReading ? 'Import' : `Import ${counted(preview.new_flights, 'flight')}`,
-    busy: isReading,
-    onPress: () => saving.run(save),
+  const importAction = {
+    label:
+      openCount > 0 || isLoading ? 'Import' : `Import ${counted(preview.new_flights, 'flight')}`,
+    busy: isLoading,
+    onPress: () => saving.run(saveImport),
   };
-  const bringsNothing = open === 0 && !isReading && preview.new_flights === 0;
+  const hasNoNewFlights = openCount === 0 && !isLoading && preview.new_flights === 0;
 
   return (
     <Screen
       {...frame}
       wide
-      action={!failure && (bringsNothing ? leave : importing)}
+      action={!errorMessage && (hasNoNewFlights ? leaveAction : importAction)}
       failure={saving.failureBeyond()}
     >
-      {whyUnread}
-      {bringsNothing && <Notice ink="info" title="Nothing new in this list" />}
+      {errorNotice}
+      {hasNoNewFlights && <Notice ink="info" title="Nothing new in this list" />}
       <Columns
         left={
           <>
             {hasRows && (
-              <Panel title="Preview" note="Not saved yet">
+              <Panel title="Preview" note={openCount > 0 ? 'Before your answers' : 'Not saved yet'}>
                 <Figures
                   figures={[
                     { label: 'New', value: preview.new_flights },
                     { label: 'Logged', value: preview.already_logged },
-                    { label: 'Skipped', value: skipped },
+                    { label: 'Skipped', value: skippedCount },
                   ]}
                 />
               </Panel>
             )}
-            {asked.length > 0 && (
+            {askedQuestions.length > 0 && (
               <Panel
                 title="Questions"
-                note={open > 0 ? `${open} open` : 'Answered'}
-                noteInk={open > 0 ? 'caution' : 'go'}
+                note={openCount > 0 ? `${openCount} open` : 'Answered'}
+                noteInk={openCount > 0 ? 'caution' : 'go'}
               >
-                {fields(asked)}
+                {renderQuestions(askedQuestions)}
               </Panel>
             )}
             {!!preview.layout && (
               <Panel title="Read as" note={preview.layout}>
-                {fields(settled('zone', 'launch', 'seating'))}
-                <Fold title="Columns">{fields(settled('column'))}</Fold>
+                {renderQuestions(getDefaultedQuestions('zone', 'launch', 'seating'))}
+                <Fold title="Columns">{renderQuestions(getDefaultedQuestions('column'))}</Fold>
               </Panel>
             )}
             <SampleFlights sample={preview.sample} />
@@ -120,8 +130,8 @@ export function ImportReview({ list, onSaved, onLeave }: Props) {
         }
         right={
           <>
-            {panelOf('Names not among the members', settled('person'))}
-            {panelOf('Aircraft not in the fleet', settled('aircraft'))}
+            {renderPanel('Names not among the members', getDefaultedQuestions('person'))}
+            {renderPanel('Aircraft not in the fleet', getDefaultedQuestions('aircraft'))}
             <SkippedRows skipped={preview.skipped} />
           </>
         }

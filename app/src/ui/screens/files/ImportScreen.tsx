@@ -1,4 +1,5 @@
 import type { ImportRecord } from '@yawstring/contract/imports';
+import { LONGEST_LIST } from '@yawstring/domain/flightLists/limits';
 import { useState } from 'react';
 import { FlightListImport } from '../../../application/files/flightListImport.ts';
 import { ListRow, Panel } from '../../components/index.ts';
@@ -17,18 +18,18 @@ export function ImportScreen() {
   const space = useSpace();
   const { club } = useClub();
   const { documents } = useApp().services;
-  const past = useFetched<{ imports: ImportRecord[] }>('/imports');
+  const pastImports = useFetched<{ imports: ImportRecord[] }>('/imports');
   const [reviewed, setReviewed] = useState<FlightListImport>();
   const [undoing, setUndoing] = useState<FlightListImport>();
   const uploading = useAttempt();
 
-  const choose = async () => {
+  const chooseFile = async () => {
     const picked = await documents.pick();
     if (!picked) return;
     say(undefined);
     setReviewed(await FlightListImport.upload(space, picked));
   };
-  const undo = async ({ id, name }: ImportRecord) => {
+  const undoImport = async ({ id, name }: ImportRecord) => {
     const list = new FlightListImport(space, id, name);
     setUndoing(list);
     await list.undo().then(
@@ -36,20 +37,20 @@ export function ImportScreen() {
       (error: Error) => say({ text: error.message, failed: true }),
     );
     setUndoing(undefined);
-    past.reload();
+    pastImports.reload();
   };
 
   if (reviewed) {
-    const leave = () => {
+    const closeReview = () => {
       // A long import may end after the head has gone on to the next file.
-      setReviewed((shown) => (shown === reviewed ? undefined : shown));
-      past.reload();
+      setReviewed((current) => (current === reviewed ? undefined : current));
+      pastImports.reload();
     };
     const onSaved = (record: ImportRecord) => {
-      leave();
-      say({ text: outcomeText(record), undo: () => undo(record) });
+      closeReview();
+      say({ text: outcomeText(record), undo: () => undoImport(record) });
     };
-    return <ImportReview list={reviewed} onLeave={leave} onSaved={onSaved} />;
+    return <ImportReview list={reviewed} onLeave={closeReview} onSaved={onSaved} />;
   }
   return (
     <Screen
@@ -60,7 +61,7 @@ export function ImportScreen() {
         label: 'Choose a file',
         icon: 'upload',
         busy: uploading.busy,
-        onPress: () => uploading.run(choose),
+        onPress: () => uploading.run(chooseFile),
       }}
     >
       <Panel title="Flight list" note="CSV">
@@ -74,11 +75,16 @@ export function ImportScreen() {
           title="You see a preview first"
           detail="Flights that are already logged are not doubled, and keep their grades."
         />
+        <ListRow
+          icon="layers"
+          title={`Up to ${LONGEST_LIST.toLocaleString('en')} rows at a time`}
+          detail="Bring in a longer list one year after another."
+        />
       </Panel>
       {undoing ? (
         <ImportProgress list={undoing} state="undone" />
       ) : (
-        <PastImports {...past} onUndo={undo} />
+        <PastImports {...pastImports} onUndo={undoImport} />
       )}
     </Screen>
   );

@@ -1,48 +1,61 @@
 import type { ImportAnswers, ImportPreview } from '@yawstring/contract/imports';
 import { useEffect, useRef, useState } from 'react';
+import { Declined } from '../../../application/backend.ts';
 import type { FlightListImport } from '../../../application/files/flightListImport.ts';
 
-interface Reading {
-  /** The answers that it was made with. */
+interface PreviewState {
+  /** The answers sent with the last completed request. */
   answers?: ImportAnswers;
   preview?: ImportPreview;
-  failure?: string;
-  /** The questions that have been open. They keep their place on the screen once answered. */
-  raised: ReadonlySet<string>;
+  error?: Error;
+  /** The keys of all questions that were ever unanswered, so that an answer does not move them. */
+  askedKeys: ReadonlySet<string>;
 }
 
-/** What importing the list would do. It is read again after each answer, one reading at a time. */
+/** Fetches the preview of `list`, and refetches after each answer. Requests run sequentially. */
 export function usePreview(list: FlightListImport) {
   const [answers, setAnswers] = useState<ImportAnswers>({});
-  const [reading, setReading] = useState<Reading>({ raised: new Set() });
+  const [state, setState] = useState<PreviewState>({ askedKeys: new Set() });
   const lastRequest = useRef<Promise<void>>(Promise.resolve());
 
   useEffect(() => {
-    let wanted = true;
+    let isCancelled = false;
     lastRequest.current = lastRequest.current.then(async () => {
-      if (!wanted) return;
+      if (isCancelled) return;
       try {
         const preview = await list.preview(answers);
-        const open = preview.questions.flatMap(({ key, answer }) => (answer === null ? key : []));
-        setReading(({ raised }) => ({ answers, preview, raised: new Set([...raised, ...open]) }));
+        const openKeys = preview.questions
+          .filter(({ answer }) => answer === null)
+          .map(({ key }) => key);
+        setState(({ askedKeys }) => ({
+          answers,
+          preview,
+          askedKeys: new Set([...askedKeys, ...openKeys]),
+        }));
       } catch (error) {
-        setReading((last) => ({ ...last, answers, failure: (error as Error).message }));
+        setState((previous) => ({ ...previous, answers, error: error as Error }));
       }
     });
-    return () => void (wanted = false);
+    return () => {
+      isCancelled = true;
+    };
   }, [list, answers]);
 
-  const isReading = reading.answers !== answers;
+  const isLoading = state.answers !== answers;
+  const error = isLoading ? undefined : state.error;
+  const isStale = isLoading || error !== undefined;
   return {
-    ...reading,
+    preview: state.preview,
+    askedKeys: state.askedKeys,
     answers,
-    isReading,
-    failure: isReading ? undefined : reading.failure,
-    questions: (reading.preview?.questions ?? []).map((question) => ({
-      ...question,
-      answer: ((isReading || reading.failure) && answers[question.key]) || question.answer,
-    })),
-    onAnswer: (key: string, answer: string) => setAnswers((given) => ({ ...given, [key]: answer })),
-    retry: () => setAnswers((given) => ({ ...given })),
+    isLoading,
+    errorMessage: error?.message,
+    isRetryable: !(error instanceof Declined && error.isFinal),
+    questions: (state.preview?.questions ?? []).map((question) =>
+      isStale ? { ...question, answer: answers[question.key] ?? question.answer } : question,
+    ),
+    onAnswer: (key: string, answer: string) =>
+      setAnswers((previous) => ({ ...previous, [key]: answer })),
+    retry: () => setAnswers((previous) => ({ ...previous })),
   };
 }
