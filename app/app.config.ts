@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, withInfoPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
 const BACKGROUND_COLOR = '#0D0F0E';
 const APP_ID = process.env.APP_ID ?? 'org.yawstring.app';
@@ -23,6 +28,14 @@ const withoutBackgroundFetch = (config: ExpoConfig) =>
     const modes = (plist.modResults.UIBackgroundModes ?? []) as string[];
     plist.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
     return plist;
+  });
+
+/** The app is in English, and a right-to-left locale would mirror the map's labels but not its track. */
+const withoutRtlLayout = (config: ExpoConfig) =>
+  withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifest;
   });
 
 const config: ExpoConfig = {
@@ -65,7 +78,7 @@ const config: ExpoConfig = {
       'VIBRATE',
     ].map((name) => `android.permission.${name}`),
   },
-  web: { favicon: './assets/icon.png', themeColor: BACKGROUND_COLOR },
+  web: { favicon: './assets/favicon.png', themeColor: BACKGROUND_COLOR },
   extra: { hasMapsKey: MAPS_KEY !== undefined },
   plugins: [
     [
@@ -102,4 +115,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutBackgroundFetch(withLargeAsyncStorage(config));
+export default withoutRtlLayout(withoutBackgroundFetch(withLargeAsyncStorage(config)));

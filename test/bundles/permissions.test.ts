@@ -75,6 +75,11 @@ test('location is the only iOS background mode', () => {
   expect(defaultConfig.infoPlist.UIBackgroundModes).toEqual(['location']);
 });
 
+test('Android never mirrors the layout', () => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(defaultConfig.manifest);
+  expect(application.$['android:supportsRtl']).toBe('false');
+});
+
 test('hasMapsKey matches the Google Maps key in the manifest', () => {
   expect(
     [defaultConfig, configWithMapsKey].map((config) => [

@@ -25,6 +25,10 @@ test('a time input limits its font scale as the figures beside it do', () => {
   expect(renderInput({ as: 'figure' }).maxFontSizeMultiplier).toBe(1.5);
 });
 
+test('an invalid input gives its error as the accessibility hint', () => {
+  expect(renderInput({ error: 'Enter a time.' }).accessibilityHint).toBe('Enter a time.');
+});
+
 test('the screen reader announces a text once, and again when it changes', () => {
   const { rerender } = renderHook(useAnnouncement, { initialProps: undefined });
   for (const text of ['In the air', 'In the air', 'Landed']) rerender(text);

@@ -29,6 +29,8 @@ export function Input({ label, error, as = 'body', style, ...rest }: InputProps)
     <TextInput
       aria-label={label}
       aria-invalid={!!error}
+      // Phones ignore `aria-invalid`.
+      accessibilityHint={error}
       placeholderTextColor={palette.softInk}
       {...getSelectionColors(palette.go)}
       maxFontSizeMultiplier={(typeScale[as] as TypeStyle).mostScale}
