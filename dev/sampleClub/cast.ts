@@ -3,6 +3,8 @@ import { SAMPLE_LOGINS } from '../logins.ts';
 export const CLUB = { name: 'Heath Gliding Club', airfield_icao: 'ZZZZ', lat: 52.412, lon: -1.318 };
 export const ZONE = 'Europe/London';
 
+export const HEAD_NAME = SAMPLE_LOGINS.head.name;
+
 export const INSTRUCTORS = [
   SAMPLE_LOGINS.instructor,
   SAMPLE_LOGINS['second instructor'],
@@ -20,39 +22,55 @@ export const FLEET = [
   { registration: 'G-DFLS', type: 'LS4', seats: 1 },
 ];
 
+export const TWO_SEATERS = FLEET.filter(({ seats }) => seats === 2).map(
+  ({ registration }) => registration,
+);
+
 export interface SampleStudent {
   name: string;
   /** How many exercises they have been taught. */
-  reached: number;
-  awayDays?: number;
+  exerciseCount: number;
+  /** The minimum number of days since their last flight. */
+  absenceDays?: number;
   /** How many of their latest flights end with a U. */
-  wobbles?: number;
-  fliesToday?: boolean;
+  unsureCount?: number;
+  attendsToday?: boolean;
+  pinnedComment?: string;
 }
 
 export const STUDENTS: SampleStudent[] = [
-  { name: SAMPLE_LOGINS.student.name, reached: 15, wobbles: 2, fliesToday: true },
-  { name: SAMPLE_LOGINS['solo student'].name, reached: 42, fliesToday: true },
-  { name: 'Lena Novak', reached: 18, fliesToday: true },
-  { name: 'Ben Carter', reached: 10, fliesToday: true },
-  { name: 'Sam Idris', reached: 28, fliesToday: true },
-  { name: 'Zoë Whitfield', reached: 13, fliesToday: true },
-  { name: 'Noah Feld', reached: 0, fliesToday: true },
-  { name: 'Mara Lind', reached: 14, awayDays: 22 },
-  { name: 'Jonas Weber', reached: 5, awayDays: 12 },
-  { name: 'Inês Duarte', reached: 30, wobbles: 1 },
-  { name: 'Łukasz Wrona', reached: 22 },
-  { name: 'Priya Raman', reached: 7 },
-  { name: 'Oliver Stone', reached: 36 },
-  { name: 'Hannah Price', reached: 3 },
-  { name: 'Dmitri Volkov', reached: 20, awayDays: 48 },
-  { name: 'Chloe Bennett', reached: 24 },
-  { name: 'Finn Gallagher', reached: 1 },
-  { name: 'Amara Eze', reached: 26, awayDays: 11 },
-  { name: 'George Attwood', reached: 11 },
-  { name: 'Yusuf Demir', reached: 33 },
-  { name: 'Freya Nilsson', reached: 16, wobbles: 1 },
-  { name: 'Callum Reid', reached: 8, awayDays: 34 },
-  { name: 'Mei Chen', reached: 39 },
-  { name: 'Arthur Penn', reached: 6 },
+  { name: SAMPLE_LOGINS.student.name, exerciseCount: 15, unsureCount: 2, attendsToday: true },
+  { name: SAMPLE_LOGINS['solo student'].name, exerciseCount: 42, attendsToday: true },
+  {
+    name: 'Lena Novak',
+    exerciseCount: 18,
+    attendsToday: true,
+    pinnedComment:
+      'Weighs 56 kg with a parachute. Check the ballast against the placard before every flight.',
+  },
+  { name: 'Ben Carter', exerciseCount: 10, attendsToday: true },
+  { name: 'Sam Idris', exerciseCount: 28, attendsToday: true },
+  { name: 'Zoë Whitfield', exerciseCount: 13, attendsToday: true },
+  { name: 'Noah Feld', exerciseCount: 0, attendsToday: true },
+  { name: 'Mara Lind', exerciseCount: 14, absenceDays: 22 },
+  { name: 'Jonas Weber', exerciseCount: 5, absenceDays: 12 },
+  { name: 'Inês Duarte', exerciseCount: 30, unsureCount: 1 },
+  { name: 'Łukasz Wrona', exerciseCount: 22 },
+  {
+    name: 'Priya Raman',
+    exerciseCount: 7,
+    pinnedComment: 'Gets airsick after about 20 minutes of circling. Keep flights short for now.',
+  },
+  { name: 'Oliver Stone', exerciseCount: 36 },
+  { name: 'Hannah Price', exerciseCount: 3 },
+  { name: 'Dmitri Volkov', exerciseCount: 20, absenceDays: 48 },
+  { name: 'Chloe Bennett', exerciseCount: 24 },
+  { name: 'Finn Gallagher', exerciseCount: 1 },
+  { name: 'Amara Eze', exerciseCount: 26, absenceDays: 11 },
+  { name: 'George Attwood', exerciseCount: 11 },
+  { name: 'Yusuf Demir', exerciseCount: 33 },
+  { name: 'Freya Nilsson', exerciseCount: 16, unsureCount: 1 },
+  { name: 'Callum Reid', exerciseCount: 8, absenceDays: 34 },
+  { name: 'Mei Chen', exerciseCount: 39 },
+  { name: 'Arthur Penn', exerciseCount: 6 },
 ];

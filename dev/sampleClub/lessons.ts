@@ -1,61 +1,82 @@
 import type { Exercise, GradeLetter, LaunchMethod } from '@yawstring/contract';
 import type { Dice } from '../dice.ts';
 import type { SampleStudent } from './cast.ts';
-import { COMMENTS } from './phrases.ts';
+import { COMMENT_SUFFIXES, COMMENTS } from './phrases.ts';
 
-export interface Lesson {
-  solo: boolean;
+export interface FlightPlan {
   launch: LaunchMethod;
   minutes: number;
+  /** The single-seater's registration. Undefined for a dual flight. */
+  soloRegistration?: string;
+}
+
+export interface Lesson {
+  /** Undefined for a ground lesson. */
+  flight: FlightPlan | undefined;
   grades: [Exercise, GradeLetter][];
   comment?: string;
 }
 
-function flightFor({ phase, order }: Exercise, dice: Dice): Omit<Lesson, 'grades'> {
-  if (phase === 3)
-    return {
-      solo: true,
-      launch: 'winch',
-      minutes: order <= 2 ? dice.between(5, 9) : dice.between(12, 35),
-    };
-  if (phase === 4) return { solo: false, launch: 'aerotow', minutes: dice.between(25, 50) };
-  const needsHeight = phase === 1 ? dice.chance(40) : order >= 9 && order <= 12;
-  return needsHeight
-    ? { solo: false, launch: 'aerotow', minutes: dice.between(16, 26) }
-    : { solo: false, launch: 'winch', minutes: dice.between(4, 8) };
+const GROUND_CODES = ['C8', 'C10', 'D1', 'D2', 'D7'];
+const UPPER_AIR_CODES = ['B9', 'B10', 'B11', 'B12', 'C3', 'C4', 'C6'];
+/** A student's last exercises determine the traffic light, so they get no random U. */
+const RECENT_EXERCISE_COUNT = 5;
+
+function planFlight({ code, phase }: Exercise, random: Dice): FlightPlan | undefined {
+  if (GROUND_CODES.includes(code)) return undefined;
+  if (code === 'C1' || code === 'C2')
+    return { launch: 'winch', minutes: random.between(5, 9), soloRegistration: 'G-DEKE' };
+  if (code === 'C7')
+    return { launch: 'winch', minutes: random.between(25, 40), soloRegistration: 'G-DEKE' };
+  if (code === 'C9')
+    return { launch: 'aerotow', minutes: random.between(20, 30), soloRegistration: 'G-DFLS' };
+  if (code === 'D8')
+    return { launch: 'aerotow', minutes: random.between(80, 110), soloRegistration: 'G-DFLS' };
+  if (phase === 4) return { launch: 'aerotow', minutes: random.between(35, 55) };
+  if (UPPER_AIR_CODES.includes(code) || (phase === 1 && random.chance(40)))
+    return { launch: 'aerotow', minutes: random.between(16, 26) };
+  return { launch: 'winch', minutes: random.between(4, 8) };
 }
 
-/** A student's flights in order: each exercise is shown, practised for a flight or two, and signed off. */
-export function lessonsOf(
-  { reached, wobbles = 0 }: SampleStudent,
+function buildComment(
+  { code }: Exercise,
+  outcome: keyof typeof COMMENT_SUFFIXES,
+  random: Dice,
+): string | undefined {
+  const text = COMMENTS[code]?.[outcome === 'unsure' ? 0 : 1];
+  const hasSuffix = !GROUND_CODES.includes(code) && random.chance(50);
+  return text && hasSuffix ? `${text} ${random.pick(COMMENT_SUFFIXES[outcome])}` : text;
+}
+
+/** A student's lessons, oldest first: each exercise is demonstrated, practised and completed. */
+export function planLessons(
+  { exerciseCount, unsureCount = 0 }: SampleStudent,
   syllabus: Exercise[],
-  dice: Dice,
+  random: Dice,
 ): Lesson[] {
-  return syllabus.slice(0, reached).flatMap((exercise, index) => {
-    const [learning, learnt] = COMMENTS[exercise.code] ?? [];
-    const lesson = (grades: Lesson['grades'], comment?: string) => ({
-      ...flightFor(exercise, dice),
-      grades,
+  return syllabus.slice(0, exerciseCount).flatMap((exercise, index) => {
+    const buildLesson = (grade: GradeLetter, comment?: string): Lesson => ({
+      flight: planFlight(exercise, random),
+      grades: [[exercise, grade]],
       comment,
     });
-    const unsure = lesson([[exercise, 'U']], learning);
-    const left = reached - index;
-    if (left <= wobbles) return [unsure];
+    const unsureLesson = buildLesson('U', buildComment(exercise, 'unsure', random));
+    const remainingCount = exerciseCount - index;
+    if (remainingCount <= unsureCount) return [unsureLesson];
 
-    const next = syllabus[index + 1];
-    const signedOff = lesson(
-      [
-        [exercise, dice.chance(20) ? 'M' : exercise.required_grade],
-        ...(next && next.phase !== 3 ? [[next, 'D'] as [Exercise, GradeLetter]] : []),
-      ],
-      left < 4 || dice.chance(60) ? learnt : undefined,
+    const isRecent = remainingCount <= RECENT_EXERCISE_COUNT;
+    const finalLesson = buildLesson(
+      random.chance(20) ? 'M' : exercise.required_grade,
+      isRecent || random.chance(60) ? buildComment(exercise, 'complete', random) : undefined,
     );
-    // The latest flights decide the light, so chance is kept out of them.
-    const hard = left > 4 && dice.chance(45);
-    return hard
-      ? [unsure, signedOff]
-      : index > 0 && left > 1 && dice.chance(60)
-        ? [lesson([[exercise, exercise.required_grade === 'M' ? 'S' : 'D']]), signedOff]
-        : [signedOff];
+    const nextExercise = syllabus[index + 1];
+    if (nextExercise && nextExercise.phase <= 2) finalLesson.grades.push([nextExercise, 'D']);
+
+    const lessons = !isRecent && random.chance(45) ? [unsureLesson] : [];
+    const isEarlySolo = exercise.code === 'C1' || exercise.code === 'C2';
+    if (isEarlySolo) lessons.push(buildLesson('S'), buildLesson('S'));
+    else if (exercise.required_grade === 'M' || (exercise.phase <= 2 && random.chance(50)))
+      lessons.push(buildLesson('S'));
+    return [...lessons, finalLesson];
   });
 }

@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import type { Aircraft, Exercise, FlightDay, PushItem } from '@yawstring/contract';
-import { dayIdFor, gradeIdFor } from '@yawstring/domain';
+import type { Exercise } from '@yawstring/contract';
 import {
   addDays,
   calendarDay,
@@ -11,144 +9,166 @@ import {
   toIso,
   toMillis,
 } from '@yawstring/format';
-import { upsert } from '../apiUser.ts';
-import { inTurn, seededDice } from '../dice.ts';
-import { ZONE, type SampleStudent } from './cast.ts';
-import { lessonsOf, type Lesson } from './lessons.ts';
+import { inTurn, seededDice, type Dice } from '../dice.ts';
+import { HEAD_NAME, INSTRUCTORS, STUDENTS, TWO_SEATERS, ZONE } from './cast.ts';
+import { planLessons, type Lesson } from './lessons.ts';
 import { DEBRIEFS, PROGRAMMES } from './phrases.ts';
+import {
+  buildDay,
+  buildFlight,
+  buildWeather,
+  buildWriteUp,
+  type AuthoredWrite,
+  type SeasonContext,
+} from './seasonWrites.ts';
+import { planToday } from './today.ts';
 
-const SEASON_DAYS = 300;
-const FLIGHTS_PER_VISIT = 3;
-const TURN_ROUND_MINUTES = 7;
+const MAX_HISTORY_DAYS = 600;
+const PLANNED_DAYS = 9;
+/** No day in this period is cancelled, because it determines the traffic lights. */
+const RECENT_DAYS = 28;
+const MAX_VISIT_MINUTES = 45;
+const GROUND_LESSON_MINUTES = 20;
+const TURNAROUND_MINUTES = 7;
+const INSTRUCTOR_NAMES = [HEAD_NAME, ...INSTRUCTORS.map(({ name }) => name)];
 
-interface Setting {
-  clubId: string;
-  now: number;
-  instructorIds: string[];
-  students: (SampleStudent & { id: string })[];
-  fleet: Aircraft[];
-  syllabus: Exercise[];
-}
-
+/** One student's lessons on one date. */
 interface Visit {
-  studentId: string;
+  student: string;
   lessons: Lesson[];
 }
 
-const isWeekend = (date: string) => [0, 6].includes(calendarDay(date).day());
+const isFlyingDate = (date: string) =>
+  [0, 6].includes(calendarDay(date).day()) && !date.endsWith('-12-25');
 
-/** Who flies what on which date, worked back from today. */
-function visitsByDate({ students, syllabus }: Setting, today: string): Map<string, Visit[]> {
-  const dice = seededDice(1);
-  const pastDates = Array.from({ length: SEASON_DAYS }, (_, index) =>
-    addDays(today, -1 - index),
-  ).filter(isWeekend);
-  const visits = new Map<string, Visit[]>();
-  students.forEach((student, number) => {
-    const lessons = lessonsOf(student, syllabus, dice);
-    const visit = (date: string, flights: number) =>
-      visits.set(date, [
-        ...(visits.get(date) ?? []),
-        {
-          studentId: student.id,
-          lessons: lessons.splice(lessons.length - Math.min(flights, lessons.length)),
-        },
-      ]);
-    if (student.fliesToday) visit(today, (lessons.at(-1)?.minutes ?? 0) < 10 ? 1 : 0);
-    const dates = pastDates.filter(
-      (date, index) =>
-        daysBetween(date, today) >= (student.awayDays ?? 0) && (index + number) % 2 === 0,
-    );
-    for (const date of dates) if (lessons.length > 0) visit(date, FLIGHTS_PER_VISIT);
-  });
-  return visits;
+/** Removes and returns one visit's lessons from the end of `lessons`. */
+function popVisitLessons(lessons: Lesson[], random: Dice): Lesson[] {
+  const maxFlightCount = random.between(3, 4);
+  const visitLessons: Lesson[] = [];
+  let flightCount = 0;
+  let minutes = 0;
+  while (flightCount < maxFlightCount && minutes < MAX_VISIT_MINUTES) {
+    const lesson = lessons.pop();
+    if (!lesson) break;
+    visitLessons.unshift(lesson);
+    if (!lesson.flight) continue;
+    flightCount += 1;
+    minutes += lesson.flight.minutes;
+  }
+  return visitLessons;
 }
 
-/** A season's flight days, and each instructor's flights, grades and comments. */
-export function planSeason(setting: Setting): {
-  days: PushItem[];
-  byInstructor: Map<string, PushItem[]>;
-} {
-  const { clubId, now, instructorIds, fleet, students } = setting;
-  const dice = seededDice(2);
-  const today = clubDate(now, ZONE);
-  const byInstructor = new Map(instructorIds.map((id) => [id, [] as PushItem[]]));
-  const day = (date: string, fields: Partial<FlightDay>) =>
-    upsert('flight_days', {
-      id: dayIdFor(clubId, date),
-      date,
-      programme: dice.pick(PROGRAMMES),
-      ...fields,
-    });
+/** Distributes all of `lessonsByStudent` over past weekends, working back from `today`. */
+function scheduleVisits(
+  lessonsByStudent: Map<string, Lesson[]>,
+  today: string,
+  random: Dice,
+): Map<string, Visit[]> {
+  const pastDates = Array.from({ length: MAX_HISTORY_DAYS }, (_, index) =>
+    addDays(today, -1 - index),
+  )
+    .filter(isFlyingDate)
+    .filter((date) => daysBetween(date, today) <= RECENT_DAYS || random.chance(75));
+  const visitsByDate = new Map<string, Visit[]>();
+  STUDENTS.forEach(({ name, absenceDays = 0, exerciseCount }, studentIndex) => {
+    const lessons = lessonsByStudent.get(name) ?? [];
+    const availableDates = pastDates.filter((date) => daysBetween(date, today) >= absenceDays);
+    const latestDates = availableDates.filter(
+      (date) => daysBetween(date, today) <= absenceDays + 7,
+    );
+    const lastVisitDate = inTurn(latestDates, studentIndex);
+    // Advanced students attend more often, so that most records span the same season.
+    const attendancePercent = 10 + exerciseCount * 1.5;
+    const earlierDates = availableDates.filter(
+      (date) => date < lastVisitDate && random.chance(attendancePercent),
+    );
+    for (const date of [lastVisitDate, ...earlierDates]) {
+      if (lessons.length === 0) break;
+      const visit = { student: name, lessons: popVisitLessons(lessons, random) };
+      visitsByDate.set(date, [...(visitsByDate.get(date) ?? []), visit]);
+    }
+  });
+  return visitsByDate;
+}
 
-  const days = [...visitsByDate(setting, today)].map(([date, visits], number) => {
-    const onDuty = [1, 2, 3].map((turn) => inTurn(instructorIds, number + turn));
-    const start =
-      date === today
-        ? now - (now % MINUTE_MS) - 50 * MINUTE_MS
-        : toMillis(instantAt(date, '09:10', ZONE));
-    const freeAt = new Map(fleet.map(({ id }, index) => [id, start + 4 * index * MINUTE_MS]));
+function planClosedDay(context: SeasonContext, date: string, visits: Visit[]): AuthoredWrite[] {
+  const { random, getId } = context;
+  const rosterOffset = random.between(0, INSTRUCTOR_NAMES.length - 1);
+  const getInstructor = (index: number) => inTurn(INSTRUCTOR_NAMES, rosterOffset + index);
+  // One instructor per two-seater. The next on the roster supervises solos and gives ground lessons.
+  const groundInstructor = getInstructor(TWO_SEATERS.length);
+  const startMs = toMillis(instantAt(date, '09:30', ZONE));
+  const aircraftFreeAt = new Map<string, number>();
 
-    visits.forEach(({ studentId: student_id, lessons }, turn) => {
-      const instructorId = inTurn(onDuty, turn);
-      let studentFreeAt = start;
-      for (const { solo, launch, minutes, grades, comment } of lessons) {
-        const aircraft = inTurn(
-          fleet.filter(({ seats }) => seats === (solo ? 1 : 2)),
-          turn,
-        );
-        const takeoff = Math.max(studentFreeAt, freeAt.get(aircraft.id) ?? start);
-        const created_at = toIso(takeoff + minutes * MINUTE_MS);
-        freeAt.set(
-          aircraft.id,
-          (studentFreeAt = takeoff + (minutes + TURN_ROUND_MINUTES) * MINUTE_MS),
-        );
-
-        const flight = { id: randomUUID(), pilot_id: student_id };
-        const common = { flight_id: flight.id, student_id, created_at };
-        byInstructor.get(instructorId)?.push(
-          upsert('flights', {
-            ...flight,
-            day_id: clubDate(takeoff, ZONE) === date ? dayIdFor(clubId, date) : null,
-            [solo ? 'supervisor_id' : 'instructor_id']: instructorId,
-            aircraft_id: aircraft.id,
-            launch,
-            takeoff_at: toIso(takeoff),
-            landing_at: created_at,
-          }),
-          ...grades.map(([{ id }, grade]) =>
-            upsert('grades', { ...common, id: gradeIdFor(flight, id), exercise_id: id, grade }),
-          ),
-          ...(comment ? [upsert('comments', { ...common, text: comment })] : []),
-        );
+  const lessonWrites = visits.flatMap(({ student, lessons }, visitIndex) => {
+    const crewIndex = (rosterOffset + visitIndex) % TWO_SEATERS.length;
+    let studentFreeAt = startMs + 4 * visitIndex * MINUTE_MS;
+    return lessons.flatMap((lesson) => {
+      const { flight } = lesson;
+      if (!flight) {
+        const createdAt = toIso(studentFreeAt);
+        studentFreeAt += GROUND_LESSON_MINUTES * MINUTE_MS;
+        return buildWriteUp(context, { student, instructor: groundInstructor }, lesson, {
+          flightId: null,
+          createdAt,
+        });
       }
-    });
 
-    return day(date, {
-      state: date === today ? 'active' : 'closed',
-      debrief: date === today ? null : dice.pick(DEBRIEFS),
-      instructor_ids: onDuty,
-      student_ids: visits.map((visit) => visit.studentId),
-      weather_fetched_at: toIso(start - 30 * MINUTE_MS),
-      weather_json: {
-        wind_deg: 10 * dice.between(22, 30),
-        wind_kt: dice.between(4, 16),
-        cloud_base_ft: 100 * dice.between(28, 48),
-        visibility_km: dice.pick([10, 20, 30]),
-        qnh_hpa: dice.between(1004, 1026),
-        runway: '27',
-        thermals: dice.pick(['None', 'Weak', 'Moderate']),
-      },
+      const registration = flight.soloRegistration ?? inTurn(TWO_SEATERS, crewIndex);
+      const instructor = flight.soloRegistration ? groundInstructor : getInstructor(crewIndex);
+      const takeoffMs = Math.max(studentFreeAt, aircraftFreeAt.get(registration) ?? startMs);
+      studentFreeAt = takeoffMs + (flight.minutes + TURNAROUND_MINUTES) * MINUTE_MS;
+      aircraftFreeAt.set(registration, studentFreeAt);
+      return buildFlight(
+        context,
+        { ...flight, date, student, instructor, registration, takeoffMs },
+        lesson,
+      );
     });
   });
 
-  const planned = Array.from({ length: 9 }, (_, index) => addDays(today, index + 1))
-    .filter(isWeekend)
-    .map((date, number) =>
-      day(date, {
-        instructor_ids: [0, 1].map((turn) => inTurn(instructorIds, number + turn)),
-        student_ids: students.filter((_, index) => index % 3 === number % 3).map(({ id }) => id),
+  const day = buildDay(context, date, {
+    state: 'closed',
+    programme: random.pick(PROGRAMMES),
+    debrief: random.pick(DEBRIEFS),
+    instructor_ids: [...new Set(lessonWrites.map(({ author }) => getId(author)))],
+    student_ids: visits.map(({ student }) => getId(student)),
+    weather_fetched_at: toIso(startMs - 30 * MINUTE_MS),
+    weather_json: buildWeather(context, date),
+  });
+  return [{ author: HEAD_NAME, item: day }, ...lessonWrites];
+}
+
+function planFutureDays(context: SeasonContext, today: string): AuthoredWrite[] {
+  const { random, getId } = context;
+  return Array.from({ length: PLANNED_DAYS }, (_, index) => addDays(today, index + 1))
+    .filter(isFlyingDate)
+    .map((date, dayIndex) => ({
+      author: HEAD_NAME,
+      item: buildDay(context, date, {
+        programme: random.pick(PROGRAMMES),
+        instructor_ids: [0, 1].map((offset) => getId(inTurn(INSTRUCTOR_NAMES, dayIndex + offset))),
+        student_ids: STUDENTS.filter((_, index) => index % 3 === dayIndex % 3).map(({ name }) =>
+          getId(name),
+        ),
       }),
-    );
-  return { days: [...days, ...planned], byInstructor };
+    }));
+}
+
+/** The season's days, flights, grades and comments. Each day precedes the flights that refer to it. */
+export function planSeason(
+  club: Omit<SeasonContext, 'random'>,
+  syllabus: Exercise[],
+  now: number,
+): AuthoredWrite[] {
+  const context = { ...club, random: seededDice(1) };
+  const today = clubDate(now, ZONE);
+  const lessonsByStudent = new Map(
+    STUDENTS.map((student) => [student.name, planLessons(student, syllabus, context.random)]),
+  );
+  const todayWrites = planToday(context, now, lessonsByStudent);
+  const pastWrites = [...scheduleVisits(lessonsByStudent, today, context.random)].flatMap(
+    ([date, visits]) => planClosedDay(context, date, visits),
+  );
+  return [...pastWrites, ...todayWrites, ...planFutureDays(context, today)];
 }
