@@ -73,7 +73,9 @@ const styles = StyleSheet.create({
   },
   bottomTabs: { flexDirection: 'row' },
   bottomTab: {
-    flex: 1,
+    // Sized by its label: five equal tabs are too narrow for "Flight days" at 320 px.
+    flexGrow: 1,
+    minWidth: target.main,
     alignItems: 'center',
     gap: space.xs,
     minHeight: target.main,

@@ -1,20 +1,26 @@
 import { space } from '@yawstring/tokens';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { textWidth } from '../../theme/theme.ts';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
-  /** Takes the free room in a row, and asks for this much before the row wraps. */
+  /** Fills the free width of a row. The row wraps when less than this width is left. */
   grow?: number;
 }
 
-const sizing = ({ gap = 'sm', grow }: Props) => ({
+const getLayoutStyle = ({ gap = 'sm', grow }: Props): ViewStyle => ({
   gap: gap === 'none' ? 0 : space[gap],
-  ...(grow !== undefined && { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(grow) }),
+  ...(grow !== undefined && {
+    flexGrow: 1,
+    // Yoga ignores flexBasis on a row's only child that both grows and shrinks, so the row would never wrap.
+    flexShrink: grow === 0 ? 1 : 0,
+    flexBasis: textWidth(grow),
+    maxWidth: '100%',
+  }),
 });
 
 export function Stack({ gap, grow, style, ...rest }: Props) {
-  return <View {...rest} style={[sizing({ gap, grow }), style]} />;
+  return <View {...rest} style={[getLayoutStyle({ gap, grow }), style]} />;
 }
 
 /** Side by side. It wraps unless told not to, because text can be twice its size. */
@@ -33,7 +39,7 @@ export function Inline({
         styles.inline,
         !noWrap && styles.wrap,
         spread && styles.spread,
-        sizing({ gap, grow }),
+        getLayoutStyle({ gap, grow }),
         style,
       ]}
     />

@@ -7,8 +7,9 @@ import {
   type TextStyle,
 } from 'react-native';
 import { textSize, usePalette } from '../../theme/theme.ts';
+import { useAnnouncement } from './useAnnouncement.ts';
 
-const toStyle = ({
+const toTextStyle = ({
   face,
   size,
   leading,
@@ -22,14 +23,15 @@ const toStyle = ({
   lineHeight: textSize(leading, mostScale),
   letterSpacing: tracking,
   textTransform: upperCase ? 'uppercase' : undefined,
-  fontVariant: face === 'mono' ? ['no-contextual'] : undefined,
+  // Disables the mono font's code ligatures. React Native rejects the value on phones.
+  fontVariant: face === 'mono' && Platform.OS === 'web' ? ['no-contextual'] : undefined,
   flexShrink: 1,
   maxWidth: '100%',
 });
 
 export const typeStyles = StyleSheet.create(
   Object.fromEntries(
-    Object.entries(typeScale).map(([role, style]) => [role, toStyle(style)]),
+    Object.entries(typeScale).map(([role, style]) => [role, toTextStyle(style)]),
   ) as Record<TypeRole, TextStyle>,
 );
 
@@ -59,6 +61,7 @@ export function Text({
 
 /** The message beside a field, which a screen reader speaks when it appears. */
 export function FieldError({ children }: { children: string | undefined }) {
+  useAnnouncement(children);
   return children ? (
     <Text as="option" ink="alert" role="alert">
       {children}

@@ -68,7 +68,7 @@ export function ListRow({
   );
   const style = [
     styles.row,
-    actions ? { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(150) } : surface,
+    actions ? [styles.besideActions, { flexBasis: textWidth(150) }] : surface,
   ];
   const row = onPress ? (
     <Touchable {...access} onPress={onPress} style={style}>
@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md - 2,
   },
   words: { rowGap: space.xs },
+  besideActions: { flexGrow: 1, maxWidth: '100%' },
   withActions: { justifyContent: 'flex-end' },
   actions: { paddingRight: space.md, paddingVertical: space.sm, justifyContent: 'flex-end' },
 });

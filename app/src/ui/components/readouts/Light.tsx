@@ -19,7 +19,7 @@ const SHAPES: Record<LightColour, string> = {
 
 export function Light({ colour }: { colour: LightColour }) {
   return (
-    <View role="img" aria-label={capitalised(colour)}>
+    <View accessible role="img" aria-label={capitalised(colour)}>
       <Svg width={SIZE} height={SIZE}>
         <Path
           d={SHAPES[colour]}

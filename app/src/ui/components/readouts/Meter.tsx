@@ -8,6 +8,7 @@ export function Meter({ share, label }: { share: number; label: string }) {
   const percent = Math.round(100 * Math.min(1, share || 0));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,11 +1,12 @@
 import { corner, space, type Ink } from '@yawstring/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../theme/theme.ts';
 import { Button, type Action } from '../basics/Button.tsx';
 import { Icon, type IconName } from '../basics/Icon.tsx';
 import { Inline, Stack } from '../basics/Stack.tsx';
 import { Text } from '../basics/Text.tsx';
+import { useAnnouncement } from '../basics/useAnnouncement.ts';
 
 const ICONS: Partial<Record<Ink, IconName>> = {
   alert: 'alert-octagon',
@@ -25,13 +26,14 @@ interface Props {
 
 export function Notice({ ink, title, text, leading, action, floats }: Props) {
   const palette = usePalette();
+  useAnnouncement(floats ? title : undefined);
   return (
     <Inline
       role="status"
       style={[
         styles.notice,
         { backgroundColor: palette.card, borderColor: palette[ink], borderWidth: palette.stroke },
-        floats && { backgroundColor: palette.raised, boxShadow: '0 4px 24px 8px #00000066' },
+        floats && styles.floating,
       ]}
     >
       <Inline noWrap gap="md" grow={180}>
@@ -43,7 +45,11 @@ export function Notice({ ink, title, text, leading, action, floats }: Props) {
           {!!text && <Text as="secondary">{text}</Text>}
         </Stack>
       </Inline>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </Inline>
   );
 }
@@ -53,6 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.card,
     paddingHorizontal: space.md,
     paddingVertical: space.md - 2,
-    justifyContent: 'flex-end',
   },
+  action: { marginLeft: 'auto', maxWidth: '100%' },
+  floating: { borderWidth: 2, boxShadow: '0 4px 16px #00000040' },
 });

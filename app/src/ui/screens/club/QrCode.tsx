@@ -13,7 +13,7 @@ export function QrCode({ text, label }: { text: string; label: string }) {
     row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
   );
   return (
-    <View role="img" aria-label={label} style={styles.paper}>
+    <View accessible role="img" aria-label={label} style={styles.background}>
       <Svg width={SIZE} height={SIZE} viewBox={`0 0 ${size} ${size}`}>
         <Path d={squares.join('')} fill="black" />
       </Svg>
@@ -22,5 +22,5 @@ export function QrCode({ text, label }: { text: string; label: string }) {
 }
 
 const styles = StyleSheet.create({
-  paper: { alignSelf: 'center', backgroundColor: 'white', borderRadius: corner.card },
+  background: { alignSelf: 'center', backgroundColor: 'white', borderRadius: corner.card },
 });
