@@ -82,6 +82,7 @@ test('acceptance check 2: invite a student', async ({ page, otherPage, club, sit
   await join(otherPage, 'Mara Lind', ` ${code.toLowerCase()}`);
   await expect(title(otherPage)).toHaveText('My progress');
 
+  await button(page, 'Done').click();
   await button(page, 'Back').click();
   await openTab(page, 'Students');
   await expect(row(page, 'Mara Lind')).toBeVisible();

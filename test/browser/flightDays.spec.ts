@@ -15,7 +15,6 @@ import {
   signIn,
   test,
   text,
-  title,
 } from './fixtures.ts';
 
 /** Counts the taps that reach the page while the steps run. */
@@ -256,19 +255,42 @@ test('a pasted METAR is read for confirming, and an old one is stale', async ({ 
   await expect(panel(page, 'Weather')).not.toContainText('Stale');
 });
 
-test("a pinned comment stays above the card's latest five", async ({ page, club }) => {
-  const flight = club.flight();
-  await club.ruth.write([
-    flight,
-    ...[1, 2, 3, 4, 5, 6, 7].map((age) =>
-      club.comment(flight, `Note ${age}.`, { created_at: minutesAgo(age) }),
-    ),
-  ]);
-  await signIn(page, club.peter, `/students/${club.tom.member.id}`);
-  await row(page, 'All comments').click();
-  await expect(title(page)).toHaveText('Comments');
-  await button(page, 'Pin comment').nth(6).click();
-  await button(page, 'Back').click();
-  await expect(panel(page, 'Pinned')).toContainText('Note 7.');
-  await expect(text(page, /^Note \d/)).toHaveText([7, 1, 2, 3, 4, 5].map((age) => `Note ${age}.`));
+test('a change of runway leaves an old weather report stale', async ({ page, club }) => {
+  const day = await activeDay(club, {
+    weather_json: { wind_deg: 260, wind_kt: 12 },
+    weather_fetched_at: minutesAgo(240),
+  });
+  await signIn(page, club.ruth, day.path);
+  await row(page, 'Update the weather').click();
+  await field(page, 'Runway').fill('09');
+  await button(page, 'Save weather').click();
+  await expect(panel(page, 'Weather · Runway 09')).toContainText('Stale');
+});
+
+test('a student who flew without being on the list counts as attending', async ({ page, club }) => {
+  const day = await activeDay(club, { student_ids: [] });
+  await club.ruth.write([day.flight()]);
+  await signIn(page, club.ruth);
+  await expect(page.getByRole('radio', { name: 'Today 1' })).toBeVisible();
+  await openTab(page, 'Flight days');
+  await row(page, '1 student').click();
+  await expect(panel(page, 'Students')).toContainText('Tom Okafor');
+});
+
+test('an instructor who cannot start a planned day is told who can', async ({ page, club }) => {
+  await club.head.write([club.day({ state: 'planned' })]);
+  await signIn(page, club.peter, `/days/${club.today}`);
+  await expect(text(page, "one of today's instructors starts the day")).toBeVisible();
+});
+
+test('Grade and Again stay one tap away after ten later circuits', async ({ page, club }) => {
+  const day = await activeDay(club);
+  const laterCircuits = Array.from({ length: 10 }, (_, index) =>
+    day.flight({ pilot_id: club.peter.member.id, takeoff_at: minutesAgo(10 * (index + 1)) }),
+  );
+  await club.ruth.write([day.flight({ takeoff_at: minutesAgo(200) }), ...laterCircuits]);
+  await signIn(page, club.ruth, day.path);
+  await expect(row(page, 'Show 2 more')).toBeVisible();
+  await expect(button(page, 'Grade Tom Okafor')).toBeVisible();
+  await expect(button(page, 'Launch Tom Okafor again')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { addDays } from '@yawstring/format';
 import { STUDENTS } from '../../dev/sampleClub/cast.ts';
 import { daysAgo, newAddress, newUser, upsert } from '../support/testClub.ts';
 import {
@@ -70,6 +71,7 @@ test('a new account gets to a club with 3 aircraft, 20 students, an invited inst
   await button(page, 'Mail invite').click();
   await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
   await expect(text(page, site.inbox.latestTo(instructorAddress).code)).toBeVisible();
+  await button(page, 'Done').click();
   await button(page, 'Back').click();
 
   await row(page, 'Check the syllabus').click();
@@ -147,6 +149,7 @@ test('Stats names the stalled, opens their card, and stays readable offline', as
   await club.ruth.write([club.flight({ takeoff_at: daysAgo(31) })]);
   await signIn(page, club.head, '/stats');
   await expect(figure(page, 'Flights 1')).toBeVisible();
+  await expect.poll(() => storedKeys(page, /\/stats\/weeks12$/)).toHaveLength(1);
   await context.setOffline(true);
   await row(page, 'Tom Okafor no flight for 31 days').click();
   await expect(title(page)).toHaveText('Tom Okafor');
@@ -206,4 +209,36 @@ test('a flight logged offline in one club reaches that club while another is ope
   await button(page, 'Switch to Heath Gliding Club').click();
   await openTab(page, 'Logbook');
   await expect(figure(page, 'Flights 1')).toBeVisible();
+});
+
+test('Back from an invite returns to the list of invites', async ({ page, club }) => {
+  await signIn(page, club.head, '/club/invites');
+  await button(page, 'Create invite').click();
+  const code = await text(page, /^[A-Z2-9]{8}$/).innerText();
+  await button(page, 'Back').click();
+  await expect(panel(page, 'Not used yet')).toContainText(code);
+});
+
+test('Flight entry in a club without aircraft leads to adding one, and back', async ({
+  page,
+  club,
+}) => {
+  await club.head.write(
+    [club.twoSeaterId, club.singleSeaterId].map((id) => upsert('aircraft', { id, active: false })),
+  );
+  await signIn(page, club.head, '/new-flight');
+  await button(page, 'Add aircraft').click();
+  await field(page, 'Registration').fill('D-9999');
+  await field(page, 'Type').fill('K 13');
+  await button(page, 'Save aircraft').click();
+  await expect(page.getByRole('radio', { name: 'D-9999' })).toBeChecked();
+});
+
+test('a past day that is still active prompts the head to close it', async ({ page, club }) => {
+  const yesterday = addDays(club.today, -1);
+  await club.head.write([club.day({ date: yesterday })]);
+  await signIn(page, club.head, `/days/${yesterday}`);
+  await expect(text(page, 'This day is still open')).toBeVisible();
+  await button(page, 'Debrief and close').click();
+  await expect(button(page, 'Close day')).toBeVisible();
 });

@@ -58,23 +58,22 @@ test('acceptance check 10: back navigation', async ({ page, club }) => {
   await signIn(page, club.tom, '/logbook');
   await row(page, 'Filter').click();
   await choose(page, 'Winch');
+  // The list is virtualised, so each step scrolls only to a row that is already rendered.
+  for (const duration of ['0:10', '0:20', '0:30', '0:40', '0:50', '1:00', '1:10'])
+    await row(page, new RegExp(`${duration}$`)).evaluate((element) =>
+      element.scrollIntoView({ block: 'center' }),
+    );
   const flight = row(page, /1:10$/);
-  await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 400);
-    await expect(flight).toBeAttached({ timeout: 200 });
-  }).toPass({ intervals: [0] });
-  await flight.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
   for (const goBack of [() => button(page, 'Back').click(), () => page.goBack()]) {
     await flight.hover();
-    const place = await flight.boundingBox();
+    const expectedBox = await flight.boundingBox();
     await flight.click();
     await expect(figure(page, 'Time 1:10')).toBeVisible();
     await expect(page).toHaveURL(/\/pilots\/.+\/flights\/.+/);
     await goBack();
     await expect(title(page)).toHaveText('Logbook');
-    await expect.poll(() => flight.boundingBox()).toEqual(place);
+    await expect.poll(() => flight.boundingBox()).toEqual(expectedBox);
     await expect(text(page, 'winch · Club time')).toBeVisible();
   }
 });
@@ -186,4 +185,23 @@ test('the card of a student with 500 flights and 2,000 grades opens offline', as
   await row(page, 'Tom Okafor').click();
   await expect(figure(page, 'Launches 500')).toBeVisible();
   await expect(panel(page, 'Practise next')).toContainText('A5');
+});
+
+test('My progress shows the totals and grades of the last flying day only', async ({
+  page,
+  club,
+}) => {
+  const olderFlight = club.flight({ takeoff_at: daysAgo(7) });
+  const lastFlight = club.flight();
+  await club.ruth.write([
+    olderFlight,
+    club.grade(olderFlight, 'A1', 'S'),
+    club.flight({ takeoff_at: minutesAgo(60) }),
+    lastFlight,
+    club.grade(lastFlight, 'A2', 'U'),
+  ]);
+  await signIn(page, club.tom);
+  const lastFlown = panel(page, 'Last flown');
+  await expect(lastFlown).toContainText('2 flights · 0:10');
+  await expect(row(lastFlown, /^A\d/)).toHaveText([/^A2 .*Unsure/]);
 });

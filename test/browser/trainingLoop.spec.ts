@@ -1,5 +1,5 @@
 import { clubTime } from '@yawstring/format';
-import { daysAgo, upsert } from '../support/testClub.ts';
+import { daysAgo, minutesAgo, upsert } from '../support/testClub.ts';
 import {
   button,
   choose,
@@ -200,4 +200,59 @@ test('a refused flight is shown with its reason, and correcting it sends its gra
   await button(page, 'Save flight').click();
   await expectEmptyOutbox(page);
   expect(await club.tom.rows('grades')).toMatchObject([{ grade: 'S' }]);
+});
+
+test('choosing a single-seater makes the flight a supervised solo', async ({ page, club }) => {
+  await startFlightWithTom(page, club);
+  await choose(page, 'D-5678');
+  await expect(row(page, 'Supervised by Ruth Hale')).toBeVisible();
+});
+
+test('changing the pilot from a licensed one to a student makes the flight dual again', async ({
+  page,
+  club,
+}) => {
+  await signIn(page, club.ruth, '/new-flight');
+  await row(page, /^Pilot/).click();
+  await choose(page, 'Peter Brandt');
+  await expect(page.getByRole('radio', { name: 'Solo' })).toBeChecked();
+  await row(page, /^Pilot/).click();
+  await choose(page, 'Tom Okafor');
+  await expect(row(page, 'Instructor Ruth Hale')).toBeVisible();
+});
+
+test("a device's first flight does not preset an aircraft that is in the air", async ({
+  page,
+  club,
+}) => {
+  const otherGlider = upsert('aircraft', { registration: 'D-0001', type: 'K 13', seats: 2 });
+  await club.head.write([
+    otherGlider,
+    club.flight(),
+    club.flight({
+      aircraft_id: otherGlider.payload.id,
+      takeoff_at: minutesAgo(5),
+      landing_at: null,
+    }),
+  ]);
+  await signIn(page, club.peter, '/new-flight');
+  await expect(page.getByRole('radio', { name: 'D-0001 In the air' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'D-1234' })).toBeChecked();
+});
+
+test("a pinned comment stays above the card's latest five", async ({ page, club }) => {
+  const flight = club.flight();
+  await club.ruth.write([
+    flight,
+    ...[1, 2, 3, 4, 5, 6, 7].map((age) =>
+      club.comment(flight, `Note ${age}.`, { created_at: minutesAgo(age) }),
+    ),
+  ]);
+  await signIn(page, club.peter, `/students/${club.tom.member.id}`);
+  await row(page, 'All comments').click();
+  await expect(title(page)).toHaveText('Comments');
+  await button(page, 'Pin comment').nth(6).click();
+  await button(page, 'Back').click();
+  await expect(panel(page, 'Pinned')).toContainText('Note 7.');
+  await expect(text(page, /^Note \d/)).toHaveText([7, 1, 2, 3, 4, 5].map((age) => `Note ${age}.`));
 });

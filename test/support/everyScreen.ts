@@ -23,6 +23,7 @@ export const EVERY_SCREEN = [
   ['club/members/:memberId', 'head', 'Added twice?'],
   ['club/add-by-name', 'head', 'Licensed pilot'],
   ['club/invites', 'head', 'No invite is waiting.'],
+  ['club/invites/:code', 'head', 'This invite is no longer open'],
   ['club/aircraft/:aircraftId', 'head', 'Retire aircraft'],
   ['club/import', 'head', 'Nothing has been imported yet.'],
   ['club/details', 'head', 'Language for dictation'],
@@ -47,6 +48,7 @@ export function addressOf(path, { date, flight, grade, comment }) {
   const values = {
     date,
     phase: 1,
+    code: 'ABCD2345',
     studentId: flight.pilot_id,
     pilotId: flight.pilot_id,
     memberId: flight.pilot_id,

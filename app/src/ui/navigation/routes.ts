@@ -33,6 +33,7 @@ export type Routes = {
   Phase: { phase: string };
   Aircraft: { aircraftId?: string } | undefined;
   Invites: { memberId?: string } | undefined;
+  Invite: { code: string };
   JoinClub: { code?: string } | undefined;
   Outbox: undefined;
   Settings: undefined;

@@ -7,6 +7,7 @@ import { AddMembersScreen } from '../screens/club/AddMembersScreen.tsx';
 import { AircraftScreen } from '../screens/club/AircraftScreen.tsx';
 import { ClubDetailsScreen } from '../screens/club/ClubDetailsScreen.tsx';
 import { ExerciseScreen } from '../screens/club/ExerciseScreen.tsx';
+import { InviteScreen } from '../screens/club/InviteScreen.tsx';
 import { InvitesScreen } from '../screens/club/InvitesScreen.tsx';
 import { MemberScreen } from '../screens/club/MemberScreen.tsx';
 import { MembersScreen } from '../screens/club/MembersScreen.tsx';
@@ -99,6 +100,7 @@ export const SCREENS: ScreenTable = {
   Member: { path: 'club/members/:memberId', component: MemberScreen, openTo: isHead },
   AddMembers: { path: 'club/add-by-name', component: AddMembersScreen, openTo: instructs },
   Invites: { path: 'club/invites', component: InvitesScreen, openTo: isHead },
+  Invite: { path: 'club/invites/:code', component: InviteScreen, openTo: isHead },
   Aircraft: { path: 'club/aircraft/:aircraftId?', component: AircraftScreen, openTo: isHead },
   ClubDetails: { path: 'club/details', component: ClubDetailsScreen, openTo: isHead },
   Minimums: { path: 'club/minimums', component: MinimumsScreen, openTo: isHead },

@@ -21,3 +21,9 @@ export const phasesOf = (
 
 export const phaseTitle = (club: Pick<Club, 'phase_titles'>, phase: number): string =>
   club.phase_titles[phase - 1] || `Phase ${phase}`;
+
+/** "1 · Handling", or "Phase 5" for a phase without a title. */
+export function formatPhaseHeading(club: Pick<Club, 'phase_titles'>, phase: number): string {
+  const title = club.phase_titles[phase - 1];
+  return title ? `${phase} · ${title}` : `Phase ${phase}`;
+}

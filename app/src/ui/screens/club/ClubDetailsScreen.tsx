@@ -1,4 +1,5 @@
 import TIME_ZONES from '@vvo/tzdb/time-zones-names.json';
+import { NO_ICAO_CODE } from '@yawstring/domain';
 import { editing } from '../../../application/records/writes.ts';
 import { Panel, Picker, Remark } from '../../components/index.ts';
 import { Screen } from '../../navigation/Screen.tsx';
@@ -27,18 +28,18 @@ export function ClubDetailsScreen() {
   const { club } = useClub();
   const form = useForm('club', {
     name: club.name,
-    airfield_icao: club.airfield_icao,
+    airfield_icao: club.airfield_icao === NO_ICAO_CODE ? '' : club.airfield_icao,
     lat: String(club.lat),
     lon: String(club.lon),
     time_zone: club.time_zone,
     language: club.language,
   });
   const { time_zone, language } = form.values;
-  const zones = [...new Set([club.time_zone, ...TIME_ZONES, 'UTC'])].map((value) => ({
+  const zoneOptions = [...new Set([club.time_zone, ...TIME_ZONES, 'UTC'])].map((value) => ({
     value,
     label: value.replaceAll('_', ' '),
   }));
-  const save = () => {
+  const saveClub = () => {
     const { details, problems } = readAirfield(form.values);
     return form.submit({
       problems,
@@ -51,7 +52,7 @@ export function ClubDetailsScreen() {
       title="Name and airfield"
       context={club.name}
       draft={form}
-      action={{ label: 'Save club', onPress: save }}
+      action={{ label: 'Save club', onPress: saveClub }}
       failure={form.failureBeyond(...AIRFIELD_FIELDS, 'time_zone')}
     >
       <Panel>
@@ -61,7 +62,7 @@ export function ClubDetailsScreen() {
         <Picker
           label="Time zone"
           searchLabel="Find a city"
-          options={zones}
+          options={zoneOptions}
           value={time_zone}
           onChoose={(zone) => form.change({ time_zone: zone })}
           error={form.errorAt('time_zone')}

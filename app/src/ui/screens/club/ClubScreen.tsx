@@ -1,4 +1,4 @@
-import { instructs, isStudent, phasesOf } from '@yawstring/domain';
+import { instructs, isStudent, NO_ICAO_CODE, phasesOf } from '@yawstring/domain';
 import { counted } from '@yawstring/format';
 import { Columns, FirstFew, ListRow, Panel, Pill, Remark, Text } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
@@ -6,12 +6,13 @@ import { Screen } from '../../navigation/Screen.tsx';
 import { useClub, useHasHistory } from '../../state/records.ts';
 import { ClubFilesRows } from '../files/ClubFilesRows.tsx';
 import { DeletedFlightsRow } from '../history/DeletedFlightsRow.tsx';
+import { AircraftName } from './AircraftName.tsx';
 import { SetUpPanel } from './SetUpPanel.tsx';
 
 export function ClubScreen() {
   const { club, aircraft, members, syllabus } = useClub();
   const routes = useRoutes();
-  const active = members.filter((member) => member.active);
+  const activeMembers = members.filter((member) => member.active);
   const fleet = [...aircraft].sort((a, b) => Number(b.active) - Number(a.active));
   return (
     <Screen title="Club" context={club.name} wide>
@@ -19,14 +20,14 @@ export function ClubScreen() {
         left={
           <>
             {useHasHistory() && <SetUpPanel />}
-            <Panel title="People" note={active.length}>
+            <Panel title="People" note={activeMembers.length}>
               <ListRow
                 icon="users"
                 title="Members"
                 detail={
-                  active.length === 1
+                  activeMembers.length === 1
                     ? 'Only you so far'
-                    : `${counted(active.filter(isStudent).length, 'student')} · ${counted(active.filter(instructs).length, 'instructor')}`
+                    : `${counted(activeMembers.filter(isStudent).length, 'student')} · ${counted(activeMembers.filter(instructs).length, 'instructor')}`
                 }
                 onPress={() => routes.navigate('Members')}
               />
@@ -48,25 +49,18 @@ export function ClubScreen() {
               <FirstFew
                 items={fleet}
                 count={8}
-                draw={({ id, registration, type, seats, active: inService }) => (
+                draw={(glider) => (
                   <ListRow
-                    key={id}
-                    title={
-                      <>
-                        <Text as="code" ink="go">
-                          {registration}
-                        </Text>{' '}
-                        {type}
-                      </>
-                    }
+                    key={glider.id}
+                    title={<AircraftName aircraft={glider} />}
                     trailing={
-                      inService ? (
-                        <Text as="secondary">{counted(seats, 'seat')}</Text>
+                      glider.active ? (
+                        <Text as="secondary">{counted(glider.seats, 'seat')}</Text>
                       ) : (
                         <Pill ink="softInk">Retired</Pill>
                       )
                     }
-                    onPress={() => routes.navigate('Aircraft', { aircraftId: id })}
+                    onPress={() => routes.navigate('Aircraft', { aircraftId: glider.id })}
                   />
                 )}
               />
@@ -80,7 +74,7 @@ export function ClubScreen() {
         }
         right={
           <>
-            <Panel title="Training">
+            <Panel title="Training and airfield">
               <ListRow
                 icon="list"
                 title="Syllabus"
@@ -96,7 +90,11 @@ export function ClubScreen() {
               <ListRow
                 icon="map-pin"
                 title="Name and airfield"
-                detail={`${club.airfield_icao} · ${club.time_zone}`}
+                detail={
+                  club.airfield_icao === NO_ICAO_CODE
+                    ? club.time_zone
+                    : `${club.airfield_icao} · ${club.time_zone}`
+                }
                 onPress={() => routes.navigate('ClubDetails')}
               />
             </Panel>

@@ -1,5 +1,5 @@
 import { HIGHEST_PHASE, TEXT_LIMITS } from '@yawstring/contract/terms';
-import { phaseTitle } from '@yawstring/domain';
+import { formatPhaseHeading } from '@yawstring/domain';
 import { folded, toIso } from '@yawstring/format';
 import { useState } from 'react';
 import { adding, editing } from '../../../application/records/writes.ts';
@@ -19,7 +19,7 @@ const REQUIRED_GRADES = (['S', 'M'] as const).map((value) => ({
 }));
 
 export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
-  const { exerciseId, phase: wantedPhase } = route.params ?? {};
+  const { exerciseId, phase: phaseParam } = route.params ?? {};
   const space = useSpace();
   const { club, syllabus, rows } = useClub();
   const [id] = useState(() => exerciseId ?? space.device.newId());
@@ -30,14 +30,14 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
   );
   const phases = Array.from({ length: newPhase }, (_, index) => ({
     value: String(index + 1),
-    label: `${index + 1} · ${phaseTitle(club, index + 1)}`,
+    label: formatPhaseHeading(club, index + 1),
   }));
   const form = useForm(`exercise/${exerciseId ?? 'new'}`, {
     code: exercise?.code ?? '',
     title: exercise?.title ?? '',
     phase:
       exercise?.phase ??
-      (phases.some(({ value }) => value === wantedPhase) ? Number(wantedPhase) : newPhase),
+      (phases.some(({ value }) => value === phaseParam) ? Number(phaseParam) : newPhase),
     required_grade: exercise?.required_grade ?? 'S',
   });
   if (exerciseId && !exercise) return <AbsentScreen title="Exercise" />;
@@ -56,7 +56,7 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
             .filter((other) => other.phase === phase)
             .map((other) => other.order),
         );
-  const save = () =>
+  const saveExercise = () =>
     form.submit({
       problems: fieldProblems({
         code:
@@ -76,7 +76,7 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
       title={exercise ? `Exercise ${exercise.code}` : 'New exercise'}
       context={exercise?.archived ? 'Archived' : club.name}
       draft={form}
-      action={{ label: 'Save exercise', onPress: save }}
+      action={{ label: 'Save exercise', onPress: saveExercise }}
       failure={form.failureBeyond('code', 'title')}
     >
       <Panel>

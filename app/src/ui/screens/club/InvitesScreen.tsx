@@ -1,10 +1,8 @@
 import type { Invite, InviteRequest, Role } from '@yawstring/contract';
-import { clubDate, shortDate, toMillis } from '@yawstring/format';
 import { useState } from 'react';
 import {
   Button,
   ListRow,
-  Notice,
   Options,
   Panel,
   Remark,
@@ -18,70 +16,52 @@ import { useAttempt } from '../../state/attempts.ts';
 import { useFetched } from '../../state/fetched.ts';
 import { say } from '../../state/messages.ts';
 import { useClub } from '../../state/records.ts';
-import { InviteCard } from './InviteCard.tsx';
-import { ROLE_OR_NONE_OPTIONS, rolesText } from './roleNames.ts';
+import { FetchStatus } from '../history/FetchStatus.tsx';
+import { formatExpiry, formatInvitee, isInviteExpired } from './inviteLabels.ts';
+import { ROLE_OR_NONE_OPTIONS } from './roleNames.ts';
 
 export function InvitesScreen({ route, navigation }: ScreenProps<'Invites'>) {
   const space = useSpace();
-  const { club, nameOf, zone, today } = useClub();
+  const club = useClub();
+  const now = space.backend.now();
   const memberId = route.params?.memberId;
-  const open = useFetched<{ invites: Invite[] }>('/invites');
+  const fetched = useFetched<{ invites: Invite[] }>('/invites');
   const [role, setRole] = useState<Role | null>('student');
   const [email, setEmail] = useState('');
-  const [shown, setShown] = useState<Invite>();
   const attempt = useAttempt();
 
-  const whoFor = (invite: Invite) =>
-    invite.member_id ? nameOf(invite.member_id) : rolesText(invite.role ? [invite.role] : []);
-  const hasExpired = (invite: Invite) => toMillis(invite.expires_at) < space.backend.now();
-  const expiry = (invite: Invite) =>
-    `${hasExpired(invite) ? 'expired' : 'until'} ${shortDate(clubDate(invite.expires_at, zone), today)}`;
-
-  const create = async () => {
+  const createInvite = async () => {
     const json: InviteRequest = {
       role: memberId ? null : role,
       member_id: memberId,
       email: email.trim() || null,
     };
-    setShown(await space.call<Invite>({ method: 'POST', path: '/invites', json }));
+    const { code } = await space.call<Invite>({ method: 'POST', path: '/invites', json });
     setEmail('');
-    open.reload();
+    // A member needs only one invite, so Back skips this form.
+    if (memberId) navigation.replace('Invite', { code });
+    else navigation.navigate('Invite', { code });
   };
-  const revoke = async ({ code }: Invite) => {
-    await space.call({ method: 'DELETE', path: `/invites/${code}` }).finally(open.reload);
+  const revokeInvite = async ({ code }: Invite) => {
+    await space.call({ method: 'DELETE', path: `/invites/${code}` }).finally(fetched.reload);
     say({ text: `${code} revoked` });
   };
 
-  if (shown) {
-    return (
-      <Screen
-        title="Invite"
-        context={club.name}
-        action={
-          memberId
-            ? { label: 'Done', onPress: navigation.goBack }
-            : { label: 'Another invite', onPress: () => setShown(undefined) }
-        }
-      >
-        <InviteCard invite={shown} title={whoFor(shown)} note={expiry(shown)} />
-      </Screen>
-    );
-  }
   return (
     <Screen
       title="Invites"
-      context={club.name}
+      context={club.club.name}
       failure={attempt.failureBeyond('email')}
       action={{
         label: email.trim() ? 'Mail invite' : 'Create invite',
         busy: attempt.busy,
-        onPress: () => attempt.run(create),
+        onPress: () => attempt.run(createInvite),
       }}
     >
       <Panel title="New invite">
         {memberId ? (
           <ListRow
-            title={nameOf(memberId)}
+            title={club.nameOf(memberId)}
             detail="Whoever joins with this invite takes over this record and its roles."
           />
         ) : (
@@ -109,29 +89,26 @@ export function InvitesScreen({ route, navigation }: ScreenProps<'Invites'>) {
           />
         </Section>
       </Panel>
-      {!!open.failure && (
-        <Notice
-          ink="caution"
-          title="Couldn't load the invites"
-          text="Invites need a connection."
-          action={{ label: 'Retry', onPress: open.reload }}
-        />
-      )}
-      {open.answer && (
-        <Panel title="Not used yet" note={open.answer.invites.length}>
-          {open.answer.invites.length === 0 && <Remark>No invite is waiting.</Remark>}
-          {open.answer.invites.map((invite) => (
+      <FetchStatus {...fetched} />
+      {fetched.answer && (
+        <Panel title="Not used yet" note={fetched.answer.invites.length}>
+          {fetched.answer.invites.length === 0 && <Remark>No invite is waiting.</Remark>}
+          {fetched.answer.invites.map((invite) => (
             <ListRow
               key={invite.code}
-              title={invite.email ?? whoFor(invite)}
-              detail={`${invite.code} · ${expiry(invite)}`}
-              detailInk={hasExpired(invite) ? 'caution' : undefined}
-              onPress={hasExpired(invite) ? undefined : () => setShown(invite)}
+              title={invite.email ?? formatInvitee(invite, club)}
+              detail={`${invite.code} · ${formatExpiry(invite, club, now)}`}
+              detailInk={isInviteExpired(invite, now) ? 'caution' : undefined}
+              onPress={
+                isInviteExpired(invite, now)
+                  ? undefined
+                  : () => navigation.navigate('Invite', { code: invite.code })
+              }
               actions={
                 <Button
                   label="Revoke"
                   spoken={`Revoke ${invite.code}`}
-                  onPress={() => attempt.run(() => revoke(invite))}
+                  onPress={() => attempt.run(() => revokeInvite(invite))}
                 />
               }
             />

@@ -19,7 +19,7 @@ export function SetUpPanel() {
     },
     {
       title: 'Invite people',
-      detail: 'Instructors first. Students can be added by name.',
+      detail: 'By code, link, QR code or mail',
       done: invited || members.some(({ id, user_id }) => user_id && id !== me.id),
       screen: 'Invites',
     },

@@ -1,5 +1,5 @@
 import type { Exercise } from '@yawstring/contract';
-import { bySyllabusOrder, phasesOf, phaseTitle } from '@yawstring/domain';
+import { bySyllabusOrder, formatPhaseHeading, phasesOf } from '@yawstring/domain';
 import { useState } from 'react';
 import { editing } from '../../../application/records/writes.ts';
 import {
@@ -83,7 +83,7 @@ export function SyllabusScreen({ navigation }: ScreenProps<'Syllabus'>) {
         <Toggle title="Change the order" on={ordering} onChange={setOrdering} />
       </Panel>
       {phasesOf(syllabus).map(({ phase, exercises }) => (
-        <Panel key={phase} title={`${phase} · ${phaseTitle(club, phase)}`} note={exercises.length}>
+        <Panel key={phase} title={formatPhaseHeading(club, phase)} note={exercises.length}>
           {exercises.map(row)}
           <Section>
             <ButtonRow>

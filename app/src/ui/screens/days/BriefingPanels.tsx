@@ -1,12 +1,13 @@
-import type { FlightDay, Member } from '@yawstring/contract';
+import type { Flight, FlightDay, Member } from '@yawstring/contract';
 import { instructs, isHead, recommendations, runsDay } from '@yawstring/domain';
+import { listAttendingStudents } from '@yawstring/domain/days/attendance';
+import { memo } from 'react';
 import { FirstFew, ListRow, Panel, Remark, Section, Text } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { useClub, useRecords } from '../../state/records.ts';
 import { exerciseName } from '../grading/gradeLooks.tsx';
 import { listedStudent } from '../students/studentList.ts';
 import { StudentRow } from '../students/StudentRow.tsx';
-import { memo } from 'react';
 
 const AttendingStudent = memo(function AttendingStudent({ member }: { member: Member }) {
   const club = useClub();
@@ -23,13 +24,17 @@ const AttendingStudent = memo(function AttendingStudent({ member }: { member: Me
   );
 });
 
-export function AttendancePanel({ day }: { day: FlightDay }) {
+export function AttendancePanel({ day, flights }: { day: FlightDay; flights: Flight[] }) {
   const { me, members } = useClub();
   const routes = useRoutes();
-  const students = members.filter(({ id }) => day.student_ids.includes(id));
+  const students = listAttendingStudents(day, flights, members);
   return (
     <Panel title="Students" note={students.length}>
-      {students.length === 0 && <Remark>Nobody is on the list yet.</Remark>}
+      {students.length === 0 && (
+        <Remark>
+          {day.state === 'closed' ? 'No student attended.' : 'Nobody is on the list yet.'}
+        </Remark>
+      )}
       <FirstFew
         items={students}
         count={16}

@@ -34,67 +34,76 @@ import { LandedPanel } from './LandedPanel.tsx';
 import { useDueWriteUps } from './useDueWriteUps.ts';
 import { WeatherPanel } from './WeatherPanel.tsx';
 
-function OpenDay({ day, flights }: { day: FlightDay; flights: Flight[] }) {
+function DayDetail({ day, flights }: { day: FlightDay; flights: Flight[] }) {
   const space = useSpace();
   const club = useClub();
   const routes = useRoutes();
   const attempt = useAttempt();
   const notes = useDraft(`debrief/${day.date}`, { debrief: day.debrief ?? '' });
-  const due = useDueWriteUps(flights);
+  const dueWriteUps = useDueWriteUps(flights);
 
   const { me, today } = club;
   const { state, date } = day;
   const inTheAir = flights.filter(isInTheAir);
   const isOver = state === 'debrief' || state === 'closed';
-  const debriefs = state === 'debrief' && isHead(me);
+  const isOverdue = state === 'active' && date < today;
+  const canDebrief = state === 'debrief' && isHead(me);
 
-  const moveTo = (next: DayState, text: string) => () =>
+  const createStateHandler = (next: DayState, text: string) => () =>
     attempt.run(async () => {
-      // A flight from a phone that knew of no day joins it now, so that it too holds up the closing.
-      const loose =
+      // Sets day_id on open flights logged without one, so that they also block the close.
+      const dayAssignments =
         next === 'closed'
           ? inTheAir.map((flight) => editing('flights', flight, { day_id: day.id }))
           : [];
       const problems = await saveForm(
         space,
-        [...loose, editing('flight_days', day, { state: next, ...(debriefs && notes.changes) })],
+        [
+          ...dayAssignments,
+          editing('flight_days', day, { state: next, ...(canDebrief && notes.changes) }),
+        ],
         { text },
       );
       if (problems.length === 0) notes.discard();
       return problems;
     });
-  const addFlight: Action = {
-    label: isOver ? 'Add a missed flight' : 'Add flight',
+  const addFlightAction: Action = {
+    label: isOver || isOverdue ? 'Add a missed flight' : 'Add flight',
     icon: 'plus',
     onPress: () => routes.navigate('NewFlight', { date }),
+  };
+  const debriefAction: Action = {
+    label: 'Debrief and close',
+    icon: 'sunset',
+    onPress: createStateHandler('debrief', 'The debrief is open'),
   };
   const mainActions: Record<DayState, Action | false> = {
     planned: runsDay(me, day) &&
       date <= today && {
         label: 'Start day',
         icon: 'sunrise',
-        onPress: moveTo('active', 'The day has started'),
+        onPress: createStateHandler('active', 'The day has started'),
       },
-    active: addFlight,
-    debrief: debriefs && {
+    active: addFlightAction,
+    debrief: canDebrief && {
       label: 'Close day',
       icon: 'check',
-      onPress: moveTo('closed', 'The day is closed'),
+      onPress: createStateHandler('closed', 'The day is closed'),
     },
     closed: false,
   };
-  const isMended = attempt.problems[0]?.code === 'open_flight' && inTheAir.length === 0;
+  const isOpenFlightResolved = attempt.problems[0]?.code === 'open_flight' && inTheAir.length === 0;
 
-  const flying = (
+  const flightPanels = (
     <>
       {instructs(me) && <DoubleEntryNotices flights={flights} />}
       {(state === 'active' || inTheAir.length > 0) && <InTheAirPanel flights={inTheAir} />}
       {(state !== 'planned' || flights.length > 0) && (
-        <LandedPanel day={day} flights={flights} due={isOver ? [] : due} />
+        <LandedPanel day={day} flights={flights} due={isOver ? [] : dueWriteUps} />
       )}
     </>
   );
-  const debrief = isOver && (
+  const debriefPanels = isOver && (
     <>
       {instructs(me) &&
         inTheAir.map((flight) => (
@@ -107,17 +116,17 @@ function OpenDay({ day, flights }: { day: FlightDay; flights: Flight[] }) {
           />
         ))}
       <DayTotalsPanel flights={flights} />
-      {instructs(me) && <DueWriteUpsPanel due={due} />}
+      {instructs(me) && <DueWriteUpsPanel due={dueWriteUps} />}
       {instructs(me) && (
         <NewBadgesPanel
           date={date}
           pilotIds={[...day.student_ids, ...flights.map((flight) => flight.pilot_id)]}
         />
       )}
-      {(debriefs || !!day.debrief) && (
+      {(canDebrief || !!day.debrief) && (
         <Panel title="Debrief notes" note="Instructors only">
           <Section>
-            {debriefs ? (
+            {canDebrief ? (
               <Input
                 label="Debrief notes"
                 multiline
@@ -128,13 +137,30 @@ function OpenDay({ day, flights }: { day: FlightDay; flights: Flight[] }) {
             ) : (
               <Text selectable>{day.debrief}</Text>
             )}
-            {debriefs && notes.changes.debrief !== undefined && (
-              <Button label="Save notes" onPress={moveTo('debrief', 'Notes saved')} />
+            {canDebrief && notes.changes.debrief !== undefined && (
+              <Button label="Save notes" onPress={createStateHandler('debrief', 'Notes saved')} />
             )}
           </Section>
         </Panel>
       )}
     </>
+  );
+  const stateButtons = (isOver || (state === 'active' && isHead(me) && !isOverdue)) && (
+    <ButtonRow>
+      <Button {...(isOver ? addFlightAction : debriefAction)} />
+      {canDebrief && (
+        <Button
+          label="Resume flying"
+          onPress={createStateHandler('active', 'The day is active again')}
+        />
+      )}
+      {isHead(me) && state === 'closed' && (
+        <Button
+          label="Reopen day"
+          onPress={createStateHandler('debrief', 'The debrief is open again')}
+        />
+      )}
+    </ButtonRow>
   );
 
   return (
@@ -143,48 +169,38 @@ function OpenDay({ day, flights }: { day: FlightDay; flights: Flight[] }) {
       context={`${state} · Club time`}
       wide
       action={mainActions[state]}
-      failure={isMended ? undefined : attempt.failureBeyond()}
+      failure={isOpenFlightResolved ? undefined : attempt.failureBeyond()}
     >
+      {state === 'planned' && date === today && instructs(me) && !runsDay(me, day) && (
+        <Notice
+          ink="info"
+          title="Not started yet"
+          text="The training head or one of today's instructors starts the day. You can log flights already."
+          action={addFlightAction}
+        />
+      )}
+      {isOverdue && isHead(me) && (
+        <Notice ink="caution" title="This day is still open" action={debriefAction} />
+      )}
       <Columns
         left={
           <>
-            {debrief || <WeatherPanel day={day} />}
+            {debriefPanels || <WeatherPanel day={day} />}
             {state === 'planned' && <ProgrammePanel day={day} />}
-            {flying}
+            {flightPanels}
+            {stateButtons}
           </>
         }
         right={
           <>
             {isOver && <WeatherPanel day={day} />}
-            <AttendancePanel day={day} />
+            <AttendancePanel day={day} flights={flights} />
             {state !== 'planned' && <ProgrammePanel day={day} />}
             {isHead(me) && (
               <Panel>
                 <HistoryRow table="flight_days" id={day.id} />
               </Panel>
             )}
-            <ButtonRow>
-              {isOver && <Button {...addFlight} />}
-              {isHead(me) && state === 'active' && (
-                <Button
-                  icon="sunset"
-                  label="Debrief and close"
-                  onPress={moveTo('debrief', 'The debrief is open')}
-                />
-              )}
-              {debriefs && (
-                <Button
-                  label="Resume flying"
-                  onPress={moveTo('active', 'The day is active again')}
-                />
-              )}
-              {isHead(me) && state === 'closed' && (
-                <Button
-                  label="Reopen day"
-                  onPress={moveTo('debrief', 'The debrief is open again')}
-                />
-              )}
-            </ButtonRow>
           </>
         }
       />
@@ -198,7 +214,7 @@ export function DayScreen({ route }: ScreenProps<'Day'>) {
   const flights = useFlightsOfDay(isWholeDate(route.params.date) ? route.params.date : today);
   // Each state has its own order of panels, so it opens at the top.
   return day && flights ? (
-    <OpenDay key={day.state} day={day} flights={flights} />
+    <DayDetail key={day.state} day={day} flights={flights} />
   ) : (
     <AbsentScreen title="Flight day" loading={day !== null} />
   );

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { DayState, FlightDay } from '@yawstring/contract';
+import type { DayState, Flight, FlightDay } from '@yawstring/contract';
 import { compareText, isHead, isInTheAir, tallyOf } from '@yawstring/domain';
+import { listAttendingStudents } from '@yawstring/domain/days/attendance';
 import { counted, hoursAndMinutes, weekdayDate } from '@yawstring/format';
 import { space, type Ink } from '@yawstring/tokens';
 import { useCallback, useMemo, useState } from 'react';
@@ -17,12 +18,20 @@ import {
   Notice,
   Panel,
   Pill,
+  Text,
 } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { Screen } from '../../navigation/Screen.tsx';
 import { useSpace } from '../../state/app.ts';
 import { useFlightsOfDay } from '../../state/days.ts';
-import { useClub, useHasHistory, useRecords, useShelves } from '../../state/records.ts';
+import {
+  useClub,
+  useHasHistory,
+  useRecords,
+  useShelves,
+  type ClubView,
+} from '../../state/records.ts';
+import { tallyText } from '../flights/flightWords.ts';
 
 const DAY_INKS: Record<DayState, Ink> = {
   planned: 'info',
@@ -32,7 +41,7 @@ const DAY_INKS: Record<DayState, Ink> = {
 };
 const MONTHS_AT_A_TIME = 3;
 /** A connection that only hangs is as poor as one that fails. */
-const PATIENCE_MS = 6_000;
+const REFRESH_TIMEOUT_MS = 6_000;
 
 const groupOf = (day: FlightDay | undefined, today: string) =>
   day && (day.date === today ? 'Today' : day.date > today ? 'Coming up' : 'Earlier');
@@ -45,38 +54,54 @@ function todayFirst(days: FlightDay[], today: string): FlightDay[] {
   ];
 }
 
-function DayRow({ day }: { day: FlightDay }) {
-  const { today } = useClub();
-  const routes = useRoutes();
-  const flights = useFlightsOfDay(day.date) ?? [];
+function formatDayCounts(day: FlightDay, flights: Flight[], { members, today }: ClubView): string {
+  const students = counted(listAttendingStudents(day, flights, members).length, 'student');
+  return day.date >= today
+    ? `${students} · ${counted(day.instructor_ids.length, 'instructor')}`
+    : `${students} · ${tallyText(tallyOf(flights))}`;
+}
+
+function DayFigures({ flights }: { flights: Flight[] }) {
   const { launches, minutes } = tallyOf(flights);
-  const counts = [
-    counted(day.student_ids.length, 'student'),
-    day.state === 'planned' || day.date === today
-      ? counted(day.instructor_ids.length, 'instructor')
-      : `${counted(launches, 'flight')} · ${hoursAndMinutes(minutes)}`,
-  ];
+  return (
+    <Figures
+      figures={[
+        { label: 'In the air', value: flights.filter(isInTheAir).length },
+        { label: 'Landed', value: launches },
+        { label: 'Hours', value: hoursAndMinutes(minutes) },
+      ]}
+    />
+  );
+}
+
+function DayRow({ day }: { day: FlightDay }) {
+  const club = useClub();
+  const { me, today } = club;
+  const routes = useRoutes();
+  const cachedFlights = useFlightsOfDay(day.date);
+  // Until the first pull completes, the cache holds only part of a day's flights.
+  const flights = useHasHistory() ? cachedFlights : undefined;
+  const isExpected =
+    day.date >= today && [...day.instructor_ids, ...day.student_ids].includes(me.id);
   return (
     <>
       <ListRow
         title={weekdayDate(day.date, today)}
-        detail={counts.join(' · ')}
+        detail={flights ? formatDayCounts(day, flights, club) : 'Counting flights…'}
         trailing={
           <Pill ink={DAY_INKS[day.state]} filled={day.state === 'active'}>
             {day.state}
           </Pill>
         }
         onPress={() => routes.navigate('Day', { date: day.date })}
-      />
-      {day.date === today && day.state !== 'planned' && (
-        <Figures
-          figures={[
-            { label: 'In the air', value: flights.filter(isInTheAir).length },
-            { label: 'Landed', value: launches },
-            { label: 'Hours', value: hoursAndMinutes(minutes) },
-          ]}
-        />
-      )}
+      >
+        {isExpected && (
+          <Text as="option" ink="go">
+            You are on the list
+          </Text>
+        )}
+      </ListRow>
+      {flights && day.date === today && day.state !== 'planned' && <DayFigures flights={flights} />}
     </>
   );
 }
@@ -89,7 +114,7 @@ function useRefreshOnOpening(): { failed: boolean; retry: () => void } {
   const retry = useCallback(() => {
     const timer = setTimeout(
       () => setSlow(sync.store.getState().progress === undefined),
-      PATIENCE_MS,
+      REFRESH_TIMEOUT_MS,
     );
     void sync.pass().then((ended) => {
       clearTimeout(timer);

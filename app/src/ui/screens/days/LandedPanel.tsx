@@ -1,11 +1,14 @@
 import type { Flight, FlightDay } from '@yawstring/contract';
 import { compareText, hasLanded, instructs, tallyOf, type DueWriteUp } from '@yawstring/domain';
-import { Button, FirstFew, ListRow, Panel, Remark, Text } from '../../components/index.ts';
+import { useState } from 'react';
+import { Button, ListRow, Panel, Remark, Text } from '../../components/index.ts';
 import { useClub } from '../../state/records.ts';
 import { crewText, registrationOf, tallyText, timesText } from '../flights/flightWords.ts';
 import { useOpenFlight } from '../flights/useFlight.ts';
 import { GradeButton } from './GradeButton.tsx';
 import { useLaunchPoint } from './useLaunchPoint.ts';
+
+const RECENT_ROW_COUNT = 8;
 
 export function LandedPanel({
   day,
@@ -19,17 +22,27 @@ export function LandedPanel({
   const club = useClub();
   const openFlight = useOpenFlight();
   const { launchAgain } = useLaunchPoint();
-  const landed = flights.filter(hasLanded).sort((a, b) => compareText(b.landing_at, a.landing_at));
-  const latestOf = new Map(flights.map((flight) => [flight.pilot_id, flight]));
-  const isFlying = day.state === 'active' && day.date === club.today;
+  const [isExpanded, setExpanded] = useState(false);
+  const landedFlights = flights
+    .filter(hasLanded)
+    .sort((a, b) => compareText(b.landing_at, a.landing_at));
+  const latestFlightByPilot = new Map(flights.map((flight) => [flight.pilot_id, flight]));
+  const isActiveToday = day.state === 'active' && day.date === club.today;
 
-  const row = (flight: Flight) => {
+  const isWriteUpDue = (flight: Flight) => due.some((writeUp) => writeUp.flight === flight);
+  const canLaunchAgain = (flight: Flight) =>
+    isActiveToday &&
+    latestFlightByPilot.get(flight.pilot_id) === flight &&
+    (instructs(club.me) || flight.pilot_id === club.me.id);
+  const hasActions = (flight: Flight) => isWriteUpDue(flight) || canLaunchAgain(flight);
+  // Rows with Grade or Again are never collapsed, so that neither costs an extra tap on a busy day.
+  const visibleFlights = landedFlights.filter(
+    (flight, index) => isExpanded || index < RECENT_ROW_COUNT || hasActions(flight),
+  );
+  const hiddenCount = landedFlights.length - visibleFlights.length;
+
+  function renderRow(flight: Flight) {
     const name = club.nameOf(flight.pilot_id);
-    const grades = due.some((each) => each.flight === flight);
-    const goesAgain =
-      isFlying &&
-      latestOf.get(flight.pilot_id) === flight &&
-      (instructs(club.me) || flight.pilot_id === club.me.id);
     return (
       <ListRow
         key={flight.id}
@@ -37,10 +50,10 @@ export function LandedPanel({
         detail={`${registrationOf(club, flight)} · ${crewText(club, flight)}`}
         onPress={() => openFlight(flight)}
         actions={
-          (grades || goesAgain) && (
+          hasActions(flight) && (
             <>
-              {grades && <GradeButton flight={flight} />}
-              {goesAgain && (
+              {isWriteUpDue(flight) && <GradeButton flight={flight} />}
+              {canLaunchAgain(flight) && (
                 <Button
                   label="Again"
                   spoken={`Launch ${name} again`}
@@ -54,12 +67,19 @@ export function LandedPanel({
         <Text as="smallCode">{timesText(club, flight)}</Text>
       </ListRow>
     );
-  };
+  }
 
   return (
-    <Panel title="Landed" note={tallyText(tallyOf(landed))}>
-      {landed.length === 0 && <Remark>No flight has landed yet.</Remark>}
-      <FirstFew items={landed} count={8} draw={row} />
+    <Panel title="Landed" note={tallyText(tallyOf(landedFlights))}>
+      {landedFlights.length === 0 && <Remark>No flight has landed yet.</Remark>}
+      {visibleFlights.map(renderRow)}
+      {hiddenCount > 0 && (
+        <ListRow
+          title={`Show ${hiddenCount} more`}
+          mark="chevron-down"
+          onPress={() => setExpanded(true)}
+        />
+      )}
     </Panel>
   );
 }

@@ -25,7 +25,7 @@ import { useForm } from '../../state/forms.ts';
 import { useClub } from '../../state/records.ts';
 import { enteredTime } from '../flights/flightForm.ts';
 import {
-  formOfWeather,
+  createWeatherForm,
   MEASURES,
   measuresOf,
   readWeatherForm,
@@ -64,20 +64,16 @@ function WeatherEntry({ day }: { day: FlightDay }) {
   const { now } = useSpace().backend;
   const { zone, today } = useClub();
   const [openedAt] = useState(now);
-  const form = useForm(
-    `weather/${day.date}`,
-    formOfWeather(day.weather_json ?? {}, openedAt, zone),
-    ['observed'],
-  );
+  const form = useForm(`weather/${day.date}`, createWeatherForm(day, openedAt, zone));
   const { metar, thermals, observed } = form.values;
   const report = readMetar(metar, now());
   const metarError = metar.trim() !== '' && !report ? NOT_A_METAR : undefined;
 
-  const takeMetar = (text: string) => {
-    const read = readMetar(text, now());
-    form.change({ metar: text, ...(read && measuresOf(read, zone)) });
+  const applyMetar = (text: string) => {
+    const parsedReport = readMetar(text, now());
+    form.change({ metar: text, ...(parsedReport && measuresOf(parsedReport, zone)) });
   };
-  const save = () => {
+  const saveWeather = () => {
     const { changes, problems } = readWeatherForm(form.values, now(), zone);
     return form.submit({
       problems: [...problems, ...fieldProblems({ metar: metarError })],
@@ -85,8 +81,18 @@ function WeatherEntry({ day }: { day: FlightDay }) {
       text: 'Weather saved',
     });
   };
-  const measure = (name: Measure, label: string) => (
-    <TextField {...form.textField(name)} label={label} as="code" inputMode="decimal" grow={84} />
+  // A new measurement is observed now, unless the user or a METAR has set the time.
+  const changeMeasure = (name: Measure, text: string) =>
+    form.change({ [name]: text, observed: form.changes.observed ?? enteredTime(now(), zone) });
+  const renderMeasureField = (name: Measure, label: string) => (
+    <TextField
+      {...form.textField(name)}
+      onChangeText={(text) => changeMeasure(name, text)}
+      label={label}
+      as="code"
+      inputMode="decimal"
+      grow={84}
+    />
   );
 
   return (
@@ -94,7 +100,7 @@ function WeatherEntry({ day }: { day: FlightDay }) {
       title="Weather"
       context={`${weekdayDate(day.date, today)} · Club time`}
       draft={form}
-      action={{ label: 'Save weather', onPress: save }}
+      action={{ label: 'Save weather', onPress: saveWeather }}
       failure={form.failureBeyond(...MEASURES, 'metar', 'observed')}
     >
       <Panel title="From a report">
@@ -103,7 +109,7 @@ function WeatherEntry({ day }: { day: FlightDay }) {
             label="Paste a METAR"
             as="code"
             value={metar}
-            onChangeText={takeMetar}
+            onChangeText={applyMetar}
             error={metarError}
             maxLength={TEXT_LIMITS.remarks}
             autoCapitalize="characters"
@@ -116,19 +122,19 @@ function WeatherEntry({ day }: { day: FlightDay }) {
             </Text>
           )}
         </Section>
-        <StationRow onUse={takeMetar} />
+        <StationRow onUse={applyMetar} />
       </Panel>
       <Panel title="Conditions">
         <Section>
           <FieldRow>
-            {measure('wind_deg', 'Wind °')}
-            {measure('wind_kt', 'Wind kt')}
-            {measure('gust_kt', 'Gusts kt')}
+            {renderMeasureField('wind_deg', 'Wind °')}
+            {renderMeasureField('wind_kt', 'Wind kt')}
+            {renderMeasureField('gust_kt', 'Gusts kt')}
           </FieldRow>
           <FieldRow>
-            {measure('cloud_base_ft', 'Base ft')}
-            {measure('visibility_km', 'Vis. km')}
-            {measure('qnh_hpa', 'QNH hPa')}
+            {renderMeasureField('cloud_base_ft', 'Base ft')}
+            {renderMeasureField('visibility_km', 'Vis. km')}
+            {renderMeasureField('qnh_hpa', 'QNH hPa')}
           </FieldRow>
         </Section>
         <TimeField

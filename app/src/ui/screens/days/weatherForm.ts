@@ -1,4 +1,4 @@
-import type { Weather } from '@yawstring/contract';
+import type { FlightDay, Weather } from '@yawstring/contract';
 import { WEATHER_RANGES } from '@yawstring/contract/terms';
 import { CLOCK_ERROR_MS } from '@yawstring/domain';
 import type { WeatherReport } from '@yawstring/domain/days/metar';
@@ -22,12 +22,16 @@ export const measuresOf = ({ weather, observed_at }: WeatherReport, zone: string
   observed: enteredTime(observed_at, zone),
 });
 
-export const formOfWeather = (weather: Weather, now: number, zone: string): WeatherForm => ({
-  ...measuresOf({ weather, observed_at: toIso(now) }, zone),
-  runway: weather.runway ?? '',
-  thermals: weather.thermals ?? '',
-  metar: '',
-});
+/** Keeps the stored observation time, so that a change of runway does not make an old wind fresh. */
+export function createWeatherForm(day: FlightDay, now: number, zone: string): WeatherForm {
+  const weather = day.weather_json ?? {};
+  return {
+    ...measuresOf({ weather, observed_at: day.weather_fetched_at ?? toIso(now) }, zone),
+    runway: weather.runway ?? '',
+    thermals: weather.thermals ?? '',
+    metar: '',
+  };
+}
 
 // "3,500" and "3.500" are feet in thousands; "2,5" and "2.5" are kilometres with a fraction.
 const readNumber = (text: string) =>

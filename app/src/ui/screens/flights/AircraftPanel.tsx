@@ -1,57 +1,52 @@
-import { isHead } from '@yawstring/domain';
-import {
-  Button,
-  FieldError,
-  Options,
-  Panel,
-  Picker,
-  Section,
-  Text,
-} from '../../components/index.ts';
-import { useRoutes } from '../../navigation/routes.ts';
+import { isInTheAir } from '@yawstring/domain';
+import { Options, Panel, Picker, Section } from '../../components/index.ts';
+import { useFlightsOn } from '../../state/days.ts';
 import type { Form } from '../../state/forms.ts';
 import { useClub } from '../../state/records.ts';
 import type { FlightForm } from './flightForm.ts';
 import { LAUNCH_OPTIONS } from './flightWords.ts';
 
-const MOST_AS_CARDS = 6;
+const MAX_CARD_COUNT = 6;
+/** Fixed, so that the cards keep their positions when a caption changes to "In the air". */
+const CARD_WIDTH = 96;
 
 export function AircraftPanel({ form }: { form: Form<FlightForm> }) {
-  const { aircraft, me } = useClub();
-  const routes = useRoutes();
-  const { aircraft_id, launch } = form.values;
-  const choice = {
-    label: 'Aircraft',
-    value: aircraft_id,
-    error: form.errorAt('aircraft_id'),
-    onChoose: (id: string | null) => form.change({ aircraft_id: id }),
-    options: aircraft
-      .filter(({ id, active }) => active || id === aircraft_id)
-      .map(({ id, registration, type, seats }) => ({
+  const { aircraft, rows, today } = useClub();
+  const { id: flightId, aircraft_id, launch, crew, date } = form.values;
+  const airborneIds = (useFlightsOn(today) ?? [])
+    .filter((flight) => date === today && flight.id !== flightId && isInTheAir(flight))
+    .map((flight) => flight.aircraft_id);
+
+  function selectAircraft(id: string | null) {
+    const isSingleSeater = rows.find('aircraft', id)?.seats === 1;
+    // The instructor of a dual flight becomes the supervisor of the solo.
+    form.change({ aircraft_id: id, ...(isSingleSeater && crew !== 'solo' && { crew: 'solo' }) });
+  }
+
+  const options = aircraft
+    .filter(({ id, active }) => active || id === aircraft_id)
+    .map(({ id, registration, type, seats }) => {
+      const description = seats === 1 ? `${type} · 1 seat` : type;
+      return {
         value: id,
         label: registration,
-        detail: seats === 1 ? `${type} · 1 seat` : type,
-      })),
+        detail: airborneIds.includes(id) ? 'In the air' : description,
+      };
+    });
+  const selectorProps = {
+    label: 'Aircraft',
+    options,
+    value: aircraft_id,
+    error: form.errorAt('aircraft_id'),
+    onChoose: selectAircraft,
   };
   return (
     <Panel title="Aircraft and launch">
-      {choice.options.length > MOST_AS_CARDS && (
-        <Picker {...choice} searchLabel="Find a registration" />
-      )}
-      {choice.options.length > 0 && choice.options.length <= MOST_AS_CARDS && (
+      {options.length > MAX_CARD_COUNT ? (
+        <Picker {...selectorProps} searchLabel="Find a registration" />
+      ) : (
         <Section>
-          <Options {...choice} />
-        </Section>
-      )}
-      {choice.options.length === 0 && (
-        <Section>
-          <Text as="secondary">
-            The club has no aircraft yet. {!isHead(me) && 'Ask the training head to add one.'}
-          </Text>
-          <FieldError>{choice.error}</FieldError>
-          {isHead(me) && (
-            <Button icon="plus" label="Add aircraft" onPress={() => routes.navigate('Aircraft')} />
-          )}
+          <Options {...selectorProps} cardWidth={CARD_WIDTH} />
         </Section>
       )}
       <Section>

@@ -18,24 +18,25 @@ export function CrewPanel({ form, isNew }: { form: Form<FlightForm>; isNew: bool
   const club = useClub();
   const { pilot_id, instructor_id, crew, date } = form.values;
   const day = useDay(date);
-  const present = [...(day?.student_ids ?? []), ...(day?.instructor_ids ?? [])];
-  const choosePilot = (id: string | null) =>
-    form.change({
-      pilot_id: id,
-      ...(isNew &&
-        !form.changes.crew &&
-        likelyCrew(club, id).crew === 'solo' &&
-        likelyCrew(club, id)),
-    });
-  const adding = useAddingStudent(choosePilot);
+  const attendeeIds = [...(day?.student_ids ?? []), ...(day?.instructor_ids ?? [])];
+  function selectPilot(id: string | null) {
+    const nextDefault = likelyCrew(club, id);
+    const isCrewDefault = isNew && crew === likelyCrew(club, pilot_id).crew;
+    const isSingleSeater = club.rows.find('aircraft', form.changes.aircraft_id)?.seats === 1;
+    const resetsCrew = isCrewDefault && nextDefault.crew !== crew && !isSingleSeater;
+    form.change({ pilot_id: id, ...(resetsCrew && nextDefault) });
+  }
+  const adding = useAddingStudent(selectPilot);
   // Someone who has left stays on the flights that they flew.
-  const optionsOf = (fits: (member: Member) => boolean, chosenId: string | null) =>
+  const buildOptions = (isEligible: (member: Member) => boolean, selectedId: string | null) =>
     memberOptions(
       club,
-      club.members.filter((member) => member.id === chosenId || (member.active && fits(member))),
-      present,
+      club.members.filter(
+        (member) => member.id === selectedId || (member.active && isEligible(member)),
+      ),
+      attendeeIds,
     );
-  const instructors = optionsOf(instructs, instructor_id);
+  const instructorOptions = buildOptions(instructs, instructor_id);
 
   return (
     <Panel>
@@ -43,9 +44,9 @@ export function CrewPanel({ form, isNew }: { form: Form<FlightForm>; isNew: bool
         <Picker
           label="Pilot"
           searchLabel="Find or add a pilot"
-          options={optionsOf(() => true, pilot_id)}
+          options={buildOptions(() => true, pilot_id)}
           value={pilot_id}
-          onChoose={choosePilot}
+          onChoose={selectPilot}
           adding={adding}
           error={form.errorAt('pilot_id')}
         />
@@ -76,7 +77,9 @@ export function CrewPanel({ form, isNew }: { form: Form<FlightForm>; isNew: bool
           label={crew === 'dual' ? 'Instructor' : 'Supervised by'}
           searchLabel="Find an instructor"
           options={
-            crew === 'dual' ? instructors : [{ value: null, label: 'Nobody' }, ...instructors]
+            crew === 'dual'
+              ? instructorOptions
+              : [{ value: null, label: 'Nobody' }, ...instructorOptions]
           }
           value={instructor_id}
           onChoose={(id) => form.change({ crew, instructor_id: id })}

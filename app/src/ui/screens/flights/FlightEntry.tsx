@@ -76,15 +76,15 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
 
   const date = isWholeDate(typedDate) ? typedDate : club.today;
   const { flight, problems } = readFlightForm(form.values, club.zone, useDay(date));
-  const others = useFlightsOn(date);
-  const overlaps = flight && others && !landingOnly ? overlapsOf(flight, others) : [];
+  const flightsOnDate = useFlightsOn(date);
+  const overlaps = flight && flightsOnDate && !landingOnly ? overlapsOf(flight, flightsOnDate) : [];
 
-  function save() {
+  function saveFlight() {
     if (!flight) return form.submit({ problems, writes: [] });
     if (tracing.asksFirst()) return undefined;
-    const staysOnItsDay =
+    const keepsDayId =
       stored && clubDate(stored.takeoff_at, club.zone) === date && stored.place === flight.place;
-    const grades =
+    const opensGrading =
       !wasLanded &&
       !landingOnly &&
       !!flight.landing_at &&
@@ -95,11 +95,11 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
         stored
           ? editing('flights', stored, {
               ...flight,
-              day_id: staysOnItsDay ? undefined : flight.day_id,
+              day_id: keepsDayId ? undefined : flight.day_id,
             })
           : adding('flights', flight),
       ],
-      text: grades
+      text: opensGrading
         ? undefined
         : flight.landing_at
           ? 'Flight saved'
@@ -110,7 +110,8 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
         if (!stored) rememberLaunch(space, flight);
         await tracing.attachTo(flight);
         await onSaved?.();
-        if (grades) routes.replace('Grades', { studentId: flight.pilot_id, flightId: flight.id });
+        if (opensGrading)
+          routes.replace('Grades', { studentId: flight.pilot_id, flightId: flight.id });
         else routes.goBack();
         if (!stored) askForMissingLanding(routes, club.me, overlaps);
       },
@@ -123,7 +124,8 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
       {!stored?.landing_at && !tracing.isRecorded && <IgcRow tracing={tracing} />}
     </TimesPanel>
   );
-  const saveLabel = form.values.landing_at.text === '' ? 'Save as in the air' : 'Save flight';
+  const airborneLabel = landingOnly && !wasLanded ? 'Still in the air' : 'Save as in the air';
+  const saveLabel = form.values.landing_at.text === '' ? airborneLabel : 'Save flight';
 
   return (
     <ShowsRecording value={tracing.isRecorded}>
@@ -133,7 +135,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
         draft={form}
         action={{
           label: tracing.question ? 'Yes, save flight' : saveLabel,
-          onPress: save,
+          onPress: saveFlight,
         }}
         failure={
           tracing.question ??

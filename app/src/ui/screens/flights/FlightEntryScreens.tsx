@@ -1,4 +1,5 @@
 import type { Flight } from '@yawstring/contract';
+import { isHead } from '@yawstring/domain';
 import { useState } from 'react';
 import { intendedRow, releaseDependants } from '../../../application/sync/repair.ts';
 import { EmptyState } from '../../components/index.ts';
@@ -9,21 +10,21 @@ import { useFlightsOn } from '../../state/days.ts';
 import { useClub } from '../../state/records.ts';
 import { FlightEntry } from './FlightEntry.tsx';
 import { blankFlightForm, formOfFlight } from './flightForm.ts';
-import { lastLaunch } from './lastLaunch.ts';
+import { findLastLaunch } from './lastLaunch.ts';
 import { useFlight } from './useFlight.ts';
 
-export function NewFlightScreen({ route }: ScreenProps<'NewFlight'>) {
+export function NewFlightScreen({ route, navigation }: ScreenProps<'NewFlight'>) {
   const { pilotId, date, repairs } = route.params ?? {};
   const space = useSpace();
   const club = useClub();
-  const [opened] = useState(() => ({
+  const [initialState] = useState(() => ({
     id: space.device.newId(),
     now: space.backend.now(),
     refused: space.outbox.parked.find(({ id }) => id === repairs),
   }));
-  const flownToday = useFlightsOn(club.today);
+  const flightsToday = useFlightsOn(club.today);
 
-  const { refused } = opened;
+  const { refused } = initialState;
   if (refused) {
     const replaceRefused = () =>
       space.outbox.remove([refused.id]).then(() => releaseDependants(space, refused.payload.id));
@@ -35,11 +36,35 @@ export function NewFlightScreen({ route }: ScreenProps<'NewFlight'>) {
       />
     );
   }
+  if (!club.aircraft.some(({ active }) => active))
+    return (
+      <Screen
+        title="New flight"
+        action={
+          isHead(club.me) && {
+            label: 'Add aircraft',
+            icon: 'plus',
+            onPress: () => navigation.navigate('Aircraft'),
+          }
+        }
+      >
+        <EmptyState
+          icon="wind"
+          title="The club has no aircraft yet"
+          text={
+            isHead(club.me)
+              ? 'Add one, and you come back here to log the flight.'
+              : 'Ask the training head to add one.'
+          }
+        />
+      </Screen>
+    );
+
   const initial = blankFlightForm(club, {
-    ...opened,
+    ...initialState,
     pilotId,
     date,
-    last: lastLaunch(space) ?? flownToday?.at(-1),
+    last: findLastLaunch(space, flightsToday ?? [], club.me.id),
   });
   return (
     <FlightEntry

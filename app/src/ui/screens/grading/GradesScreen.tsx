@@ -33,29 +33,28 @@ function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
       return grade ? [[id, grade]] : [];
     }),
   );
-  const count = Object.keys(chosen).length;
+  const gradeCount = Object.keys(chosen).length;
   const alsoGraded = syllabus.filter(
     (exercise) => given.has(exercise.id) && !briefed.includes(exercise),
   );
-  const textFollows =
+  const isTranscriptPending =
     dictation.live || dictation.recordings.some(({ answer, problem }) => !answer && !problem);
-  const label =
-    count > 0
-      ? `Save ${counted(count, 'grade')}`
-      : writeUp.comment.trim()
-        ? 'Save comment'
-        : given.size > 0 || ownComment || textFollows
-          ? 'Save'
-          : 'Grade later';
 
-  const save = async () => {
+  function getSaveLabel(): string {
+    if (gradeCount > 0) return `Save ${counted(gradeCount, 'grade')}`;
+    if (writeUp.comment.trim()) return 'Save comment';
+    if (given.size > 0 || ownComment || isTranscriptPending) return 'Save';
+    return flight ? 'Grade later' : 'Cancel';
+  }
+
+  const saveWriteUp = async () => {
     if (!(await dictation.conclude())) return;
     const writes = writesOfWriteUp(sheet, writeUp, space.backend.now(), space.device.newId);
     const saved = `Saved for ${nameOf(studentId)}`;
     await form.submit({
       problems: lengthProblems(writeUp),
       writes,
-      text: textFollows
+      text: isTranscriptPending
         ? `${saved}. Your dictation follows for review.`
         : writes.length > 0
           ? saved
@@ -63,7 +62,7 @@ function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
       next: () => dictation.clearUp().then(routes.goBack),
     });
   };
-  const row = (exercise: Exercise) => {
+  const renderGradeRow = (exercise: Exercise) => {
     const grade = given.get(exercise.id);
     return (
       <GradeRow
@@ -87,20 +86,20 @@ function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
           : []),
       ].join(' · ')}
       draft={form}
-      action={{ label, onPress: save }}
+      action={{ label: getSaveLabel(), onPress: saveWriteUp }}
       failure={form.failureBeyond()}
     >
       {briefed.length > 0 && (
         <Panel
           title={flight ? 'Briefed for this flight' : 'Practise next'}
-          note={`${count} graded`}
+          note={`${gradeCount} graded`}
         >
-          {briefed.map(row)}
+          {briefed.map(renderGradeRow)}
         </Panel>
       )}
-      {alsoGraded.length > 0 && <Panel title="Also graded">{alsoGraded.map(row)}</Panel>}
+      {alsoGraded.length > 0 && <Panel title="Also graded">{alsoGraded.map(renderGradeRow)}</Panel>}
       <CommentPanel sheet={sheet} form={form} dictation={dictation} />
-      <SyllabusTree grades={{ ...sheet.before, ...chosen }} draw={row} />
+      <SyllabusTree grades={{ ...sheet.before, ...chosen }} draw={renderGradeRow} />
     </Screen>
   );
 }

@@ -65,7 +65,7 @@ export function DeletedFlightsScreen({ route, navigation }: ScreenProps<'Deleted
         />
       )}
       {!!deletions?.length && (
-        <Panel title="Latest first" note="Times local">
+        <Panel title="Latest first" note="Club time">
           {deletions.map((deletion) => (
             <DeletionRow key={deletion.flight.id} deletion={deletion} />
           ))}

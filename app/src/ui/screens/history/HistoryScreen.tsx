@@ -56,7 +56,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
         draw={([index, event]) => (
           <Panel
             title={index === 0 ? 'Latest first' : undefined}
-            note="Times local"
+            note="Club time"
             joinsAbove={index > 0}
             joinsBelow={index < events.length - 1}
           >

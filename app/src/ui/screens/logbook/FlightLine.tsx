@@ -5,7 +5,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, Inline, ListRow, Panel, Pill, Text } from '../../components/index.ts';
 import { useClub, type ClubView } from '../../state/records.ts';
-import { crewText, registrationOf } from '../flights/flightWords.ts';
+import { AircraftName } from '../club/AircraftName.tsx';
+import { crewText, tallyText } from '../flights/flightWords.ts';
 import { useIsUnsent, useOpenFlight } from '../flights/useFlight.ts';
 import type { LogbookLine } from './logbookLines.ts';
 
@@ -30,30 +31,23 @@ export const FlightLine = memo(function FlightLine({
     <View style={endsDay && { paddingBottom: space.md }}>
       <Panel
         title={heading && weekdayDate(heading.date, club.today)}
-        note={heading && `${heading.tally.launches} · ${hoursAndMinutes(heading.tally.minutes)}`}
+        note={heading && tallyText(heading.tally)}
         joinsAbove={!heading}
         joinsBelow={!endsDay}
       >
         <ListRow
-          title={
-            <>
-              <Text as="code" ink="go">
-                {registrationOf(club, flight)}
-              </Text>{' '}
-              {club.rows.find('aircraft', flight.aircraft_id)?.type}
-            </>
-          }
+          title={<AircraftName aircraft={club.rows.find('aircraft', flight.aircraft_id)} />}
           detail={`${clubTime(flight.takeoff_at, club.zone)} · ${flight.launch} · ${companyText(club, flight, memberId)}`}
           onPress={() => openFlight(flight)}
           trailing={
             <Inline>
               {isUnsent && (
-                <View role="img" aria-label="Waiting to sync">
+                <View accessible role="img" aria-label="Waiting to sync">
                   <Icon name="upload-cloud" ink="caution" />
                 </View>
               )}
               {!!flight.track_path && (
-                <View role="img" aria-label="Has a track">
+                <View accessible role="img" aria-label="Has a track">
                   <Icon name="map" ink="info" />
                 </View>
               )}

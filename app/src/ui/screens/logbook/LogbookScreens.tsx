@@ -14,6 +14,8 @@ import { periodOptions, periodsUntil } from './periods.ts';
 import { TotalsPanel } from './TotalsPanel.tsx';
 
 const ANY = { value: null, label: 'All' };
+/** Wraps five options as three and two on a phone. */
+const FILTER_CARD_WIDTH = 80;
 
 function Logbook({ member }: { member: Member }) {
   const club = useClub();
@@ -83,6 +85,7 @@ function Logbook({ member }: { member: Member }) {
                     <Options
                       labelled
                       label="Period"
+                      cardWidth={FILTER_CARD_WIDTH}
                       options={periodOptions(today)}
                       value={filter.period}
                       onChoose={(period) => setFilter({ ...filter, period })}
@@ -90,6 +93,7 @@ function Logbook({ member }: { member: Member }) {
                     <Options
                       labelled
                       label="Aircraft"
+                      cardWidth={FILTER_CARD_WIDTH}
                       options={[ANY, ...aircraft]}
                       value={filter.aircraftId}
                       onChoose={(aircraftId) => setFilter({ ...filter, aircraftId })}
@@ -97,6 +101,7 @@ function Logbook({ member }: { member: Member }) {
                     <Options
                       labelled
                       label="Launch method"
+                      cardWidth={FILTER_CARD_WIDTH}
                       options={[ANY, ...LAUNCH_OPTIONS]}
                       value={filter.launch}
                       onChoose={(launch) => setFilter({ ...filter, launch })}

@@ -1,12 +1,31 @@
 import type { Comment } from '@yawstring/contract';
 import { instructs, whyWriteUpIsLocked } from '@yawstring/domain';
+import type { Ink } from '@yawstring/tokens';
 import { editing } from '../../../application/records/writes.ts';
-import { Icon, IconButton, Stack, Text, Touchable } from '../../components/index.ts';
+import { Icon, Stack, Text, Touchable, type IconName } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { useSpace } from '../../state/app.ts';
 import { useClub } from '../../state/records.ts';
 import { saveAtOnce } from '../../state/saving.ts';
 import { CommentRow } from './CommentRow.tsx';
+
+interface ToolButtonProps {
+  icon: IconName;
+  label: string;
+  ink: Ink;
+  onPress: () => unknown;
+}
+
+function ToolButton({ icon, label, ink, onPress }: ToolButtonProps) {
+  return (
+    <Touchable aria-label={`${label} comment`} onPress={onPress} style={{ alignItems: 'center' }}>
+      <Icon name={icon} ink={ink} size={20} />
+      <Text as="caption" ink={ink}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 /** A comment that an instructor can pin. Where it is `editable`, its author can also change it and read what was dictated. */
 export function CommentWithTools({ comment, editable }: { comment: Comment; editable?: boolean }) {
@@ -26,20 +45,17 @@ export function CommentWithTools({ comment, editable }: { comment: Comment; edit
       comment={comment}
       beside={
         <Stack gap="none">
-          <Touchable
-            aria-label={pinned ? 'Unpin comment' : 'Pin comment'}
+          <ToolButton
+            icon="bookmark"
+            label={pinned ? 'Unpin' : 'Pin'}
+            ink={pinned ? 'go' : 'softInk'}
             onPress={togglePin}
-            style={{ alignItems: 'center' }}
-          >
-            <Icon name="bookmark" ink={pinned ? 'go' : 'softInk'} size={20} />
-            <Text as="caption" ink={pinned ? 'go' : 'softInk'}>
-              {pinned ? 'Unpin' : 'Pin'}
-            </Text>
-          </Touchable>
+          />
           {editable && !whyWriteUpIsLocked(me, comment, space.backend.now()) && (
-            <IconButton
+            <ToolButton
               icon="edit-2"
-              label="Edit comment"
+              label="Edit"
+              ink="softInk"
               onPress={() =>
                 routes.navigate('EditComment', {
                   studentId: comment.student_id,

@@ -14,6 +14,7 @@ import { useClub, useWholeRecord, type PilotRecord } from '../../state/records.t
 import { TrainingRecordDownload } from '../files/TrainingRecordDownload.tsx';
 import { BadgesPanel } from './BadgesPanel.tsx';
 import { ExerciseRow } from './ExerciseRow.tsx';
+import { LastFlyingDayPanel } from './LastFlyingDayPanel.tsx';
 import { LatestComments } from './LatestComments.tsx';
 import { LevelPanel } from './LevelPanel.tsx';
 import { LicencePanel } from './LicencePanel.tsx';
@@ -42,6 +43,7 @@ function Progress({
         <>
           <LevelPanel grades={grades} />
           <PractiseNext studentId={member.id} grades={grades} />
+          <LastFlyingDayPanel timeline={timeline} />
           <LatestComments
             studentId={member.id}
             shown={comments.slice(0, COMMENTS_SHOWN)}

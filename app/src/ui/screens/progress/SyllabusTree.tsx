@@ -1,5 +1,5 @@
 import type { Exercise } from '@yawstring/contract';
-import { isComplete, phasesOf, phaseTitle, type CurrentGrades } from '@yawstring/domain';
+import { isComplete, formatPhaseHeading, phasesOf, type CurrentGrades } from '@yawstring/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { Fold, Panel } from '../../components/index.ts';
 import { useClub } from '../../state/records.ts';
@@ -25,7 +25,7 @@ export function SyllabusTree({ grades, draw, openPhase, drawForPhase }: Props) {
       {phasesOf(syllabus).map(({ phase, exercises }) => (
         <Fold
           key={phase}
-          title={`${phase} · ${phaseTitle(club, phase)}`}
+          title={formatPhaseHeading(club, phase)}
           note={`${countComplete(exercises, grades)}/${exercises.length}`}
           startsOpen={phase === openPhase}
           actions={drawForPhase?.(phase, exercises)}

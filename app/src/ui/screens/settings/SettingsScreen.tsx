@@ -68,7 +68,8 @@ export function SettingsScreen() {
   const { profile } = useStore(account.store);
   const { club, me } = useClub();
   const routes = useRoutes();
-  const others = profile?.memberships.filter((membership) => membership.club.id !== club.id) ?? [];
+  const otherMemberships =
+    profile?.memberships.filter((membership) => membership.club.id !== club.id) ?? [];
   return (
     <Screen title="Settings" context={profile?.user.email} wide worksWithoutClub>
       <Columns
@@ -85,9 +86,9 @@ export function SettingsScreen() {
               <ListRow
                 title={club.name}
                 detail={rolesText(me.roles)}
-                trailing={<Pill ink="go">Open</Pill>}
+                trailing={otherMemberships.length > 0 && <Pill ink="go">Current</Pill>}
               />
-              {others.map(({ club: other, member }) => (
+              {otherMemberships.map(({ club: other, member }) => (
                 <ListRow
                   key={other.id}
                   title={other.name}

@@ -32,22 +32,30 @@ const GRADE_SLICES = GRADE_LETTERS.map((letter) => ({
 
 export function WeeksPanel({ weeks }: Pick<Stats, 'weeks'>) {
   const { today } = useClub();
-  const sum = (field: 'flights' | 'minutes') =>
+  const sumField = (field: 'flights' | 'minutes') =>
     weeks.reduce((total, week) => total + week[field], 0);
-  const values = weeks.map(({ flights }) => flights);
-  const busiest = `Busiest week: ${counted(Math.max(0, ...values), 'flight')}`;
+  const flightCounts = weeks.map(({ flights }) => flights);
+  if (sumField('flights') === 0)
+    return (
+      <Panel title="Flights per week">
+        <Remark>Nothing was flown in this period.</Remark>
+      </Panel>
+    );
   return (
     <Panel title="Flights per week">
       <Figures
         figures={[
-          { label: 'Flights', value: sum('flights') },
-          { label: 'Hours', value: hoursAndMinutes(sum('minutes')) },
-          { label: 'Per week', value: (sum('flights') / Math.max(1, weeks.length)).toFixed(1) },
+          { label: 'Flights', value: sumField('flights') },
+          { label: 'Hours', value: hoursAndMinutes(sumField('minutes')) },
+          {
+            label: 'Per week',
+            value: (sumField('flights') / Math.max(1, weeks.length)).toFixed(1),
+          },
         ]}
       />
       <Section>
-        <Text as="label">{busiest}</Text>
-        <ColumnChart values={values} label="Flights per week; the figures follow" />
+        <Text as="label">Busiest week: {counted(Math.max(...flightCounts), 'flight')}</Text>
+        <ColumnChart values={flightCounts} label="Flights per week; the figures follow" />
         <Inline spread>
           {[...new Set([weeks[0], weeks.at(-1)])].map(
             (week) =>

@@ -33,24 +33,23 @@ export function StatsScreen() {
           action={{ label: 'Retry', onPress: reload }}
         />
       )}
-      {stats || failure ? (
+      {stats && (
         <Columns
           left={
             <>
-              {stats && <WeeksPanel weeks={stats.weeks} />}
-              {stats && <StudentTimePanel students={stats.students} />}
+              <WeeksPanel weeks={stats.weeks} />
+              <StudentTimePanel students={stats.students} />
             </>
           }
           right={
             <>
               <StalledPanel />
-              {stats && <GradesPanel exercises={stats.exercises} />}
+              <GradesPanel exercises={stats.exercises} />
             </>
           }
         />
-      ) : (
-        <Loading />
       )}
+      {!stats && (failure ? <StalledPanel /> : <Loading />)}
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
-import { corner, space, type Ink } from '@yawstring/tokens';
+import { corner, space, typeScale, type Ink } from '@yawstring/tokens';
 import { StyleSheet, View } from 'react-native';
 import { Inline, Text } from '../../components/index.ts';
 import { usePalette } from '../../theme/theme.ts';
 
 const COLUMN_HEIGHT = 120;
+/** The number of digits that fit across the chart on a 320 px screen. */
+const MAX_LABEL_DIGITS = 28;
 
 export interface Slice {
   value: number;
@@ -51,26 +53,30 @@ export function Legend({ entries }: { entries: (Omit<Slice, 'value'> & { name: s
 }
 
 export function ColumnChart({ values, label }: { values: number[]; label: string }) {
-  const { go, edge, line } = usePalette();
-  const highest = Math.max(1, ...values);
+  const { go, edge } = usePalette();
+  const maxValue = Math.max(1, ...values);
+  const hasValueLabels = values.length * String(maxValue).length <= MAX_LABEL_DIGITS;
   return (
     <View
+      accessible
       role="img"
       aria-label={label}
-      style={[styles.columns, { borderBottomColor: edge, borderTopColor: line }]}
+      style={[styles.columns, { borderBottomColor: edge }]}
     >
       {values.map((value, index) => (
-        <View
-          key={index}
-          style={[
-            styles.column,
-            {
-              width: `${75 / values.length}%`,
-              height: (COLUMN_HEIGHT * value) / highest,
-              backgroundColor: go,
-            },
-          ]}
-        />
+        <View key={index} style={styles.columnSlot}>
+          {hasValueLabels && (
+            <Text as="caption" ink="softInk" allowFontScaling={false} style={styles.valueLabel}>
+              {value}
+            </Text>
+          )}
+          <View
+            style={[
+              styles.column,
+              { height: (COLUMN_HEIGHT * value) / maxValue, backgroundColor: go },
+            ]}
+          />
+        </View>
       ))}
     </View>
   );
@@ -83,12 +89,13 @@ const styles = StyleSheet.create({
   columns: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-around',
-    height: COLUMN_HEIGHT + 2,
-    borderTopWidth: 1,
     borderBottomWidth: 1,
   },
+  columnSlot: { flex: 1, alignItems: 'center', gap: 2 },
+  // Fixed size, as the columns cannot widen. "Week by week" lists the values in scalable text.
+  valueLabel: { fontSize: typeScale.caption.size, lineHeight: typeScale.caption.leading },
   column: {
+    width: '75%',
     maxWidth: 56,
     borderTopLeftRadius: corner.card / 3,
     borderTopRightRadius: corner.card / 3,

@@ -1,4 +1,6 @@
 import { LIGHT_COLOURS } from '@yawstring/contract/terms';
+import { isHead } from '@yawstring/domain';
+import { listAttendingStudents } from '@yawstring/domain/days/attendance';
 import { capitalised, matchesSearch } from '@yawstring/format';
 import { widths } from '@yawstring/tokens';
 import { useMemo, useState } from 'react';
@@ -17,7 +19,7 @@ import {
 } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { Screen } from '../../navigation/Screen.tsx';
-import { useDay } from '../../state/days.ts';
+import { useDay, useFlightsOfDay } from '../../state/days.ts';
 import { useClub, useSummaries } from '../../state/records.ts';
 import { useIsDesk } from '../../theme/theme.ts';
 import { levelText } from '../progress/LevelPanel.tsx';
@@ -57,37 +59,46 @@ export function StudentsScreen() {
   const club = useClub();
   const routes = useRoutes();
   const isDesk = useIsDesk();
-  const summaryOf = useSummaries();
-  const attendingIds = useDay(club.today)?.student_ids;
+  const getSummary = useSummaries();
+  const day = useDay(club.today);
+  const flightsToday = useFlightsOfDay(club.today) ?? [];
+  const attendingIds =
+    day && listAttendingStudents(day, flightsToday, club.members).map(({ id }) => id);
   const [filter, setFilter] = useState<StudentFilter>('all');
   const [query, setQuery] = useState('');
-  const [chosenId, setChosenId] = useState<string>();
+  const [selectedId, setSelectedId] = useState<string>();
 
-  const students = useMemo(() => listStudents(club, summaryOf), [club, summaryOf]);
-  const filtered = (by: StudentFilter) => filterStudents(students, by, attendingIds ?? []);
-  const shown = filtered(filter).filter(({ member }) => matchesSearch(member.display_name, query));
+  const students = useMemo(() => listStudents(club, getSummary), [club, getSummary]);
+  const applyFilter = (by: StudentFilter) => filterStudents(students, by, attendingIds ?? []);
+  const visibleStudents = applyFilter(filter).filter(({ member }) =>
+    matchesSearch(member.display_name, query),
+  );
   const filters: StudentFilter[] = attendingIds
     ? ['all', 'today', 'red', 'amber']
     : ['all', ...LIGHT_COLOURS];
-  const beside = isDesk
-    ? (students.find(({ member }) => member.id === chosenId) ?? shown[0])
+  const selectedStudent = isDesk
+    ? (students.find(({ member }) => member.id === selectedId) ?? visibleStudents[0])
     : undefined;
-  // The first student stays open when a saved flight moves them down the list.
-  if (beside && !chosenId) setChosenId(beside.member.id);
-  const open = (studentId: string) =>
-    isDesk ? setChosenId(studentId) : routes.navigate('Briefing', { studentId });
-  const showAll = () => {
+  // The first student stays selected when a saved flight moves them down the list.
+  if (selectedStudent && !selectedId) setSelectedId(selectedStudent.member.id);
+  const openStudent = (studentId: string) =>
+    isDesk ? setSelectedId(studentId) : routes.navigate('Briefing', { studentId });
+  const clearFilters = () => {
     setFilter('all');
     setQuery('');
   };
 
   const list = (
     <LongList
-      items={shown}
+      items={visibleStudents}
       keyOf={({ member }) => member.id}
       draw={(student, index) => (
-        <Panel joinsAbove={index > 0} joinsBelow={index < shown.length - 1}>
-          <StudentRow student={student} highlighted={student === beside} onOpen={open} />
+        <Panel joinsAbove={index > 0} joinsBelow={index < visibleStudents.length - 1}>
+          <StudentRow
+            student={student}
+            highlighted={student === selectedStudent}
+            onOpen={openStudent}
+          />
         </Panel>
       )}
       above={
@@ -99,7 +110,7 @@ export function StudentsScreen() {
               onChoose={setFilter}
               options={filters.map((value) => ({
                 value,
-                label: `${capitalised(value)} ${filtered(value).length}`,
+                label: `${capitalised(value)} ${applyFilter(value).length}`,
               }))}
             />
             <SearchField label="Find a student" value={query} onChangeText={setQuery} />
@@ -112,15 +123,19 @@ export function StudentsScreen() {
             <EmptyState
               icon="users"
               title="No students yet"
-              text="Add them by name, or have the training head invite them."
+              text={
+                isHead(club.me)
+                  ? 'Add them by name now. You can invite them later, under Club.'
+                  : 'Add them by name, or have the training head invite them.'
+              }
             />
           )}
-          {students.length > 0 && shown.length === 0 && (
+          {students.length > 0 && visibleStudents.length === 0 && (
             <EmptyState
               icon="search"
               title="No student matches"
               text="Try another name or filter."
-              action={{ label: 'Show all', onPress: showAll }}
+              action={{ label: 'Show all', onPress: clearFilters }}
             />
           )}
           <Button
@@ -137,9 +152,9 @@ export function StudentsScreen() {
     <Screen title="Students" context={club.club.name} wide fixed>
       <View style={styles.panes}>
         <View style={styles.list}>{list}</View>
-        {beside && (
+        {selectedStudent && (
           <View style={styles.card}>
-            <CardBesideList key={beside.member.id} student={beside} />
+            <CardBesideList key={selectedStudent.member.id} student={selectedStudent} />
           </View>
         )}
       </View>

@@ -1,5 +1,5 @@
 import type { Problem } from '@yawstring/domain';
-import { counted, recentMoment } from '@yawstring/format';
+import { recentMoment } from '@yawstring/format';
 import type { ReactNode } from 'react';
 import type { SaveResult } from '../../../application/records/save.ts';
 import type { OutboxItem } from '../../../application/sync/outbox.ts';
@@ -166,14 +166,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
         </Panel>
       )}
       {waitingCount > 0 && (
-        <Panel
-          title="Waiting to be sent"
-          note={
-            waiting[0]?.attempts
-              ? `${waitingCount} · ${counted(waiting[0].attempts, 'try', 'tries')}`
-              : waitingCount
-          }
-        >
+        <Panel title="Waiting to be sent" note={waitingCount}>
           {waiting.slice(0, MOST_LISTED).map((item) => (
             <ListRow key={item.id} {...describe(item)} />
           ))}

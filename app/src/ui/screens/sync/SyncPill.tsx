@@ -6,7 +6,7 @@ import { useUnsent } from './useUnsent.ts';
 import { useUpdate } from './useUpdate.ts';
 
 /** A save that goes through sooner than this never shows as waiting. */
-const PATIENCE_MS = 1_500;
+const PENDING_DELAY_MS = 1_500;
 
 export function SyncPill() {
   const routes = useRoutes();
@@ -16,7 +16,7 @@ export function SyncPill() {
   const isWaiting = waitingCount > 0;
   useEffect(() => {
     if (!isWaiting) return setSlow(false);
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    const timer = setTimeout(() => setSlow(true), PENDING_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isWaiting]);
 
