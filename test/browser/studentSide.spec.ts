@@ -205,3 +205,9 @@ test('My progress shows the totals and grades of the last flying day only', asyn
   await expect(lastFlown).toContainText('2 flights · 0:10');
   await expect(row(lastFlown, /^A\d/)).toHaveText([/^A2 .*Unsure/]);
 });
+
+test('an empty ground lesson is not saved, and says what is missing', async ({ page, club }) => {
+  await signIn(page, club.ruth, `/students/${club.tom.member.id}/grade`);
+  await button(page, 'Save lesson').click();
+  await expect(page.getByRole('alert')).toHaveText('Choose a grade or write a comment.');
+});

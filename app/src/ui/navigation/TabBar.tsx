@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
   bottomTab: {
     // Sized by its label: five equal tabs are too narrow for "Flight days" at 320 px.
     flexGrow: 1,
-    minWidth: target.main,
     alignItems: 'center',
     gap: space.xs,
     minHeight: target.main,
@@ -86,5 +85,6 @@ const styles = StyleSheet.create({
     fontSize: typeScale.caption.size,
     lineHeight: typeScale.caption.leading,
     textAlign: 'center',
+    minWidth: target.main,
   },
 });

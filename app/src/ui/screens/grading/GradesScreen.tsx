@@ -17,6 +17,7 @@ import { chosenGrade, gradeSheet, writesOfWriteUp, type GradeSheet } from './gra
 import { draftNameOf, savedWriteUp } from './writeUpDraft.ts';
 
 const TITLE = 'Grade exercises';
+const EMPTY_LESSON_PROBLEM = { code: 'empty', message: 'Choose a grade or write a comment.' };
 
 function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
   const space = useSpace();
@@ -44,15 +45,16 @@ function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
     if (gradeCount > 0) return `Save ${counted(gradeCount, 'grade')}`;
     if (writeUp.comment.trim()) return 'Save comment';
     if (given.size > 0 || ownComment || isTranscriptPending) return 'Save';
-    return flight ? 'Grade later' : 'Cancel';
+    return flight ? 'Grade later' : 'Save lesson';
   }
 
   const saveWriteUp = async () => {
     if (!(await dictation.conclude())) return;
     const writes = writesOfWriteUp(sheet, writeUp, space.backend.now(), space.device.newId);
+    const isEmptyGroundLesson = !flight && writes.length === 0 && !isTranscriptPending;
     const saved = `Saved for ${nameOf(studentId)}`;
     await form.submit({
-      problems: lengthProblems(writeUp),
+      problems: isEmptyGroundLesson ? [EMPTY_LESSON_PROBLEM] : lengthProblems(writeUp),
       writes,
       text: isTranscriptPending
         ? `${saved}. Your dictation follows for review.`
