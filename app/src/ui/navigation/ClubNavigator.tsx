@@ -4,7 +4,6 @@ import {
   getFocusedRouteNameFromRoute,
   NavigationContainer,
   useIsFocused,
-  type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { isHead, isStudent } from '@yawstring/domain';
@@ -15,6 +14,7 @@ import { OwnBadgeWatch } from '../screens/progress/CelebrationCard.tsx';
 import { useApp } from '../state/app.ts';
 import { ClubContext, useClub, useClubView, type ClubView } from '../state/records.ts';
 import { useIsDesk, usePalette } from '../theme/theme.ts';
+import { createLinkingOptions } from './linking.ts';
 import type { Routes, TabName } from './routes.ts';
 import { SCREENS, type ScreenName } from './screenTable.ts';
 import { TabBar } from './TabBar.tsx';
@@ -22,9 +22,6 @@ import { TABS, tabsFor } from './tabTable.ts';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
-
-const pathsOf = (table: Record<string, { path: string }>) =>
-  Object.fromEntries(Object.entries(table).map(([name, { path }]) => [name, path]));
 
 /** A head whose club has no aircraft yet starts where it is set up. */
 const firstTab = ({ me, club, aircraft }: ClubView) =>
@@ -75,16 +72,7 @@ export function ClubNavigator() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }),
     [canvas],
   );
-  const linking = useMemo<LinkingOptions<Routes>>(
-    () => ({
-      prefixes: ['yawstring://', appUrl],
-      config: {
-        initialRouteName: 'Home',
-        screens: { Home: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) },
-      },
-    }),
-    [appUrl],
-  );
+  const linking = useMemo(() => createLinkingOptions(appUrl), [appUrl]);
   const screenNames = (Object.keys(SCREENS) as ScreenName[]).filter(
     (name) => SCREENS[name].openTo?.(club.me) ?? true,
   );

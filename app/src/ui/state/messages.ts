@@ -6,7 +6,8 @@ export interface Message {
   undo?: () => unknown;
 }
 
-const SHOWN_MS = 8_000;
+const MESSAGE_TIMEOUT_MS = 4_000;
+const UNDO_TIMEOUT_MS = 8_000;
 
 /** The one passing message at the bottom of whichever screen is open. */
 export const useMessage = create<{ message?: Message }>(() => ({}));
@@ -17,5 +18,6 @@ export function say(message: Message | undefined): void {
   clearTimeout(timer);
   useMessage.setState({ message });
   // A failure stays until it is dismissed.
-  if (message && !message.failed) timer = setTimeout(() => say(undefined), SHOWN_MS);
+  if (!message || message.failed) return;
+  timer = setTimeout(() => say(undefined), message.undo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
 }
