@@ -132,6 +132,7 @@ create table flights (
   foreign key (merged_into, club_id) references flights
 );
 create index on flights (club_id, stamp);
+create index on flights (club_id, takeoff_at);
 create index on flights (pilot_id);
 create index on flights (club_id, stamp) where deleted and merged_into is null;
 create index on flights (day_id) where day_id is not null;

@@ -7,7 +7,7 @@ import type { ClubCaller } from './callers.ts';
 import type { Services } from './ports.ts';
 import { refreshStandings } from './standings.ts';
 
-const STUDENTS_PER_PAGE = 100;
+const STUDENTS_PER_PAGE = 50;
 
 export async function trafficLightPage(
   { database }: Services,

@@ -50,11 +50,14 @@ export const countByExercise = (sql: Sql, period: Period): Promise<Stats['exerci
   run(
     sql,
     `with counted as (
-       select distinct on (coalesce(flight_id, grades.id), exercise_id) exercise_id, grade
-       from grades left join (${FLOWN}) flown on flown.id = flight_id
-       where grades.club_id = $1 and not grades.deleted and (flown.id is not null or
-         flight_id is null and coalesce(earned_at, created_at) >= $2 and coalesce(earned_at, created_at) < $3)
-       order by coalesce(flight_id, grades.id), exercise_id, created_at desc, grades.id desc),
+       (select distinct on (flight_id, exercise_id) exercise_id, grade
+        from grades join (${FLOWN}) flown on flown.id = flight_id
+        where grades.club_id = $1 and not grades.deleted
+        order by flight_id, exercise_id, created_at desc, grades.id desc)
+       union all
+       select exercise_id, grade from grades
+       where club_id = $1 and not deleted and flight_id is null
+         and coalesce(earned_at, created_at) >= $2 and coalesce(earned_at, created_at) < $3),
      tallies as (
        select exercise_id,
          count(*) filter (where grade = 'D')::int as "D", count(*) filter (where grade = 'U')::int as "U",
