@@ -64,6 +64,7 @@ beforeEach(async () => {
       return { status: 200, serverTime: Date.now(), body };
     },
   });
+  await screen.findByLabelText('Dictate');
 });
 
 async function speak() {

@@ -6,7 +6,7 @@ const project = (platform) => ({
   rootDir: fileURLToPath(new URL('../..', import.meta.url)),
   roots: ['<rootDir>/test/phone'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  setupFilesAfterEnv: ['<rootDir>/test/phone/nativeModules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/nativeModules.ts', '<rootDir>/test/phone/teardown.ts'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
@@ -23,4 +23,9 @@ const project = (platform) => ({
   ],
 });
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+export default {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  // A worker grows to 1 GB otherwise, and then takes longer to exit than the 500 ms that jest allows.
+  workerIdleMemoryLimit: '200MB',
+};

@@ -4,15 +4,11 @@ import { Account } from '../../app/src/application/account.ts';
 import { Recorder } from '../../app/src/application/tracks/recorder.ts';
 import { phoneStorage } from '../../app/src/infrastructure/phone/phoneStorage.ts';
 import { App } from '../../app/src/ui/App.tsx';
-import { say } from '../../app/src/ui/state/messages.ts';
 import { handFedGps } from '../support/handFedGps.ts';
 import { MemoryBackend } from '../support/memoryBackend.ts';
 import { memoryDevice } from '../support/memoryDevice.ts';
 
 configure({ asyncUtilTimeout: 30_000 });
-
-// A message is module state, and its dismissal timer would keep the worker process alive.
-afterEach(() => say(undefined));
 
 /** The whole app on the phone's own storage adapter, signed in as the member, at a screen's address. */
 export async function openApp(club, member, path = '', moreServices = {}) {
