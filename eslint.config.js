@@ -64,6 +64,11 @@ const hermesRules = {
   ],
   'no-restricted-syntax': [
     'error',
+    {
+      selector:
+        "CallExpression:matches([callee.name='isNaN'], [callee.property.name='isNaN']) > CallExpression:matches([callee.object.name='Date'], [callee.property.name='getTime'])",
+      message: 'Hermes rolls an out-of-range date over instead of returning NaN. Use isWholeDate.',
+    },
     { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no RegExp v flag.' },
     {
       selector:

@@ -21,6 +21,7 @@ test.each([
   'crypto.getRandomValues(new Uint8Array(1))',
   "Buffer.from('')",
   '/a/v',
+  "Number.isNaN(Date.parse('2026-13-01'))",
   "import { v4 } from 'uuid'",
   "import timezone from 'dayjs/plugin/timezone.js'",
 ])('the linter rejects %s in code that runs on Hermes', async (code) => {

@@ -18,13 +18,20 @@ export const toIso = (instant: Instant): string => new Date(instant).toISOString
 
 // dayjs' time-zone plugin builds a formatter per call and re-parses locale text, which Hermes
 // cannot read. One cached Intl formatter per zone gives the offset instead.
-const zones = new Map<string, { clock: Intl.DateTimeFormat; offsets: Map<number, number> }>();
+const zones = new Map<string, { formatter: Intl.DateTimeFormat; offsets: Map<number, number> }>();
 
-function measuredOffset(millis: number, timeZone: string): number {
+// Hermes rejects a zone that the phone's tz database lacks, and older Android has only these names.
+const LEGACY_ZONE_NAMES: Record<string, string> = {
+  'America/Nuuk': 'America/Godthab',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+function measureOffset(millis: number, timeZone: string): number {
   let zone = zones.get(timeZone);
   if (!zone) {
-    const clock = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+    const formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone: LEGACY_ZONE_NAMES[timeZone] ?? timeZone,
       hourCycle: 'h23',
       year: 'numeric',
       month: 'numeric',
@@ -32,11 +39,11 @@ function measuredOffset(millis: number, timeZone: string): number {
       hour: 'numeric',
       minute: 'numeric',
     });
-    zones.set(timeZone, (zone = { clock, offsets: new Map() }));
+    zones.set(timeZone, (zone = { formatter, offsets: new Map() }));
   }
   let offset = zone.offsets.get(millis);
   if (offset === undefined) {
-    const numbers = zone.clock.format(millis).match(/\d+/g) ?? [];
+    const numbers = zone.formatter.format(millis).match(/\d+/g) ?? [];
     const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = numbers.map(Number);
     offset = Date.UTC(year, month - 1, day, hour % 24, minute) - millis;
     zone.offsets.set(millis, offset);
@@ -46,10 +53,10 @@ function measuredOffset(millis: number, timeZone: string): number {
 
 function offsetAt(millis: number, zone: string): number {
   const startOf = (step: number) => Math.floor(millis / step) * step;
-  const atMidnight = measuredOffset(startOf(DAY_MS), zone);
-  if (atMidnight === measuredOffset(startOf(DAY_MS) + DAY_MS, zone)) return atMidnight;
+  const atMidnight = measureOffset(startOf(DAY_MS), zone);
+  if (atMidnight === measureOffset(startOf(DAY_MS) + DAY_MS, zone)) return atMidnight;
   // Clocks change on this day, always on a quarter hour.
-  return measuredOffset(startOf(15 * MINUTE_MS), zone);
+  return measureOffset(startOf(15 * MINUTE_MS), zone);
 }
 
 /** What a clock on the clubhouse wall shows at that instant. */

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@yawstring/format';
+import { DAY_MS, isWholeDate } from '@yawstring/format';
 import IGCParser from 'igc-parser';
 import type { Reading } from './readings.ts';
 
@@ -6,12 +6,18 @@ import type { Reading } from './readings.ts';
 const DEFAULT_A_RECORD = 'AXXX';
 // Loggers write "HFDTE030418", "HFDTEDATE:030418" or "HFDTEDATE: 030418"; igc-parser rejects the last.
 const DATE_HEADER_PREFIX = /^HFDTE[^\d\n]*/m;
+// Hermes' Date.parse rolls an out-of-range hour or month over where V8 returns NaN, so both are validated here.
+const INVALID_TIME_RECORD = /^B(?!(?:[01]\d|2[0-3])[0-5]\d[0-5]\d).*/gm;
 
 function parseFixes(text: string): IGCParser.BRecord[] {
-  const records = text.replaceAll('\r', '\n').replace(DATE_HEADER_PREFIX, 'HFDTE');
+  const records = text
+    .replaceAll('\r', '\n')
+    .replace(DATE_HEADER_PREFIX, 'HFDTE')
+    .replace(INVALID_TIME_RECORD, '');
   try {
     // `lenient` skips malformed headers, and a last line that a power loss truncated.
-    return IGCParser.parse(`${DEFAULT_A_RECORD}\n${records}`, { lenient: true }).fixes;
+    const { date, fixes } = IGCParser.parse(`${DEFAULT_A_RECORD}\n${records}`, { lenient: true });
+    return isWholeDate(date ?? '') ? fixes : [];
   } catch (cause) {
     throw new Error(
       "This is not an IGC file as a logger writes it: its date line (HFDTE…) can't be read.",
@@ -22,7 +28,7 @@ function parseFixes(text: string): IGCParser.BRecord[] {
 
 /** A logger's file as readings. What it throws is meant for the person who chose the file. */
 export function readIgc(bytes: Uint8Array): Reading[] {
-  const fixes = parseFixes(new TextDecoder().decode(bytes)).filter((fix) => !isNaN(fix.timestamp));
+  const fixes = parseFixes(new TextDecoder().decode(bytes));
   const [first] = fixes;
   if (!first) throw new Error('This IGC file holds no positions with a date and a time.');
 
