@@ -17,7 +17,8 @@ test('a field error is announced', () => {
   expect(getLastAnnouncement()).toBe('Enter a time.');
 });
 
-test('a floating message is announced', () => {
+test('a floating message is announced', async () => {
   render(<Notice floats ink="go" title="Flight saved" />);
+  await screen.findByText('Flight saved');
   expect(getLastAnnouncement()).toBe('Flight saved');
 });
