@@ -69,14 +69,15 @@ export class Records {
     const stored = this.cache.store.getState().shelves.get(shelf);
     if (!stored) return undefined;
     const { waiting } = this.outbox;
-    const queued = this.remembered(`queued ${shelf}`, [stored, waiting], () => {
+    const queued = this.memoize(`queued ${shelf}`, [stored, waiting], () => {
       const items = waiting.filter((item) => item.table === tableOf(shelf));
       const ids = new Set(
         items.filter((item) => item.shelves.includes(shelf)).map((item) => item.payload.id),
       );
       return items.filter(({ payload }) => ids.has(payload.id) || stored.has(payload.id));
     });
-    return this.remembered(shelf, [stored, ...queued], () => {
+    // Keyed by item id, because a failed push replaces the items without changing their payloads.
+    return this.memoize(shelf, [stored, ...queued.map((item) => item.id)], () => {
       const edited = new Map<string, Row>();
       for (const item of queued) {
         const { id } = item.payload;
@@ -88,12 +89,12 @@ export class Records {
           }),
         );
       }
-      const stillHere = [...edited.values()].filter((row) =>
+      const editedRows = [...edited.values()].filter((row) =>
         shelvesOf(tableOf(shelf), row).includes(shelf),
       );
       return [
         ...[...stored.values()].filter((row) => !edited.has(row.id)),
-        ...stillHere,
+        ...editedRows,
       ] as Row<T>[];
     });
   }
@@ -110,7 +111,7 @@ export class Records {
       aircraft: this.peek(clubShelf('aircraft')),
       exercises: this.peek(clubShelf('exercises')),
     };
-    return this.remembered('directory', Object.values(tables), () => {
+    return this.memoize('directory', Object.values(tables), () => {
       const { clubs = [], members = [], aircraft = [], exercises = [] } = tables;
       return {
         // Until the first pull, the sign-in's answer is all that is known.
@@ -137,9 +138,7 @@ export class Records {
     return (
       flights &&
       grades &&
-      this.remembered(`timeline ${pilotId}`, [flights, grades], () =>
-        timelineOf({ flights, grades }),
-      )
+      this.memoize(`timeline ${pilotId}`, [flights, grades], () => timelineOf({ flights, grades }))
     );
   }
 
@@ -149,9 +148,9 @@ export class Records {
     const pilotIds = position?.complete ? this.queuedPilots() : [];
     const fresh = pilotIds.map((id) => {
       const timeline = this.timeline(id);
-      return timeline && this.remembered(`summary ${id}`, [timeline], () => summarise(timeline));
+      return timeline && this.memoize(`summary ${id}`, [timeline], () => summarise(timeline));
     });
-    return this.remembered(
+    return this.memoize(
       'summaries',
       [summaries, ...fresh],
       () => (id) => fresh[pilotIds.indexOf(id)] ?? summaries[id] ?? EMPTY_SUMMARY,
@@ -162,7 +161,7 @@ export class Records {
   months(): string[] {
     const { position } = this.cache;
     const { waiting } = this.outbox;
-    return this.remembered('months', [position, waiting], () => {
+    return this.memoize('months', [position, waiting], () => {
       const queued = waiting.flatMap(({ payload }) =>
         'date' in payload && payload.date ? payload.date.slice(0, 7) : [],
       );
@@ -178,14 +177,14 @@ export class Records {
 
   private queuedPilots(): string[] {
     const { waiting } = this.outbox;
-    return this.remembered('queued pilots', [waiting], () => [
+    return this.memoize('queued pilots', [waiting], () => [
       ...new Set(
         waiting.flatMap((item) => item.shelves).flatMap((shelf) => summarisedPilot(shelf) ?? []),
       ),
     ]);
   }
 
-  private remembered<Value>(name: string, inputs: unknown[], compute: () => Value): Value {
+  private memoize<Value>(name: string, inputs: unknown[], compute: () => Value): Value {
     let last = this.results.get(name);
     if (
       last?.inputs.length !== inputs.length ||

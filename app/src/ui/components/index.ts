@@ -10,6 +10,7 @@ export * from './inputs/TextField.tsx';
 export * from './inputs/TimeField.tsx';
 export * from './inputs/Toggle.tsx';
 export * from './layout/Columns.tsx';
+export * from './layout/Deferred.tsx';
 export * from './layout/FirstFew.tsx';
 export * from './layout/Fold.tsx';
 export * from './layout/Frame.tsx';

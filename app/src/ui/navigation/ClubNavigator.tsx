@@ -3,12 +3,11 @@ import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
   NavigationContainer,
-  useIsFocused,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { isHead, isStudent } from '@yawstring/domain';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useMemo, type ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '../components/layout/CrashBoundary.tsx';
 import { OwnBadgeWatch } from '../screens/progress/CelebrationCard.tsx';
 import { useApp } from '../state/app.ts';
@@ -18,6 +17,7 @@ import { createLinkingOptions } from './linking.ts';
 import type { Routes, TabName } from './routes.ts';
 import { SCREENS, type ScreenName } from './screenTable.ts';
 import { TabBar } from './TabBar.tsx';
+import { TabScene } from './TabScene.tsx';
 import { TABS, tabsFor } from './tabTable.ts';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -26,16 +26,6 @@ const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 /** A head whose club has no aircraft yet starts where it is set up. */
 const firstTab = ({ me, club, aircraft }: ClubView) =>
   isHead(me) && aircraft.length === 0 && !club.syllabus_checked ? 'Club' : tabsFor(me)[0];
-
-// A browser keeps the other tabs behind this one, where the keyboard would still reach them.
-function TabScene({ children }: { children: ReactNode }) {
-  const hidden = !useIsFocused() && Platform.OS === 'web';
-  return (
-    <View style={[styles.fill, hidden && ({ visibility: 'hidden' } as ViewStyle)]}>
-      <CrashBoundary>{children}</CrashBoundary>
-    </View>
-  );
-}
 
 function Home() {
   const club = useClub();

@@ -9,10 +9,14 @@ import { pilotShelf, type Shelf } from '../../application/records/shelves.ts';
 import { useSpace } from './app.ts';
 import { useClock } from './clock.ts';
 
-/** `read` must give the same value until the records change. */
-export function useRecords<Value>(read: (records: Records) => Value): Value {
+/** Overrides when the components below are notified of record changes. */
+export const RecordsSubscriptionContext = createContext<Records['subscribe'] | null>(null);
+
+/** `select` must return the same value until the records change. */
+export function useRecords<Value>(select: (records: Records) => Value): Value {
   const { records } = useSpace();
-  return useSyncExternalStore(records.subscribe, () => read(records));
+  const subscribe = use(RecordsSubscriptionContext) ?? records.subscribe;
+  return useSyncExternalStore(subscribe, () => select(records));
 }
 
 export interface ClubView extends Directory, ClubCalendar {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useIsDesk } from '../../theme/theme.ts';
 import { Stack } from '../basics/Stack.tsx';
+import { Deferred } from './Deferred.tsx';
 
 /** Two columns on a desk, one after the other on a phone. */
 export function Columns({ left, right }: { left: ReactNode; right: ReactNode }) {
@@ -11,7 +12,7 @@ export function Columns({ left, right }: { left: ReactNode; right: ReactNode }) 
         {left}
       </Stack>
       <Stack gap="md" grow={grow}>
-        {right}
+        <Deferred>{right}</Deferred>
       </Stack>
     </Stack>
   );

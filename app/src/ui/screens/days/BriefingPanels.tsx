@@ -56,7 +56,7 @@ export function AttendancePanel({ day, flights }: { day: FlightDay; flights: Fli
   );
 }
 
-export function ProgrammePanel({ day }: { day: FlightDay }) {
+export const ProgrammePanel = memo(function ProgrammePanel({ day }: { day: FlightDay }) {
   const { me, nameOf } = useClub();
   const routes = useRoutes();
   return (
@@ -77,4 +77,4 @@ export function ProgrammePanel({ day }: { day: FlightDay }) {
       )}
     </Panel>
   );
-}
+});

@@ -1,6 +1,8 @@
 import type { Flight, FlightDay } from '@yawstring/contract';
 import { compareText, hasLanded, instructs, tallyOf, type DueWriteUp } from '@yawstring/domain';
-import { useState } from 'react';
+import { dequal } from 'dequal/lite';
+import { memo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Button, ListRow, Panel, Remark, Text } from '../../components/index.ts';
 import { useClub } from '../../state/records.ts';
 import { crewText, registrationOf, tallyText, timesText } from '../flights/flightWords.ts';
@@ -9,6 +11,43 @@ import { GradeButton } from './GradeButton.tsx';
 import { useLaunchPoint } from './useLaunchPoint.ts';
 
 const RECENT_ROW_COUNT = 8;
+
+interface RowProps {
+  flight: Flight;
+  isWriteUpDue: boolean;
+  /** Absent when this flight cannot be repeated. */
+  onLaunchAgain?: (flight: Flight) => unknown;
+}
+
+// Props are compared by value, because the outbox overlay recreates unsent flights on every save.
+const LandedRow = memo(function LandedRow({ flight, isWriteUpDue, onLaunchAgain }: RowProps) {
+  const club = useClub();
+  const openFlight = useOpenFlight();
+  const name = club.nameOf(flight.pilot_id);
+  return (
+    <ListRow
+      title={name}
+      detail={`${registrationOf(club, flight)} · ${crewText(club, flight)}`}
+      onPress={() => openFlight(flight)}
+      actions={
+        (isWriteUpDue || onLaunchAgain) && (
+          <>
+            {isWriteUpDue && <GradeButton flight={flight} />}
+            {onLaunchAgain && (
+              <Button
+                label="Again"
+                spoken={`Launch ${name} again`}
+                onPress={() => onLaunchAgain(flight)}
+              />
+            )}
+          </>
+        )
+      }
+    >
+      <Text as="smallCode">{timesText(club, flight)}</Text>
+    </ListRow>
+  );
+}, dequal);
 
 export function LandedPanel({
   day,
@@ -20,8 +59,8 @@ export function LandedPanel({
   due: DueWriteUp[];
 }) {
   const club = useClub();
-  const openFlight = useOpenFlight();
   const { launchAgain } = useLaunchPoint();
+  const onLaunchAgain = useLatestCallback((flight: Flight) => launchAgain(flight, day.id, flights));
   const [isExpanded, setExpanded] = useState(false);
   const landedFlights = flights
     .filter(hasLanded)
@@ -41,38 +80,17 @@ export function LandedPanel({
   );
   const hiddenCount = landedFlights.length - visibleFlights.length;
 
-  function renderRow(flight: Flight) {
-    const name = club.nameOf(flight.pilot_id);
-    return (
-      <ListRow
-        key={flight.id}
-        title={name}
-        detail={`${registrationOf(club, flight)} · ${crewText(club, flight)}`}
-        onPress={() => openFlight(flight)}
-        actions={
-          hasActions(flight) && (
-            <>
-              {isWriteUpDue(flight) && <GradeButton flight={flight} />}
-              {canLaunchAgain(flight) && (
-                <Button
-                  label="Again"
-                  spoken={`Launch ${name} again`}
-                  onPress={() => launchAgain(flight, day.id, flights)}
-                />
-              )}
-            </>
-          )
-        }
-      >
-        <Text as="smallCode">{timesText(club, flight)}</Text>
-      </ListRow>
-    );
-  }
-
   return (
     <Panel title="Landed" note={tallyText(tallyOf(landedFlights))}>
       {landedFlights.length === 0 && <Remark>No flight has landed yet.</Remark>}
-      {visibleFlights.map(renderRow)}
+      {visibleFlights.map((flight) => (
+        <LandedRow
+          key={flight.id}
+          flight={flight}
+          isWriteUpDue={isWriteUpDue(flight)}
+          onLaunchAgain={canLaunchAgain(flight) ? onLaunchAgain : undefined}
+        />
+      ))}
       {hiddenCount > 0 && (
         <ListRow
           title={`Show ${hiddenCount} more`}

@@ -1,6 +1,7 @@
 import type { FlightDay, Weather } from '@yawstring/contract';
 import { runsDay, sunsetOn, weatherIsStale } from '@yawstring/domain';
 import { clubDate, clubTime, shortDate } from '@yawstring/format';
+import { memo } from 'react';
 import { Figures, ListRow, Panel, Remark } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { useClock } from '../../state/clock.ts';
@@ -12,12 +13,12 @@ function windText({ wind_deg, wind_kt, gust_kt }: Weather): string {
   return `${wind_deg === undefined ? 'VRB' : String(wind_deg).padStart(3, '0')}/${wind_kt}${gust_kt ? `G${gust_kt}` : ''}`;
 }
 
-export function WeatherPanel({ day }: { day: FlightDay }) {
+export const WeatherPanel = memo(function WeatherPanel({ day }: { day: FlightDay }) {
   const { club, me, zone, today } = useClub();
   const routes = useRoutes();
   const weather = day.weather_json ?? {};
   const observedAt = day.weather_fetched_at;
-  const stale = useClock((now) => observedAt !== null && weatherIsStale(observedAt, now));
+  const isStale = useClock((now) => observedAt !== null && weatherIsStale(observedAt, now));
   const sunset = sunsetOn(day.date, club);
   const observedOn = observedAt && clubDate(observedAt, zone);
   const note =
@@ -25,24 +26,24 @@ export function WeatherPanel({ day }: { day: FlightDay }) {
     [
       observedOn && observedOn !== day.date && shortDate(observedOn, today),
       clubTime(observedAt, zone),
-      stale && 'Stale',
+      isStale && 'Stale',
     ]
       .filter(Boolean)
       .join(' · ');
-  const rest = [
+  const details = [
     weather.visibility_km !== undefined && `Visibility ${weather.visibility_km} km`,
     weather.qnh_hpa && `QNH ${weather.qnh_hpa}`,
     weather.thermals && `Thermals: ${weather.thermals}`,
   ]
     .filter(Boolean)
     .join(' · ');
-  const edits = runsDay(me, day) && day.state !== 'closed';
+  const canEdit = runsDay(me, day) && day.state !== 'closed';
 
   return (
     <Panel
       title={weather.runway ? `Weather · Runway ${weather.runway}` : 'Weather'}
       note={note ?? undefined}
-      noteInk={stale ? 'caution' : undefined}
+      noteInk={isStale ? 'caution' : undefined}
     >
       <Figures
         figures={[
@@ -51,15 +52,15 @@ export function WeatherPanel({ day }: { day: FlightDay }) {
           { label: 'Sunset', value: sunset ? clubTime(sunset, zone) : 'None' },
         ]}
       />
-      {edits ? (
+      {canEdit ? (
         <ListRow
           title={observedAt ? 'Update the weather' : 'Enter the weather'}
-          detail={rest}
+          detail={details}
           onPress={() => routes.navigate('Weather', { date: day.date })}
         />
       ) : (
-        (!!rest || !observedAt) && <Remark>{rest || 'No weather report yet.'}</Remark>
+        (!!details || !observedAt) && <Remark>{details || 'No weather report yet.'}</Remark>
       )}
     </Panel>
   );
-}
+});

@@ -1,9 +1,16 @@
 import { recommendations, type CurrentGrades } from '@yawstring/domain';
+import { memo } from 'react';
 import { Panel, Remark } from '../../components/index.ts';
 import { useClub } from '../../state/records.ts';
 import { ExerciseRow } from './ExerciseRow.tsx';
 
-export function PractiseNext({ studentId, grades }: { studentId: string; grades: CurrentGrades }) {
+export const PractiseNext = memo(function PractiseNext({
+  studentId,
+  grades,
+}: {
+  studentId: string;
+  grades: CurrentGrades;
+}) {
   const exercises = recommendations(useClub().syllabus, grades);
   return (
     <Panel title="Practise next">
@@ -18,4 +25,4 @@ export function PractiseNext({ studentId, grades }: { studentId: string; grades:
       ))}
     </Panel>
   );
-}
+});

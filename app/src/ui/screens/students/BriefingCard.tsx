@@ -2,6 +2,7 @@ import type { Flight } from '@yawstring/contract';
 import { isHead, isInTheAir, logbookTotals, mayGrade, type CurrentGrades } from '@yawstring/domain';
 import { hoursAndMinutes, instantAt, recentMoment, shortDate } from '@yawstring/format';
 import {
+  Deferred,
   Figures,
   Fold,
   Light,
@@ -164,17 +165,19 @@ export function BriefingCard({ student }: { student: ListedStudent }) {
         <>
           <LooseEnds flights={record.flights} />
           <LatestComments studentId={member.id} shown={latest} total={record.comments.length} />
-          <Panel>
-            <Figures
-              figures={[
-                { label: 'Launches', value: totals.all.launches },
-                { label: 'Dual', value: hoursAndMinutes(totals.dual.minutes) },
-                { label: 'Solo', value: hoursAndMinutes(totals.solo.minutes) },
-              ]}
-            />
-          </Panel>
-          <ExercisesByGrade studentId={member.id} grades={summary.grades} />
-          <MoreAboutStudent studentId={member.id} />
+          <Deferred>
+            <Panel>
+              <Figures
+                figures={[
+                  { label: 'Launches', value: totals.all.launches },
+                  { label: 'Dual', value: hoursAndMinutes(totals.dual.minutes) },
+                  { label: 'Solo', value: hoursAndMinutes(totals.solo.minutes) },
+                ]}
+              />
+            </Panel>
+            <ExercisesByGrade studentId={member.id} grades={summary.grades} />
+            <MoreAboutStudent studentId={member.id} />
+          </Deferred>
         </>
       )}
     </>
