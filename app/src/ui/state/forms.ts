@@ -67,8 +67,7 @@ export function useForm<Values extends object>(
         const refused = await saveForm(space, writes, text ? { text, undoable } : undefined);
         if (refused.length > 0) return refused;
         saved.current = true;
-        await draft.finish();
-        await next();
+        await Promise.all([draft.finish(), next()]);
       }),
   };
 }

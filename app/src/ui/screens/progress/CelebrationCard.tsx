@@ -1,7 +1,7 @@
 import { badgeTitle, earnedBadges } from '@yawstring/domain';
 import { DAY_MS, toMillis } from '@yawstring/format';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Platform } from 'react-native';
+import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 import { Notice } from '../../components/index.ts';
 import { useSpace } from '../../state/app.ts';
 import {
@@ -9,6 +9,7 @@ import {
   endCelebration,
   hasCelebrated,
   useCelebration,
+  type Celebration,
 } from '../../state/celebrations.ts';
 import { useClub, useWholeRecord } from '../../state/records.ts';
 import { BadgeRoundel } from './BadgesPanel.tsx';
@@ -17,24 +18,30 @@ import { BadgeRoundel } from './BadgesPanel.tsx';
 const RECENT_MS = 7 * DAY_MS;
 /** An instructor's hands are busy, so their card leaves by itself. */
 const SHOWN_TO_INSTRUCTOR_MS = 12_000;
+const ANIMATION_MS = 400;
 
-function SpringingRoundel({ kind }: { kind: string }) {
+/** The card remounts on each screen that gains focus, but animates only the first time. */
+const animatedCelebrations = new WeakSet<Celebration>();
+
+function AnimatedBadge({ celebration }: { celebration: Celebration }) {
   const [scale] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((still) => {
-      if (still) return;
+    if (animatedCelebrations.has(celebration)) return;
+    animatedCelebrations.add(celebration);
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
+      if (isMotionReduced) return;
       scale.setValue(0.2);
-      Animated.spring(scale, {
+      Animated.timing(scale, {
         toValue: 1,
-        bounciness: 20,
-        speed: 4,
+        duration: ANIMATION_MS,
+        easing: Easing.out(Easing.back(3)),
         useNativeDriver: Platform.OS !== 'web',
       }).start();
     });
-  }, [scale]);
+  }, [celebration, scale]);
   return (
     <Animated.View style={{ transform: [{ scale }] }}>
-      <BadgeRoundel kind={kind} earned />
+      <BadgeRoundel kind={celebration.kinds.at(-1) ?? ''} earned />
     </Animated.View>
   );
 }
@@ -55,7 +62,7 @@ export function CelebrationCard() {
     <Notice
       floats
       ink="go"
-      leading={<SpringingRoundel kind={kinds.at(-1) ?? ''} />}
+      leading={<AnimatedBadge celebration={celebration} />}
       title={`${kinds.map(badgeTitle).join(' and ')}!`}
       text={`${isMine ? 'Well flown. You have' : `${nameOf(studentId)} has`} earned ${kinds.length === 1 ? 'a new badge' : 'new badges'}.`}
       action={{ label: 'Great', onPress: endCelebration }}
