@@ -2,7 +2,7 @@ import type { Exercise } from '@yawstring/contract';
 import {
   addDays,
   calendarDay,
-  clubDate,
+  getClubDate,
   daysBetween,
   instantAt,
   MINUTE_MS,
@@ -162,7 +162,7 @@ export function planSeason(
   now: number,
 ): AuthoredWrite[] {
   const context = { ...club, random: seededDice(1) };
-  const today = clubDate(now, ZONE);
+  const today = getClubDate(now, ZONE);
   const lessonsByStudent = new Map(
     STUDENTS.map((student) => [student.name, planLessons(student, syllabus, context.random)]),
   );

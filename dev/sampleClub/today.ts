@@ -1,6 +1,6 @@
 import type { LaunchMethod } from '@yawstring/contract';
 import { sunsetOn } from '@yawstring/domain';
-import { clubDate, instantAt, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
+import { getClubDate, instantAt, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
 import { CLUB, HEAD_NAME, INSTRUCTORS, STUDENTS, ZONE } from './cast.ts';
 import type { Lesson } from './lessons.ts';
 import {
@@ -47,7 +47,7 @@ export function planToday(
   now: number,
   lessonsByStudent: Map<string, Lesson[]>,
 ): AuthoredWrite[] {
-  const date = clubDate(now, ZONE);
+  const date = getClubDate(now, ZONE);
   const midnightMs = toMillis(instantAt(date, '00:00', ZONE));
   const lastLaunchMs =
     (sunsetOn(date, { ...CLUB, time_zone: ZONE }) ?? Infinity) - SUNSET_MARGIN_MS;

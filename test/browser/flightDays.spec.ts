@@ -1,4 +1,4 @@
-import { addDays, clubTime, HOUR_MS, instantAt, wallClock } from '@yawstring/format';
+import { addDays, getClubTime, HOUR_MS, instantAt, wallClock } from '@yawstring/format';
 import { minutesAgo, upsert } from '../support/testClub.ts';
 import {
   button,
@@ -168,7 +168,7 @@ test('an aircraft launched again 12 minutes later asks for the missing landing',
   await button(page, 'Save as in the air').click();
 
   await expect(text(page, 'When did this flight land?')).toBeVisible();
-  await field(page, 'Landing').fill(clubTime(minutesAgo(6), club.zone));
+  await field(page, 'Landing').fill(getClubTime(minutesAgo(6), club.zone));
   await button(page, 'Save flight').click();
   await expect(row(page, /^Land /)).toHaveAccessibleName('Land Noah Feld');
   await context.setOffline(false);
@@ -245,7 +245,7 @@ test('a pasted METAR is read for confirming, and an old one is stale', async ({ 
   );
   await expect(field(page, 'QNH hPa')).toHaveValue('1018');
   await button(page, 'Save weather').click();
-  await expect(panel(page, 'Weather')).toContainText(`${clubTime(observed, club.zone)} · Stale`);
+  await expect(panel(page, 'Weather')).toContainText(`${getClubTime(observed, club.zone)} · Stale`);
   await expect(figure(page, 'Wind kt 260/12')).toBeVisible();
 
   await row(page, 'Update the weather').click();

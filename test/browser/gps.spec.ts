@@ -4,7 +4,7 @@ import { flightsIn } from '@yawstring/domain/tracks/detector';
 import { readIgc } from '@yawstring/domain/tracks/readIgc';
 import { trackOf } from '@yawstring/domain/tracks/track';
 import { writeIgc } from '@yawstring/domain/tracks/writeIgc';
-import { clubTime, MINUTE_MS, toIso } from '@yawstring/format';
+import { getClubTime, MINUTE_MS, toIso } from '@yawstring/format';
 import { circuit, simulate, standing, triangle } from '../../dev/gps/simulatedFlight.ts';
 import { button, expect, field, figure, row, signIn, test, text } from './fixtures.ts';
 
@@ -64,7 +64,7 @@ test.describe('with location access', () => {
     const takeoff = minutesAgo(10) + 5_000;
     const readings = flown(circuit(300), takeoff);
     await feed(readings.slice(0, 61));
-    await expect(field(page, 'Takeoff')).toHaveValue(clubTime(takeoff, club.zone));
+    await expect(field(page, 'Takeoff')).toHaveValue(getClubTime(takeoff, club.zone));
     for (const name of ['km/h 90', 'GPS height 510 m', 'Flight time 0:00:40'])
       await expect(figure(page, name)).toBeVisible();
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
@@ -74,7 +74,7 @@ test.describe('with location access', () => {
     await expect(row(page, /GPS · In the air/)).toBeVisible();
     await feed(readings.slice(61));
     await row(page, /GPS · Landed/).click();
-    await expect(field(page, 'Landing')).toHaveValue(clubTime(takeoff + 300_000, club.zone));
+    await expect(field(page, 'Landing')).toHaveValue(getClubTime(takeoff + 300_000, club.zone));
     await button(page, 'Save flight').click();
 
     await storedFlights(club).toMatchObject([
@@ -126,7 +126,7 @@ test.describe('with location access', () => {
     const feed = await handFeedGps(page);
     const typed = minutesAgo(11);
     await openSoloEntry(page, club);
-    await field(page, 'Takeoff').fill(clubTime(typed, club.zone));
+    await field(page, 'Takeoff').fill(getClubTime(typed, club.zone));
     await toggle(page).click();
     const readings = flown(circuit(300), typed + MINUTE_MS);
     await feed(readings.slice(0, 100));
@@ -161,7 +161,7 @@ test.describe('without location access', () => {
       row(page, /Use an IGC file/),
       igcOf([...flown(circuit(300), first), ...flown(circuit(420), second)]),
     );
-    await expect(field(page, 'Takeoff')).toHaveValue(clubTime(first, club.zone));
+    await expect(field(page, 'Takeoff')).toHaveValue(getClubTime(first, club.zone));
     await button(page, 'Next flight in the file').click();
     await button(page, 'Save flight').click();
     await storedFlights(club).toMatchObject([{ duration_min: 7, source: 'gps', ...withTrack }]);

@@ -1,4 +1,4 @@
-import { clubTime } from '@yawstring/format';
+import { getClubTime } from '@yawstring/format';
 import { edit, minutesAgo, remove } from '../support/testClub.ts';
 import { button, expect, expectEmptyOutbox, field, row, signIn, test, text } from './fixtures.ts';
 
@@ -35,7 +35,7 @@ test('the head restores a deleted flight, and its history tells the whole story'
   ]);
   await expect(text(page, 'Was: Ruth Hale')).toBeVisible();
   await expect(
-    text(page, new RegExp(`^Was: .*${clubTime(flight.payload.landing_at, club.zone)}`)),
+    text(page, new RegExp(`^Was: .*${getClubTime(flight.payload.landing_at, club.zone)}`)),
   ).toBeVisible();
 });
 

@@ -1,4 +1,4 @@
-import { clubTime } from '@yawstring/format';
+import { getClubTime } from '@yawstring/format';
 import { daysAgo, minutesAgo, upsert } from '../support/testClub.ts';
 import {
   button,
@@ -98,7 +98,7 @@ test('acceptance check 7: offline sync', async ({ page, context, club }) => {
   await expect(row(page, 'Offline')).toBeHidden();
   await expectEmptyOutbox(page);
   expect(
-    (await club.head.rows('flights')).map((flight) => clubTime(flight.takeoff_at, club.zone)),
+    (await club.head.rows('flights')).map((flight) => getClubTime(flight.takeoff_at, club.zone)),
   ).toEqual(['11:00', '09:00', '10:00']);
 });
 

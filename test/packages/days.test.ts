@@ -7,7 +7,7 @@ import {
   writtenUpIds,
 } from '@yawstring/domain';
 import { readMetar } from '@yawstring/domain/days/metar';
-import { clubTime, HOUR_MS, MINUTE_MS, toIso } from '@yawstring/format';
+import { getClubTime, HOUR_MS, MINUTE_MS, toIso } from '@yawstring/format';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { clubInMemory, NOW } from '../support/clubInMemory.ts';
 
@@ -64,7 +64,7 @@ describe('overlaps', () => {
 describe('conditions', () => {
   test('sunset follows the coordinates, and the midnight sun has none', () => {
     const greenwich = { lat: 51.48, lon: 0, time_zone: 'Europe/London' };
-    expect(clubTime(sunsetOn('2026-06-21', greenwich), 'Europe/London')).toMatch(/^21:2[01]$/);
+    expect(getClubTime(sunsetOn('2026-06-21', greenwich), 'Europe/London')).toMatch(/^21:2[01]$/);
     expect(sunsetOn('2026-06-21', { ...greenwich, lat: 70 })).toBeUndefined();
   });
 

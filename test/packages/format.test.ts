@@ -1,6 +1,6 @@
 import {
-  clubDate,
-  clubTime,
+  getClubDate,
+  getClubTime,
   instantAt,
   isWholeDate,
   mondayOf,
@@ -37,7 +37,7 @@ test('club time agrees with the platform and reads back, also while the clocks c
   holds(
     fc.property(zones, dates, fc.nat(24 * 60), (timeZone, day, minutes) => {
       const instant = Date.parse(day) + minutes * 60_000;
-      const shown = (at) => [clubDate(at, timeZone), clubTime(at, timeZone)];
+      const shown = (at) => [getClubDate(at, timeZone), getClubTime(at, timeZone)];
       expect(shown(instant).join(' ')).toBe(
         new Date(instant).toLocaleString('sv', { timeZone }).slice(0, 16),
       );

@@ -12,7 +12,7 @@ import {
   applyPayload,
   groupBy,
 } from '@yawstring/domain';
-import { clubDate, toMillis } from '@yawstring/format';
+import { getClubDate, toMillis } from '@yawstring/format';
 import { describe, expect, test } from 'vitest';
 import { CLUB, STUDENTS, ZONE } from '../../dev/sampleClub/cast.ts';
 import { planSeason } from '../../dev/sampleClub/season.ts';
@@ -30,7 +30,7 @@ describe.each([
   ['a Sunday before sunset', '2027-10-31T15:40Z'],
 ])('the sample season, generated on %s', (_, instant) => {
   const now = Date.parse(instant);
-  const today = clubDate(now, ZONE);
+  const today = getClubDate(now, ZONE);
   const season = planSeason({ clubId: club.id, getId: derivedId }, syllabus, now);
   const getRows = (table) =>
     season
@@ -81,7 +81,7 @@ describe.each([
     const lateFlights = flights.filter(
       (flight) =>
         toMillis(flight.landing_at ?? now) >
-        sunsetOn(clubDate(flight.takeoff_at, ZONE), { ...CLUB, time_zone: ZONE }),
+        sunsetOn(getClubDate(flight.takeoff_at, ZONE), { ...CLUB, time_zone: ZONE }),
     );
     expect(lateFlights).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { clubTime } from '@yawstring/format';
+import { getClubTime } from '@yawstring/format';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Recorder } from '../../app/src/application/tracks/recorder.ts';
@@ -63,7 +63,7 @@ test('acceptance check 8: readings from the background task fill in both times',
   await act(() => runTask({ data: null, error: { message: 'Location unknown' } }));
   await act(() => runTask({ data: { locations } }));
   for (const time of [takeoff, takeoff + 300_000])
-    expect(screen.getByDisplayValue(clubTime(time, club.club.time_zone))).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(getClubTime(time, club.club.time_zone))).toBeOnTheScreen();
 });
 
 test('recording starts a foreground service that outlives the activity', async () => {

@@ -1,5 +1,5 @@
 import { readIgc } from '@yawstring/domain/tracks/readIgc';
-import { clubTime } from '@yawstring/format';
+import { getClubTime } from '@yawstring/format';
 
 const POSITION = '5222200N00115600WA0013000130';
 
@@ -29,5 +29,5 @@ test('a renamed time zone works with a tz database that has only its old name', 
     if (options.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid timezone name!');
     return new DateTimeFormat(locale, options);
   });
-  expect(clubTime(Date.UTC(2026, 4, 16, 10, 42), 'Europe/Kyiv')).toBe('13:42');
+  expect(getClubTime(Date.UTC(2026, 4, 16, 10, 42), 'Europe/Kyiv')).toBe('13:42');
 });

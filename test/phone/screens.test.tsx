@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { clubDate } from '@yawstring/format';
+import { getClubDate } from '@yawstring/format';
 import { SCREENS } from '../../app/src/ui/navigation/screenTable.ts';
 import { TABS } from '../../app/src/ui/navigation/tabTable.ts';
 import { clubInMemory } from '../support/clubInMemory.ts';
@@ -11,7 +11,7 @@ const flight = club.flight();
 const records = {
   flight,
   date: club.seed('flight_days', {
-    date: clubDate(Date.now(), club.club.time_zone),
+    date: getClubDate(Date.now(), club.club.time_zone),
     state: 'active',
   }).date,
   grade: club.grade(flight, 'A1', 'U'),

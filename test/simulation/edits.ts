@@ -1,5 +1,5 @@
 import { compareText, dayIdFor, gradeIdFor, instructs } from '@yawstring/domain';
-import { addDays, clubDate, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
+import { addDays, getClubDate, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
 import { monthShelf, pilotShelf } from '../../app/src/application/records/shelves.ts';
 import { adding, editing, removing } from '../../app/src/application/records/writes.ts';
 
@@ -25,7 +25,7 @@ export async function randomWrites({ records, backend, clubId }, dice, newId) {
 
   // No two saves type the same, so each can be traced to the end.
   const typed = newId();
-  const date = addDays(clubDate(backend.now(), club.time_zone), -dice.pick([0, 1, 40]));
+  const date = addDays(getClubDate(backend.now(), club.time_zone), -dice.pick([0, 1, 40]));
   const takeoff_at = toIso(backend.now() - dice.between(30, 3_000) * MINUTE_MS);
   const landingAfter = (takeoff) => toIso(toMillis(takeoff) + dice.between(1, 25) * MINUTE_MS);
   const instructor_id = dice.pick([null, ...members.filter(instructs).map(({ id }) => id)]);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dayIdFor, gradeIdFor, syllabusOf } from '@yawstring/domain';
-import { clubDate, DAY_MS, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
+import { getClubDate, DAY_MS, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
 import { ApiUser, upsert } from '../../dev/apiUser.ts';
 import { SAMPLE_PASSWORD } from '../../dev/logins.ts';
 
@@ -42,7 +42,7 @@ export async function makeClub(site) {
   await head.write([upsert('clubs', { id, time_zone: zone }), twoSeater, singleSeater]);
   const syllabus = syllabusOf(await head.rows('exercises'));
   const exercise = (code) => syllabus.find((each) => each.code === code);
-  const today = clubDate(Date.now(), zone);
+  const today = getClubDate(Date.now(), zone);
 
   return {
     id,

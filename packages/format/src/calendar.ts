@@ -51,7 +51,7 @@ function measureOffset(millis: number, timeZone: string): number {
   return offset;
 }
 
-function offsetAt(millis: number, zone: string): number {
+function getZoneOffset(millis: number, zone: string): number {
   const startOf = (step: number) => Math.floor(millis / step) * step;
   const atMidnight = measureOffset(startOf(DAY_MS), zone);
   if (atMidnight === measureOffset(startOf(DAY_MS) + DAY_MS, zone)) return atMidnight;
@@ -62,7 +62,7 @@ function offsetAt(millis: number, zone: string): number {
 /** What a clock on the clubhouse wall shows at that instant. */
 export function wallClock(instant: Instant, zone: string): Dayjs {
   const millis = toMillis(instant);
-  return dayjs.utc(millis + offsetAt(millis, zone));
+  return dayjs.utc(millis + getZoneOffset(millis, zone));
 }
 
 /** A `YYYY-MM-DD` date, free of the device's time zone. */
@@ -70,17 +70,17 @@ export const calendarDay = (date: string): Dayjs => dayjs.utc(date);
 
 const dateOf = (day: Dayjs) => day.toISOString().slice(0, 10);
 
-export const clubDate = (instant: Instant, zone: string): string =>
+export const getClubDate = (instant: Instant, zone: string): string =>
   dateOf(wallClock(instant, zone));
 
-export const clubTime = (instant: Instant, zone: string): string =>
+export const getClubTime = (instant: Instant, zone: string): string =>
   wallClock(instant, zone).toISOString().slice(11, 16);
 
 /** The instant at which the club's clock shows `time` (`HH:mm`) on `date`. */
 export function instantAt(date: string, time: string, zone: string): string {
   const asIfUtc = Date.parse(`${date}T${time}Z`);
-  const nearby = asIfUtc - offsetAt(asIfUtc, zone);
-  return toIso(asIfUtc - offsetAt(nearby, zone));
+  const nearby = asIfUtc - getZoneOffset(asIfUtc, zone);
+  return toIso(asIfUtc - getZoneOffset(nearby, zone));
 }
 
 export const addDays = (date: string, days: number): string =>

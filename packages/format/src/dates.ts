@@ -1,4 +1,4 @@
-import { calendarDay, clubDate, clubTime, type Instant } from './calendar.ts';
+import { calendarDay, getClubDate, getClubTime, type Instant } from './calendar.ts';
 
 const yearUnlessCurrent = (date: string, today: string) =>
   date.slice(0, 4) === today.slice(0, 4) ? '' : ' YYYY';
@@ -13,8 +13,8 @@ export const weekdayDate = (date: string, today: string): string =>
 
 /** "today 10:48", or the date alone on any other day. */
 export function recentMoment(instant: Instant, zone: string, today: string): string {
-  const date = clubDate(instant, zone);
-  return date === today ? `today ${clubTime(instant, zone)}` : shortDate(date, today);
+  const date = getClubDate(instant, zone);
+  return date === today ? `today ${getClubTime(instant, zone)}` : shortDate(date, today);
 }
 
 /** A date box passes through empty text and years such as 0002 while its date is typed. */

@@ -1,13 +1,15 @@
-/** "1 flight", "3 flights", "2 launches". */
-export const counted = (count: number, one: string, many = `${one}s`): string =>
-  `${count} ${count === 1 ? one : many}`;
+const countFormat = new Intl.NumberFormat('en');
+
+/** "1 flight", "5,000 flights", "2 launches". */
+export const counted = (count: number, singular: string, plural = `${singular}s`): string =>
+  `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** "Ruth Hale" reads "R. Hale". */
-export function shortName(name: string): string {
-  const [given = '', ...rest] = name.trim().split(/\s+/);
-  return rest.length === 0 ? given : `${[...given][0]}. ${rest.join(' ')}`;
+/** "Ruth Hale" becomes "R. Hale", with a non-breaking space. */
+export function abbreviateName(name: string): string {
+  const [givenName = '', ...otherNames] = name.trim().split(/\s+/);
+  return otherNames.length === 0 ? givenName : `${[...givenName][0]}.\u00a0${otherNames.join(' ')}`;
 }
 
 /** Text without case, accents or extra spaces, so that "ines" finds "Inês". */

@@ -24,7 +24,7 @@ import { lockLedger } from '../infrastructure/postgres/ledgers.ts';
 import { selectClub, selectRows } from '../infrastructure/postgres/records.ts';
 import type { ClubCaller } from './callers.ts';
 import { limitingFailures, perNetworkAddress, spend } from './limits.ts';
-import { deliver, inviteMail } from './mails.ts';
+import { deliver, buildInviteMail } from './mails.ts';
 import type { Services } from './ports.ts';
 import { Refusal, type RefusalKind } from './refusal.ts';
 
@@ -65,7 +65,7 @@ export async function createInvite(
     const link = `${services.publicUrl}/join?code=${invite.code}`;
     await deliver(
       services,
-      inviteMail(email, {
+      buildInviteMail(email, {
         from: head.display_name,
         clubName: club.name,
         link,

@@ -29,7 +29,7 @@ function compose(to: string, { subject, opening, action, link, code, closing }: 
   };
 }
 
-export const signInMail = (to: string, link: string, code: string, minutes: number): Mail =>
+export const buildSignInMail = (to: string, link: string, code: string, minutes: number): Mail =>
   compose(to, {
     subject: 'Sign in to Yawstring',
     opening: 'Open this link to sign in to Yawstring.',
@@ -39,7 +39,7 @@ export const signInMail = (to: string, link: string, code: string, minutes: numb
     closing: `It works once, for ${minutes} minutes. If you did not ask for it, ignore this mail.`,
   });
 
-export const inviteMail = (
+export const buildInviteMail = (
   to: string,
   invite: { from: string; clubName: string; link: string; code: string; days: number },
 ): Mail =>

@@ -11,7 +11,7 @@ import { customAlphabet } from 'nanoid';
 import * as accounts from '../infrastructure/postgres/accounts.ts';
 import type { Caller } from './callers.ts';
 import { limitingFailures, perNetworkAddress, spend, type Limit } from './limits.ts';
-import { deliver, signInMail } from './mails.ts';
+import { deliver, buildSignInMail } from './mails.ts';
 import type { Services } from './ports.ts';
 import { Refusal } from './refusal.ts';
 import { fingerprint, newToken } from './secrets.ts';
@@ -54,7 +54,7 @@ export async function mailSignInLink(services: Services, email: string, ip: stri
   const link = `${services.publicUrl}/sign-in?token=${token}`;
   await deliver(
     services,
-    signInMail(email, link, code, LINK_MINUTES),
+    buildSignInMail(email, link, code, LINK_MINUTES),
     'Sign in with your password, or try again later.',
   );
 }

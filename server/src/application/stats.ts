@@ -1,5 +1,5 @@
 import type { Stats, StatsQuery } from '@yawstring/contract';
-import { addDays, clubDate, instantAt, mondayOf } from '@yawstring/format';
+import { addDays, getClubDate, instantAt, mondayOf } from '@yawstring/format';
 import { selectClub } from '../infrastructure/postgres/records.ts';
 import {
   countByExercise,
@@ -16,9 +16,10 @@ export async function clubStats(
 ): Promise<Stats> {
   const zone = (await selectClub(database, clubId)).time_zone;
   const midnight = (date: string) => instantAt(date, '00:00', zone);
-  const today = clubDate(Date.now(), zone);
+  const today = getClubDate(Date.now(), zone);
   const last = to && to < today ? to : today;
-  const first = from ?? clubDate((await selectFirstTakeoff(database, clubId)) ?? Date.now(), zone);
+  const first =
+    from ?? getClubDate((await selectFirstTakeoff(database, clubId)) ?? Date.now(), zone);
   const period = {
     clubId,
     start: from ? midnight(from) : '-infinity',

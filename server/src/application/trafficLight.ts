@@ -1,6 +1,6 @@
 import type { TrafficLightPage } from '@yawstring/contract';
 import { EMPTY_SUMMARY, levelOf, syllabusOf, trafficLight } from '@yawstring/domain';
-import { clubDate } from '@yawstring/format';
+import { getClubDate } from '@yawstring/format';
 import { selectClub, selectRows } from '../infrastructure/postgres/records.ts';
 import { selectStudentsAfter, selectSummaries } from '../infrastructure/postgres/summaries.ts';
 import type { ClubCaller } from './callers.ts';
@@ -25,7 +25,7 @@ export async function trafficLightPage(
   const summaries = await selectSummaries(database, club.id, ids);
 
   const syllabus = syllabusOf(exercises);
-  const calendar = { zone: club.time_zone, today: clubDate(Date.now(), club.time_zone) };
+  const calendar = { zone: club.time_zone, today: getClubDate(Date.now(), club.time_zone) };
   return {
     students: students.map((student) => {
       const summary = summaries.get(student.id) ?? EMPTY_SUMMARY;

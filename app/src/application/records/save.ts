@@ -1,6 +1,6 @@
 import type { Payload, Row, Table } from '@yawstring/contract';
 import { decideWrite, RowSet, type Problem } from '@yawstring/domain';
-import { clubDate, toIso, toMillis } from '@yawstring/format';
+import { getClubDate, toIso, toMillis } from '@yawstring/format';
 import type { ClubSpace } from '../clubSpace.ts';
 import type { OutboxItem } from '../sync/outbox.ts';
 import {
@@ -39,7 +39,7 @@ function shelvesConsulted(row: Partial<Row> & { id: string }, zone: string): She
       pilotShelf(pilotId, 'comments'),
     );
   if ('takeoff_at' in row && row.takeoff_at)
-    shelves.push(monthShelf(clubDate(row.takeoff_at, zone)));
+    shelves.push(monthShelf(getClubDate(row.takeoff_at, zone)));
   if ('date' in row && row.date) shelves.push(monthShelf(row.date), dayShelf(row.id));
   return shelves;
 }

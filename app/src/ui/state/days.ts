@@ -1,6 +1,6 @@
 import type { Flight, FlightDay } from '@yawstring/contract';
 import { byTakeoff, dayIdFor } from '@yawstring/domain';
-import { addDays, clubDate } from '@yawstring/format';
+import { addDays, getClubDate } from '@yawstring/format';
 import { useMemo } from 'react';
 import { dayShelf, looseFlightShelf, monthShelf } from '../../application/records/shelves.ts';
 import { useClub, useShelves } from './records.ts';
@@ -25,7 +25,7 @@ export function useFlightsOn(date: string): Flight[] | undefined {
         ?.filter(
           (flight) =>
             !flight.deleted &&
-            (flight.day_id !== null || clubDate(flight.takeoff_at, zone) === date),
+            (flight.day_id !== null || getClubDate(flight.takeoff_at, zone) === date),
         )
         .sort(byTakeoff),
     [flights, zone, date],

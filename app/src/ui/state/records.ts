@@ -1,6 +1,6 @@
 import type { Comment, Flight, Grade, Row, StudentSummary, Table } from '@yawstring/contract';
 import { compareText, type ClubCalendar, type Timeline } from '@yawstring/domain';
-import { clubDate } from '@yawstring/format';
+import { getClubDate } from '@yawstring/format';
 import { createContext, use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -29,7 +29,7 @@ export const ClubContext = createContext<ClubView | null>(null);
 export function useClubView(): ClubView {
   const directory = useRecords((records) => records.directory());
   const zone = directory.club.time_zone;
-  const today = useClock((now) => clubDate(now, zone));
+  const today = useClock((now) => getClubDate(now, zone));
   return useMemo(
     () => ({
       ...directory,

@@ -65,5 +65,5 @@ export const isYes = (cell: string): boolean =>
   isAmong(wordsOf(cell)[0], 'true 1 yes y x ja wahr waar vrai');
 
 /** A cell as a message quotes it. */
-export const quoted = (text: string): string =>
+export const quoteText = (text: string): string =>
   `“${text.length > 40 ? `${[...text.slice(0, 80)].slice(0, 39).join('')}…` : text}”`;

@@ -1,6 +1,6 @@
 import type { Club, Flight, Payload, PushItem, Row, Table } from '@yawstring/contract';
 import type { ImportAnswers, ImportQuestion, ShownFlight } from '@yawstring/contract/imports';
-import { clubDate, HOUR_MS, toIso, toMillis } from '@yawstring/format';
+import { getClubDate, HOUR_MS, toIso, toMillis } from '@yawstring/format';
 import { derivedId } from '../club/derivedIds.ts';
 import { NO_ICAO_CODE } from '../club/newClub.ts';
 import { compareText } from '../ordering.ts';
@@ -239,7 +239,7 @@ export class ImportPlan {
     return {
       updated_at: this.updatedAt,
       deleted: false,
-      day_id: this.dayIds.get(clubDate(listed.takeoff_at, club.time_zone)) ?? null,
+      day_id: this.dayIds.get(getClubDate(listed.takeoff_at, club.time_zone)) ?? null,
       guest_name: listed.guest,
       launch: listed.launch,
       place: this.placeOf(listed.place),

@@ -1,4 +1,4 @@
-import { isAmong, isYes, keyOf, oncePerText, quoted, tidied } from './cells.ts';
+import { isAmong, isYes, keyOf, oncePerText, quoteText, tidied } from './cells.ts';
 import { chooseColumns, type Columns } from './columns.ts';
 import { withoutFormulaGuard } from './csv.ts';
 import { forEachNonBlocking } from './forEachNonBlocking.ts';
@@ -45,7 +45,7 @@ function getSkipReason(row: ListRow, extraCells: string[]): string | undefined {
   const formulaError = NAME_FIELDS.map((field) => row[field] ?? '').find((cell) =>
     FORMULA_ERROR_PATTERN.test(cell),
   );
-  return formulaError && `${quoted(formulaError)} is a spreadsheet's error, not a name.`;
+  return formulaError && `${quoteText(formulaError)} is a spreadsheet's error, not a name.`;
 }
 
 async function readRows({ layout, headings, forEachRow }: Table, columns: Columns) {

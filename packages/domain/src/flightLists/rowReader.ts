@@ -8,7 +8,7 @@ import {
   meaningOf,
   oncePerText,
   parsePersonName,
-  quoted,
+  quoteText,
   parseRegistration,
 } from './cells.ts';
 import { LAUNCH_WORDS, type Field, type Layout, type Seating } from './layouts.ts';
@@ -57,7 +57,7 @@ const SEATING_OPTIONS: { value: Seating; label: string }[] = [
 ];
 
 const unread = (cell: string | undefined, what: string): Reason =>
-  cell ? `${quoted(cell)} cannot be read as a ${what}.` : `No ${what}.`;
+  cell ? `${quoteText(cell)} cannot be read as a ${what}.` : `No ${what}.`;
 
 /** Normalised cell values that mark an empty second seat. */
 const EMPTY_SEAT_KEYS = 'solo alleinflug na nan nil no x 0';
@@ -101,7 +101,9 @@ function timesReader({ layout, zone, clubZone, dateOf }: Reading) {
 function whyTooLong(flight: ListedFlight): Reason | undefined {
   const { pilot, instructor, supervisor, guest, aircraftType, place } = flight;
   const over = (text: string | null, limit: number) =>
-    text && text.length > limit ? `${quoted(text)} is longer than ${limit} characters.` : undefined;
+    text && text.length > limit
+      ? `${quoteText(text)} is longer than ${limit} characters.`
+      : undefined;
   return (
     [pilot, instructor, supervisor, guest, aircraftType, place]
       .map((text) => over(text, TEXT_LIMITS.name))
@@ -129,7 +131,7 @@ export function createRowParser(reading: Reading): (row: ListRow) => ListedFligh
     questions.ask({
       kind: 'launch',
       topic: `${keyOf(layout.name)}:${keyOf(code)}`,
-      subject: code ? `Launch method ${quoted(code)}` : 'Launch method where none is given',
+      subject: code ? `Launch method ${quoteText(code)}` : 'Launch method where none is given',
       options: [...LAUNCH_OPTIONS, LEAVE_OUT],
     }),
   );
@@ -137,7 +139,7 @@ export function createRowParser(reading: Reading): (row: ListRow) => ListedFligh
     questions.ask({
       kind: 'seating',
       topic: `${keyOf(openSecondHeading ?? '')}:${keyOf(purpose)}`,
-      subject: `${quoted(openSecondHeading ?? '')}${purpose && ` on flights marked ${quoted(purpose)}`} is`,
+      subject: `${quoteText(openSecondHeading ?? '')}${purpose && ` on flights marked ${quoteText(purpose)}`} is`,
       options: SEATING_OPTIONS,
       assumed: hasPurposes ? layout.usualSeating : undefined,
     }),
@@ -161,7 +163,7 @@ export function createRowParser(reading: Reading): (row: ListRow) => ListedFligh
 
     const launch = readLaunch(code) ?? askLaunch(code).answer;
     if (!launch) return unread(code, 'launch method');
-    if (launch === LEAVE_OUT.value) return `Launch method ${quoted(code)} is left out.`;
+    if (launch === LEAVE_OUT.value) return `Launch method ${quoteText(code)} is left out.`;
 
     const secondSeat = readSecondName(row.second ?? '');
     const seating = secondSeat.name

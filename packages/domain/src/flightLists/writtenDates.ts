@@ -1,5 +1,5 @@
 import { addDays, calendarDay, isWholeDate } from '@yawstring/format';
-import { oncePerText, quoted, wordsOf } from './cells.ts';
+import { oncePerText, quoteText, wordsOf } from './cells.ts';
 import type { Questions } from './questions.ts';
 
 const ORDERS = ['day-first', 'month-first'] as const;
@@ -53,7 +53,7 @@ function orderOf(cells: Set<string>, questions: Questions): Order | null {
   if (!open) return 'day-first';
   return questions.ask({
     kind: 'dates',
-    subject: `The date ${quoted(open.cell)} can be read in two ways.`,
+    subject: `The date ${quoteText(open.cell)} can be read in two ways.`,
     options: ORDERS.map((value, index) => ({
       value,
       label: calendarDay(open.dates[index] ?? '').format('D MMMM YYYY'),

@@ -1,4 +1,4 @@
-import { clubDate, DAY_MS, HOUR_MS, instantAt, toIso, toMillis } from '@yawstring/format';
+import { getClubDate, DAY_MS, HOUR_MS, instantAt, toIso, toMillis } from '@yawstring/format';
 
 export interface WrittenTime {
   /** `HH:mm:ss`. */
@@ -54,5 +54,5 @@ export const passesMidnight = (
   nextDayLanding: string,
   clubZone: string,
 ): boolean =>
-  clubDate(takeoff, clubZone) === clubDate(nextDayLanding, clubZone) ||
+  getClubDate(takeoff, clubZone) === getClubDate(nextDayLanding, clubZone) ||
   toMillis(nextDayLanding) - toMillis(takeoff) <= 2 * HOUR_MS;

@@ -8,8 +8,8 @@ export type EarnedBadge = Pick<Badge, 'kind' | 'earned_at'>;
 
 export const FLIGHT_MILESTONES = [10, 50, 100];
 export const FIRST_SOLO = 'first_solo';
-export const levelBadge = (level: number): string => `level_${level}`;
-export const flightsBadge = (flights: number): string => `flights_${flights}`;
+export const getLevelBadgeKind = (level: number): string => `level_${level}`;
+export const getFlightsBadgeKind = (flights: number): string => `flights_${flights}`;
 
 const PHASE_BEFORE_SOLO = 2;
 
@@ -30,7 +30,7 @@ function levelBadges(timeline: Timeline, syllabus: readonly Exercise[]): EarnedB
     grades[grade.exercise_id] = grade.grade;
     const level = levelOf(syllabusAt(syllabus, grade.created_at), grades);
     while (badges.length + 1 < level)
-      badges.push({ kind: levelBadge(badges.length + 2), earned_at: at });
+      badges.push({ kind: getLevelBadgeKind(badges.length + 2), earned_at: at });
   }
   return badges;
 }
@@ -56,7 +56,7 @@ function flightCountBadges(timeline: Timeline, member: Member): EarnedBadge[] {
   const before = earlier ? earlier.dual_launches + earlier.solo_launches : 0;
   return FLIGHT_MILESTONES.filter((count) => count <= before + timeline.flights.length).map(
     (count) => ({
-      kind: flightsBadge(count),
+      kind: getFlightsBadgeKind(count),
       earned_at: timeline.flights[count - before - 1]?.takeoff_at ?? member.joined_at,
     }),
   );

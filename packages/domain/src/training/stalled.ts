@@ -1,5 +1,5 @@
 import type { Exercise, Member, StudentSummary } from '@yawstring/contract';
-import { clubDate, daysBetween } from '@yawstring/format';
+import { getClubDate, daysBetween } from '@yawstring/format';
 import { isComplete } from './progress.ts';
 import { daysSinceFlight, type ClubCalendar } from './trafficLight.ts';
 
@@ -17,7 +17,7 @@ export function stallOf(
   calendar: ClubCalendar,
 ): Stall | undefined {
   const daysSince = (instant: string | null) =>
-    instant ? daysBetween(clubDate(instant, calendar.zone), calendar.today) : Infinity;
+    instant ? daysBetween(getClubDate(instant, calendar.zone), calendar.today) : Infinity;
   // A newcomer's days count from joining. Imported flights show that someone was here before that.
   const inClub = Math.max(
     daysSince(member.joined_at),

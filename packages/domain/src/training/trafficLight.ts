@@ -1,6 +1,6 @@
 import type { Exercise, Member, StudentSummary, TrafficLight } from '@yawstring/contract';
 import { GRADE_LETTERS } from '@yawstring/contract/terms';
-import { clubDate, daysBetween } from '@yawstring/format';
+import { getClubDate, daysBetween } from '@yawstring/format';
 import { currentGrades, type Timeline } from './record.ts';
 
 const RECENT_FLIGHTS = 3;
@@ -52,7 +52,7 @@ export function daysSinceFlight(
   lastTakeoffAt: string | null,
   { zone, today }: ClubCalendar,
 ): number | null {
-  const here = lastTakeoffAt ? clubDate(lastTakeoffAt, zone) : '';
+  const here = lastTakeoffAt ? getClubDate(lastTakeoffAt, zone) : '';
   const elsewhere = member.earlier_experience?.last_flight_on ?? '';
   const last = here > elsewhere ? here : elsewhere;
   return last ? Math.max(0, daysBetween(last, today)) : null;

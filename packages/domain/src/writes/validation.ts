@@ -1,5 +1,5 @@
 import type { Club, Member, Table } from '@yawstring/contract';
-import { clubDate, clubTime, toMillis } from '@yawstring/format';
+import { getClubDate, getClubTime, toMillis } from '@yawstring/format';
 import { isHead } from '../club/roles.ts';
 import { byTakeoff, CLOCK_ERROR_MS, isInTheAir } from '../flights/flightTimes.ts';
 import type { Problem, Revision, WriteContext } from './context.ts';
@@ -16,7 +16,7 @@ const zoneOf = (rows: RowSet) => rows.all('clubs')[0]?.time_zone ?? 'UTC';
 
 function isTimeZone(zone: string): boolean {
   try {
-    return Boolean(clubTime(0, zone));
+    return Boolean(getClubTime(0, zone));
   } catch {
     return false;
   }
@@ -85,7 +85,8 @@ function* memberProblems(
 ): Iterable<Problem> {
   yield* blanks(after, { display_name: 'Enter a name.' });
   if (
-    (after.earlier_experience?.last_flight_on ?? '') > clubDate(now + CLOCK_ERROR_MS, zoneOf(rows))
+    (after.earlier_experience?.last_flight_on ?? '') >
+    getClubDate(now + CLOCK_ERROR_MS, zoneOf(rows))
   ) {
     yield {
       field: 'last_flight_on',
@@ -141,7 +142,7 @@ function* dayProblems(
   if (open.length > 0) {
     const names = open.map(
       (flight) =>
-        `${rows.find('members', flight.pilot_id)?.display_name} in ${rows.find('aircraft', flight.aircraft_id)?.registration}, launched ${clubTime(flight.takeoff_at, zoneOf(rows))}`,
+        `${rows.find('members', flight.pilot_id)?.display_name} in ${rows.find('aircraft', flight.aircraft_id)?.registration}, launched ${getClubTime(flight.takeoff_at, zoneOf(rows))}`,
     );
     yield {
       code: 'open_flight',

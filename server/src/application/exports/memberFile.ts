@@ -9,7 +9,7 @@ import {
 } from '@yawstring/domain';
 import { csvHeadings, csvRows } from '@yawstring/domain/flightLists/csv';
 import { flightColumns } from '@yawstring/domain/flightLists/flightColumns';
-import { clubDate } from '@yawstring/format';
+import { getClubDate } from '@yawstring/format';
 import type { Services } from '../ports.ts';
 import { Refusal } from '../refusal.ts';
 import { RecordReader } from './recordReader.ts';
@@ -38,7 +38,7 @@ async function openMemberFile({ database }: Services, viewer: Member, memberId: 
     member,
     rows,
     flights: flights.filter(hasLanded).sort(byTakeoff),
-    printedOn: clubDate(Date.now(), club.time_zone),
+    printedOn: getClubDate(Date.now(), club.time_zone),
   };
   return { file, reader };
 }

@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Flight } from '@yawstring/contract';
 import { capacityOf, logbookTotals, type Tallies } from '@yawstring/domain';
 import { flightColumns } from '@yawstring/domain/flightLists/flightColumns';
-import { capitalised, clubTime, counted, hoursAndMinutes } from '@yawstring/format';
+import { capitalised, getClubTime, counted, hoursAndMinutes } from '@yawstring/format';
 import type { MemberFile } from '../../application/exports/memberFile.ts';
 import { Paper, type Column } from './paper.ts';
 
@@ -54,8 +54,8 @@ function flightCells({ club, rows, member }: MemberFile) {
       written.Type(flight) ?? '',
       written.Registration(flight) ?? '',
       written.Place(flight),
-      clubTime(flight.takeoff_at, 'UTC'),
-      clubTime(flight.landing_at ?? 0, 'UTC'),
+      getClubTime(flight.takeoff_at, 'UTC'),
+      getClubTime(flight.landing_at ?? 0, 'UTC'),
       capitalised(flight.launch),
       other ?? (supervisor ? `Supervised: ${supervisor}` : ''),
       ...CAPACITIES.map((each) => (each === capacity ? time : '')),

@@ -11,7 +11,7 @@ import {
   syllabusOf,
   type Timeline,
 } from '@yawstring/domain';
-import { clubDate, hoursAndMinutes } from '@yawstring/format';
+import { getClubDate, hoursAndMinutes } from '@yawstring/format';
 import type { MemberFile } from '../../application/exports/memberFile.ts';
 import { CELL_PADDING, MARGIN, Paper, ROW_HEIGHT, type Column } from './paper.ts';
 
@@ -88,7 +88,7 @@ function drawProgress(paper: Paper, file: TrainingFile): void {
       const { grade, at = '' } = latestGrades.get(exercise.id) ?? {};
       const gradeCells = grade && [
         GRADE_NAMES[grade.grade],
-        clubDate(at, club.time_zone),
+        getClubDate(at, club.time_zone),
         nameIn(file, grade.instructor_id),
         complete.includes(exercise)
           ? '✓ Yes'
@@ -112,7 +112,7 @@ async function drawComments(paper: Paper, file: TrainingFile): Promise<void> {
   drawSectionTitle(paper, 'Comments');
   if (comments.length === 0) paper.paragraph('No comments have been written.');
   for (const { at, author_id, text } of comments) {
-    const byline = `${clubDate(at, file.club.time_zone)} · ${nameIn(file, author_id)}`;
+    const byline = `${getClubDate(at, file.club.time_zone)} · ${nameIn(file, author_id)}`;
     if (paper.ensureSpace(3 * ROW_HEIGHT)) drawSectionTitle(paper, 'Comments, continued');
     paper.rule(paper.y);
     paper.write(byline, MARGIN + CELL_PADDING, paper.y + 9, paper.width, 'label');

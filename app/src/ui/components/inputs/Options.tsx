@@ -90,7 +90,7 @@ export function Options<Value extends string | number | null>({
 }
 
 /** The list with the value added, or without it if it was there. */
-export const toggled = <Value,>(list: readonly Value[], value: Value): Value[] =>
+export const toggleItem = <Value,>(list: readonly Value[], value: Value): Value[] =>
   list.includes(value) ? list.filter((other) => other !== value) : [...list, value];
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { clubDate } from '@yawstring/format';
+import { getClubDate } from '@yawstring/format';
 import { Platform } from 'react-native';
 import { usePalette } from '../../theme/theme.ts';
 import { Button } from '../basics/Button.tsx';
@@ -12,7 +12,7 @@ export default function PhoneDatePicker({ label, value, today, onChange }: DateP
     mode: 'date',
     timeZoneName: 'UTC',
     value: new Date(`${value || today}T12:00Z`),
-    onValueChange: (_: unknown, date: Date) => onChange(clubDate(date.getTime(), 'UTC')),
+    onValueChange: (_: unknown, date: Date) => onChange(getClubDate(date.getTime(), 'UTC')),
   } as const;
   if (Platform.OS === 'ios' && value)
     return (

@@ -13,6 +13,8 @@ export interface Figure {
 export function Figures({ figures }: { figures: Figure[] }) {
   const { stroke, line } = usePalette();
   const divider = useDivider();
+  // Equal halves keep the dividers of stacked two-figure rows aligned.
+  const minWidth = figures.length === 2 ? '50%' : textWidth(88);
   return (
     <View style={[styles.grid, { marginLeft: -stroke }]}>
       {figures.map(({ label, value }) => (
@@ -24,7 +26,7 @@ export function Figures({ figures }: { figures: Figure[] }) {
           style={[
             styles.cell,
             divider,
-            { minWidth: textWidth(88), borderLeftWidth: stroke, borderLeftColor: line },
+            { minWidth, borderLeftWidth: stroke, borderLeftColor: line },
           ]}
         >
           <Text as="label">{label}</Text>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Frame, TextButton } from '../../components/index.ts';
 import { useApp } from '../../state/app.ts';
-import { AccountDeletion } from '../files/DeleteAccountScreen.tsx';
+import { DeleteAccountForm } from '../files/DeleteAccountScreen.tsx';
 import { StrandedSavesNotice } from '../sync/StrandedSavesNotice.tsx';
 import { useClubEntryForm } from './useClubEntryForm.tsx';
 
@@ -11,7 +11,7 @@ export function FirstClubScreen() {
   const { profile } = useStore(account.store);
   const { children, ...frame } = useClubEntryForm({ code: useStore(preferences.store).inviteCode });
   const [isDeleting, setDeleting] = useState(false);
-  if (isDeleting) return <AccountDeletion Framed={Frame} onBack={() => setDeleting(false)} />;
+  if (isDeleting) return <DeleteAccountForm Framed={Frame} onBack={() => setDeleting(false)} />;
   return (
     <Frame {...frame} context={profile?.user.email}>
       <StrandedSavesNotice />

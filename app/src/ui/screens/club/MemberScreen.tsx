@@ -12,7 +12,7 @@ import {
   Section,
   Text,
   TextField,
-  toggled,
+  toggleItem,
 } from '../../components/index.ts';
 import { useRoutes, type ScreenProps } from '../../navigation/routes.ts';
 import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
@@ -104,7 +104,7 @@ function MemberEditor({ member }: { member: Member }) {
             label="Roles"
             options={ROLE_OPTIONS}
             value={roles}
-            onChoose={(role) => form.change({ roles: toggled(roles, role) })}
+            onChoose={(role) => form.change({ roles: toggleItem(roles, role) })}
             error={form.errorAt('roles')}
           />
           <Text as="secondary">

@@ -1,5 +1,5 @@
 import type { Invite } from '@yawstring/contract';
-import { clubDate, shortDate, toMillis } from '@yawstring/format';
+import { getClubDate, shortDate, toMillis } from '@yawstring/format';
 import type { ClubView } from '../../state/records.ts';
 import { rolesText } from './roleNames.ts';
 
@@ -12,6 +12,6 @@ export const formatInvitee = (invite: Invite, { nameOf }: ClubView): string =>
 
 /** "until 23 Jan" or "expired 2 Jan". */
 export function formatExpiry(invite: Invite, { zone, today }: ClubView, now: number): string {
-  const date = shortDate(clubDate(invite.expires_at, zone), today);
+  const date = shortDate(getClubDate(invite.expires_at, zone), today);
   return `${isInviteExpired(invite, now) ? 'expired' : 'until'} ${date}`;
 }

@@ -7,7 +7,7 @@ import type { ClubView } from '../../state/records.ts';
 import { saveAtOnce } from '../../state/saving.ts';
 
 /** Members to choose from, the likely ones first. */
-export function memberOptions(
+export function listMemberOptions(
   { me }: ClubView,
   members: Member[],
   likelyIds: readonly string[] = [],

@@ -1,7 +1,7 @@
 import type { DayState, Flight, FlightDay } from '@yawstring/contract';
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
 import { instructs, isHead, isInTheAir, runsDay } from '@yawstring/domain';
-import { clubTime, isWholeDate, weekdayDate } from '@yawstring/format';
+import { getClubTime, isWholeDate, weekdayDate } from '@yawstring/format';
 import { editing } from '../../../application/records/writes.ts';
 import {
   Button,
@@ -111,7 +111,7 @@ function DayDetail({ day, flights }: { day: FlightDay; flights: Flight[] }) {
             key={flight.id}
             ink="alert"
             title={`${club.nameOf(flight.pilot_id)} has no landing time`}
-            text={`${registrationOf(club, flight)}, launched ${clubTime(flight.takeoff_at, club.zone)}`}
+            text={`${registrationOf(club, flight)}, launched ${getClubTime(flight.takeoff_at, club.zone)}`}
             action={{ label: 'Enter landing', onPress: () => askForLanding(routes, flight) }}
           />
         ))}

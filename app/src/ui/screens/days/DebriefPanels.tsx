@@ -1,6 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import { badgeTitle, earnedBadges, groupBy, hasLanded, tallyOf } from '@yawstring/domain';
-import { clubDate, hoursAndMinutes } from '@yawstring/format';
+import { getClubDate, hoursAndMinutes } from '@yawstring/format';
 import { pilotShelf } from '../../../application/records/shelves.ts';
 import { Figures, Fold, Icon, ListRow, Panel } from '../../components/index.ts';
 import { useSpace } from '../../state/app.ts';
@@ -55,7 +55,7 @@ export function NewBadgesPanel({ date, pilotIds }: { date: string; pilotIds: str
     const timeline = records.timeline(member.id);
     const badges = timeline
       ? earnedBadges(member, timeline, syllabus).filter(
-          ({ earned_at }) => clubDate(earned_at, zone) === date,
+          ({ earned_at }) => getClubDate(earned_at, zone) === date,
         )
       : [];
     return badges.length > 0 ? { member, badges } : [];

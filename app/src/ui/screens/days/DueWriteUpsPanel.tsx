@@ -1,5 +1,5 @@
 import { responsibleInstructor, type DueWriteUp } from '@yawstring/domain';
-import { clubTime, counted, shortName } from '@yawstring/format';
+import { getClubTime, counted, abbreviateName } from '@yawstring/format';
 import { ListRow, Panel, Remark } from '../../components/index.ts';
 import { useClub } from '../../state/records.ts';
 import { GradeButton } from './GradeButton.tsx';
@@ -13,7 +13,7 @@ export function DueWriteUpsPanel({ due }: { due: DueWriteUp[] }) {
         <ListRow
           key={flight.id}
           title={nameOf(flight.pilot_id)}
-          detail={`${counted(flights, 'flight')} · ${clubTime(flight.takeoff_at, zone)} · ${shortName(nameOf(responsibleInstructor(flight)))}`}
+          detail={`${counted(flights, 'flight')} · ${getClubTime(flight.takeoff_at, zone)} · ${abbreviateName(nameOf(responsibleInstructor(flight)))}`}
           actions={<GradeButton flight={flight} />}
         />
       ))}

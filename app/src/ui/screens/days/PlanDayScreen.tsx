@@ -11,7 +11,7 @@ import {
   Panel,
   Section,
   TextField,
-  toggled,
+  toggleItem,
 } from '../../components/index.ts';
 import { useRoutes, type ScreenProps } from '../../navigation/routes.ts';
 import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
@@ -19,7 +19,7 @@ import { fieldProblems } from '../../state/attempts.ts';
 import { useDay } from '../../state/days.ts';
 import { useForm } from '../../state/forms.ts';
 import { useClub, useShelves } from '../../state/records.ts';
-import { memberOptions, useAddingStudent } from '../club/memberChoices.ts';
+import { listMemberOptions, useAddingStudent } from '../club/memberChoices.ts';
 
 const MOST_LISTED = 30;
 
@@ -47,7 +47,7 @@ function DayEditor({
   );
 
   const choices = (list: 'instructor_ids' | 'student_ids', fits: (member: Member) => boolean) => ({
-    options: memberOptions(
+    options: listMemberOptions(
       club,
       club.members.filter(
         (member) => (member.active && fits(member)) || day?.[list].includes(member.id),
@@ -55,7 +55,7 @@ function DayEditor({
       day?.[list],
     ),
     value: form.values[list],
-    onChoose: (id: string) => form.change({ [list]: toggled(form.values[list], id) }),
+    onChoose: (id: string) => form.change({ [list]: toggleItem(form.values[list], id) }),
     most: MOST_LISTED,
   });
   const save = () =>

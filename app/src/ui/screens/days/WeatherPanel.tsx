@@ -1,6 +1,6 @@
 import type { FlightDay, Weather } from '@yawstring/contract';
 import { runsDay, sunsetOn, weatherIsStale } from '@yawstring/domain';
-import { clubDate, clubTime, shortDate } from '@yawstring/format';
+import { getClubDate, getClubTime, shortDate } from '@yawstring/format';
 import { memo } from 'react';
 import { Figures, ListRow, Panel, Remark } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
@@ -20,12 +20,12 @@ export const WeatherPanel = memo(function WeatherPanel({ day }: { day: FlightDay
   const observedAt = day.weather_fetched_at;
   const isStale = useClock((now) => observedAt !== null && weatherIsStale(observedAt, now));
   const sunset = sunsetOn(day.date, club);
-  const observedOn = observedAt && clubDate(observedAt, zone);
+  const observedOn = observedAt && getClubDate(observedAt, zone);
   const note =
     observedAt &&
     [
       observedOn && observedOn !== day.date && shortDate(observedOn, today),
-      clubTime(observedAt, zone),
+      getClubTime(observedAt, zone),
       isStale && 'Stale',
     ]
       .filter(Boolean)
@@ -49,7 +49,7 @@ export const WeatherPanel = memo(function WeatherPanel({ day }: { day: FlightDay
         figures={[
           { label: 'Wind kt', value: windText(weather) },
           { label: 'Base ft', value: weather.cloud_base_ft ?? '–' },
-          { label: 'Sunset', value: sunset ? clubTime(sunset, zone) : 'None' },
+          { label: 'Sunset', value: sunset ? getClubTime(sunset, zone) : 'None' },
         ]}
       />
       {canEdit ? (

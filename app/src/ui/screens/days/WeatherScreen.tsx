@@ -1,7 +1,7 @@
 import type { FlightDay } from '@yawstring/contract';
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
 import { readMetar, type WeatherReport } from '@yawstring/domain/days/metar';
-import { clubDate, clubTime, weekdayDate } from '@yawstring/format';
+import { getClubDate, getClubTime, weekdayDate } from '@yawstring/format';
 import { useState } from 'react';
 import { editing } from '../../../application/records/writes.ts';
 import {
@@ -117,8 +117,8 @@ function WeatherEntry({ day }: { day: FlightDay }) {
           />
           {report && (
             <Text as="option" ink="go" role="status">
-              Read as of {weekdayDate(clubDate(report.observed_at, zone), today)},{' '}
-              {clubTime(report.observed_at, zone)}. Check the values below.
+              Read as of {weekdayDate(getClubDate(report.observed_at, zone), today)},{' '}
+              {getClubTime(report.observed_at, zone)}. Check the values below.
             </Text>
           )}
         </Section>

@@ -2,7 +2,7 @@ import type { FlightDay, Weather } from '@yawstring/contract';
 import { WEATHER_RANGES } from '@yawstring/contract/terms';
 import { CLOCK_ERROR_MS } from '@yawstring/domain';
 import type { WeatherReport } from '@yawstring/domain/days/metar';
-import { clubDate, instantAt, readTime, toIso, toMillis } from '@yawstring/format';
+import { getClubDate, instantAt, readTime, toIso, toMillis } from '@yawstring/format';
 import { fieldProblems } from '../../state/attempts.ts';
 import { enteredTime, type EnteredTime } from '../flights/flightForm.ts';
 
@@ -55,7 +55,7 @@ export function readWeatherForm(form: WeatherForm, now: number, zone: string) {
     if (form[name].trim()) weather[name] = form[name].trim();
 
   const time = readTime(form.observed.text);
-  const observedAt = form.observed.exact ?? (time && instantAt(clubDate(now, zone), time, zone));
+  const observedAt = form.observed.exact ?? (time && instantAt(getClubDate(now, zone), time, zone));
   messages.observed = observedAt
     ? toMillis(observedAt) > now + CLOCK_ERROR_MS && 'That time is still to come.'
     : 'Enter a time, such as 08:10.';

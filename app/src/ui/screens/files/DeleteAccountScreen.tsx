@@ -7,7 +7,7 @@ import {
   FieldError,
   ListRow,
   Panel,
-  toggled,
+  toggleItem,
   Toggle,
   type FrameProps,
 } from '../../components/index.ts';
@@ -17,7 +17,7 @@ import { useAttempt } from '../../state/attempts.ts';
 import { OwnDataRow } from './YourDataRows.tsx';
 
 /** `Framed` differs for someone who has no club, and so none of a club's screens. */
-export function AccountDeletion({
+export function DeleteAccountForm({
   Framed,
   ...way
 }: { Framed: ComponentType<FrameProps> } & Pick<FrameProps, 'onBack'>) {
@@ -71,7 +71,7 @@ export function AccountDeletion({
             detail="All its members, flights and grades go for good."
             on={erasedIds.includes(club.id)}
             onChange={() => {
-              setErasedIds(toggled(erasedIds, club.id));
+              setErasedIds(toggleItem(erasedIds, club.id));
               attempt.clear();
             }}
           />
@@ -90,5 +90,5 @@ export function AccountDeletion({
 }
 
 export function DeleteAccountScreen() {
-  return <AccountDeletion Framed={Screen} />;
+  return <DeleteAccountForm Framed={Screen} />;
 }

@@ -1,5 +1,5 @@
 import type { ImportPreview } from '@yawstring/contract/imports';
-import { capitalised, clubDate, clubTime, shortDate } from '@yawstring/format';
+import { capitalised, getClubDate, getClubTime, shortDate } from '@yawstring/format';
 import { FieldError, ListRow, Panel } from '../../components/index.ts';
 import { useApp } from '../../state/app.ts';
 import { useAttempt } from '../../state/attempts.ts';
@@ -16,7 +16,7 @@ export function SampleFlights({ sample }: Pick<ImportPreview, 'sample'>) {
       {sample.map(({ pilot, instructor, registration, launch, takeoff_at, landing_at }, index) => (
         <ListRow
           key={index}
-          label={`${shortDate(clubDate(takeoff_at, zone), today)} · ${clubTime(takeoff_at, zone)}–${clubTime(landing_at, zone)}`}
+          label={`${shortDate(getClubDate(takeoff_at, zone), today)} · ${getClubTime(takeoff_at, zone)}–${getClubTime(landing_at, zone)}`}
           title={pilot}
           detail={`${instructor ? `Student, with instructor ${instructor}` : 'No instructor on board'} · ${registration} · ${capitalised(launch)}`}
         />

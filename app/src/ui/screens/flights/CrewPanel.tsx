@@ -5,7 +5,7 @@ import { ListRow, Options, Panel, Picker, Section, TextField } from '../../compo
 import { useDay } from '../../state/days.ts';
 import type { Form } from '../../state/forms.ts';
 import { useClub } from '../../state/records.ts';
-import { memberOptions, useAddingStudent } from '../club/memberChoices.ts';
+import { listMemberOptions, useAddingStudent } from '../club/memberChoices.ts';
 import { likelyCrew, type FlightForm } from './flightForm.ts';
 
 const CREWS = [
@@ -29,7 +29,7 @@ export function CrewPanel({ form, isNew }: { form: Form<FlightForm>; isNew: bool
   const adding = useAddingStudent(selectPilot);
   // Someone who has left stays on the flights that they flew.
   const buildOptions = (isEligible: (member: Member) => boolean, selectedId: string | null) =>
-    memberOptions(
+    listMemberOptions(
       club,
       club.members.filter(
         (member) => member.id === selectedId || (member.active && isEligible(member)),

@@ -1,7 +1,7 @@
 import type { Flight } from '@yawstring/contract';
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
 import { instructs, mayGrade, overlapsOf, type Overlap } from '@yawstring/domain';
-import { clubDate, isWholeDate, weekdayDate } from '@yawstring/format';
+import { getClubDate, isWholeDate, weekdayDate } from '@yawstring/format';
 import { useState } from 'react';
 import { adding, editing } from '../../../application/records/writes.ts';
 import type { Entry } from '../../../application/tracks/recordingLog.ts';
@@ -83,7 +83,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
     if (!flight) return form.submit({ problems, writes: [] });
     if (tracing.asksFirst()) return undefined;
     const keepsDayId =
-      stored && clubDate(stored.takeoff_at, club.zone) === date && stored.place === flight.place;
+      stored && getClubDate(stored.takeoff_at, club.zone) === date && stored.place === flight.place;
     const opensGrading =
       !wasLanded &&
       !landingOnly &&

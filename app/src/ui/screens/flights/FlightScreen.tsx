@@ -8,7 +8,13 @@ import {
   mayGrade,
   mayReadRecord,
 } from '@yawstring/domain';
-import { capitalised, clubDate, clubTime, hoursAndMinutes, weekdayDate } from '@yawstring/format';
+import {
+  capitalised,
+  getClubDate,
+  getClubTime,
+  hoursAndMinutes,
+  weekdayDate,
+} from '@yawstring/format';
 import { useEffect } from 'react';
 import { removing } from '../../../application/records/writes.ts';
 import {
@@ -50,10 +56,10 @@ function FactsPanel({ flight }: { flight: Flight }) {
     >
       <Figures
         figures={[
-          { label: 'Takeoff', value: clubTime(flight.takeoff_at, zone) },
+          { label: 'Takeoff', value: getClubTime(flight.takeoff_at, zone) },
           {
             label: 'Landing',
-            value: flight.landing_at ? clubTime(flight.landing_at, zone) : '--:--',
+            value: flight.landing_at ? getClubTime(flight.landing_at, zone) : '--:--',
           },
           {
             label: 'Time',
@@ -156,7 +162,7 @@ export function FlightScreen({ route, navigation }: ScreenProps<'Flight'>) {
   return (
     <Screen
       title="Flight"
-      context={`${weekdayDate(clubDate(flight.takeoff_at, zone), today)} · Club time`}
+      context={`${weekdayDate(getClubDate(flight.takeoff_at, zone), today)} · Club time`}
       action={
         !flight.landing_at &&
         rights.edit !== 'none' && { label: 'Land', onPress: () => land(flight) }

@@ -1,8 +1,8 @@
 import type { Flight, FlightDay, LaunchMethod } from '@yawstring/contract';
 import { instructs, isStudent, responsibleInstructor, type Problem } from '@yawstring/domain';
 import {
-  clubDate,
-  clubTime,
+  getClubDate,
+  getClubTime,
   instantAt,
   isWholeDate,
   MINUTE_MS,
@@ -59,7 +59,7 @@ export type EnteredFlight = Pick<
 export const enteredTime = (instant: Instant | null, zone: string): EnteredTime =>
   instant === null
     ? { text: '', open: true }
-    : { text: clubTime(instant, zone), exact: toIso(instant) };
+    : { text: getClubTime(instant, zone), exact: toIso(instant) };
 
 export const formOfFlight = (flight: Flight, zone: string): FlightForm => ({
   id: flight.id,
@@ -69,7 +69,7 @@ export const formOfFlight = (flight: Flight, zone: string): FlightForm => ({
   guest_name: flight.guest_name ?? '',
   aircraft_id: flight.aircraft_id,
   launch: flight.launch,
-  date: clubDate(flight.takeoff_at, zone),
+  date: getClubDate(flight.takeoff_at, zone),
   takeoff_at: enteredTime(flight.takeoff_at, zone),
   landing_at: enteredTime(flight.landing_at, zone),
   place: flight.place ?? '',

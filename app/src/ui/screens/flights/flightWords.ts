@@ -3,10 +3,10 @@ import { LAUNCH_METHODS } from '@yawstring/contract/terms';
 import type { Tally } from '@yawstring/domain';
 import {
   capitalised,
-  clubTime,
+  getClubTime,
   counted,
   hoursAndMinutes,
-  shortName,
+  abbreviateName,
   spokenDuration,
 } from '@yawstring/format';
 import type { ClubView } from '../../state/records.ts';
@@ -18,10 +18,10 @@ export const registrationOf = ({ rows }: ClubView, flight: Pick<Flight, 'aircraf
 
 /** "with R. Hale", "solo · watched by P. Brandt". */
 export function crewText({ nameOf }: ClubView, flight: Flight): string {
-  if (flight.instructor_id) return `with ${shortName(nameOf(flight.instructor_id))}`;
+  if (flight.instructor_id) return `with ${abbreviateName(nameOf(flight.instructor_id))}`;
   if (flight.guest_name) return `guest: ${flight.guest_name}`;
   return flight.supervisor_id
-    ? `solo · watched by ${shortName(nameOf(flight.supervisor_id))}`
+    ? `solo · watched by ${abbreviateName(nameOf(flight.supervisor_id))}`
     : 'solo';
 }
 
@@ -30,9 +30,9 @@ export function timesText(
   { zone }: ClubView,
   { takeoff_at, landing_at, duration_min }: Flight,
 ): string {
-  const takeoff = clubTime(takeoff_at, zone);
+  const takeoff = getClubTime(takeoff_at, zone);
   return landing_at
-    ? `${takeoff}–${clubTime(landing_at, zone)} · ${spokenDuration(duration_min ?? 0)}`
+    ? `${takeoff}–${getClubTime(landing_at, zone)} · ${spokenDuration(duration_min ?? 0)}`
     : `${takeoff} · in the air`;
 }
 

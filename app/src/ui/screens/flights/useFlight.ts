@@ -1,6 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import { flightRights, survivorOf, type FlightRights } from '@yawstring/domain';
-import { clubDate } from '@yawstring/format';
+import { getClubDate } from '@yawstring/format';
 import { useRoutes } from '../../navigation/routes.ts';
 import { useSpace } from '../../state/app.ts';
 import { useDay } from '../../state/days.ts';
@@ -14,7 +14,7 @@ export function useFlight(
   const { me, zone, today } = useClub();
   const record = usePilotRecord(pilotId);
   const flight = survivorOf(flightId, (id) => record?.flights.find((each) => each.id === id));
-  const day = useDay(flight ? clubDate(flight.takeoff_at, zone) : today);
+  const day = useDay(flight ? getClubDate(flight.takeoff_at, zone) : today);
   if (!record || day === undefined) return undefined;
   if (!flight) return null;
   const graded = record.grades.some((grade) => grade.flight_id === flight.id && !grade.deleted);

@@ -1,6 +1,6 @@
 import type { Exercise } from '@yawstring/contract';
 import { hasLanded, mayGrade, survivorOf, whyWriteUpIsLocked } from '@yawstring/domain';
-import { clubTime, counted, spokenDuration } from '@yawstring/format';
+import { getClubTime, counted, spokenDuration } from '@yawstring/format';
 import { useMemo } from 'react';
 import { lengthProblems } from '../../../application/dictation/dictatedComment.ts';
 import { EmptyState, Panel } from '../../components/index.ts';
@@ -84,7 +84,7 @@ function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
       context={[
         nameOf(studentId),
         ...(flight
-          ? [clubTime(flight.takeoff_at, zone), spokenDuration(flight.duration_min ?? 0)]
+          ? [getClubTime(flight.takeoff_at, zone), spokenDuration(flight.duration_min ?? 0)]
           : []),
       ].join(' · ')}
       draft={form}

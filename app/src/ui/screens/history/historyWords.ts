@@ -1,6 +1,6 @@
 import type { Row, Table } from '@yawstring/contract';
 import type { HistoryEvent } from '@yawstring/contract/history';
-import { capitalised, clubDate, clubTime, shortDate } from '@yawstring/format';
+import { capitalised, getClubDate, getClubTime, shortDate } from '@yawstring/format';
 import type { ClubView } from '../../state/records.ts';
 import { rolesText } from '../club/roleNames.ts';
 import { GRADE_LOOKS } from '../grading/gradeLooks.tsx';
@@ -42,7 +42,7 @@ const labelOf = (field: string) =>
 
 /** "8 May, 10:48". */
 const momentText = ({ zone, today }: ClubView, instant: string) =>
-  `${shortDate(clubDate(instant, zone), today)}, ${clubTime(instant, zone)}`;
+  `${shortDate(getClubDate(instant, zone), today)}, ${getClubTime(instant, zone)}`;
 
 function valueText(club: ClubView, field: string, value: unknown): string {
   if (field === 'day_id' || typeof value === 'boolean') return value ? 'Yes' : 'No';

@@ -1,5 +1,5 @@
 import type { Flight } from '@yawstring/contract';
-import { clubTime, hoursAndMinutes, shortName, weekdayDate } from '@yawstring/format';
+import { getClubTime, hoursAndMinutes, abbreviateName, weekdayDate } from '@yawstring/format';
 import { space } from '@yawstring/tokens';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ import type { LogbookLine } from './logbookLines.ts';
 function companyText(club: ClubView, flight: Flight, memberId: string): string {
   const otherId = flight.pilot_id === memberId ? flight.instructor_id : flight.pilot_id;
   return otherId
-    ? shortName(club.nameOf(otherId))
+    ? abbreviateName(club.nameOf(otherId))
     : crewText(club, { ...flight, supervisor_id: null });
 }
 
@@ -37,7 +37,7 @@ export const FlightLine = memo(function FlightLine({
       >
         <ListRow
           title={<AircraftName aircraft={club.rows.find('aircraft', flight.aircraft_id)} />}
-          detail={`${clubTime(flight.takeoff_at, club.zone)} · ${flight.launch} · ${companyText(club, flight, memberId)}`}
+          detail={`${getClubTime(flight.takeoff_at, club.zone)} · ${flight.launch} · ${companyText(club, flight, memberId)}`}
           onPress={() => openFlight(flight)}
           trailing={
             <Inline>

@@ -1,6 +1,6 @@
 import type { Flight, LaunchMethod } from '@yawstring/contract';
 import { byTakeoff, groupBy, tallyOf, type Tally } from '@yawstring/domain';
-import { clubDate } from '@yawstring/format';
+import { getClubDate } from '@yawstring/format';
 import { periodsUntil, type PeriodName } from './periods.ts';
 
 export interface LogbookFilter {
@@ -33,7 +33,7 @@ export function logbookLines(
       (!launch || flight.launch === launch),
   );
   const days = [
-    ...groupBy(wanted.sort(byTakeoff).reverse(), (flight) => clubDate(flight.takeoff_at, zone)),
+    ...groupBy(wanted.sort(byTakeoff).reverse(), (flight) => getClubDate(flight.takeoff_at, zone)),
   ];
   return days
     .filter(([date]) => date >= from && date <= to)

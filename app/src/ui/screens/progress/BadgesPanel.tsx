@@ -2,12 +2,12 @@ import {
   badgeTitle,
   FIRST_SOLO,
   FLIGHT_MILESTONES,
-  flightsBadge,
-  levelBadge,
+  getFlightsBadgeKind,
+  getLevelBadgeKind,
   phasesOf,
   type EarnedBadge,
 } from '@yawstring/domain';
-import { clubDate, shortDate } from '@yawstring/format';
+import { getClubDate, shortDate } from '@yawstring/format';
 import { corner, target } from '@yawstring/tokens';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Inline, Panel, Section, Stack, Text } from '../../components/index.ts';
@@ -58,7 +58,7 @@ export function BadgesPanel({ badges, launches }: { badges: EarnedBadge[]; launc
   const { syllabus, zone, today } = useClub();
   const lacks = (kind: string) => !badges.some((badge) => badge.kind === kind);
   const nextLevel = phasesOf(syllabus)
-    .map(({ phase }) => levelBadge(phase + 1))
+    .map(({ phase }) => getLevelBadgeKind(phase + 1))
     .find(lacks);
   const nextCount = FLIGHT_MILESTONES.find((count) => count > launches);
   return (
@@ -70,13 +70,13 @@ export function BadgesPanel({ badges, launches }: { badges: EarnedBadge[]; launc
               key={kind}
               kind={kind}
               earned
-              caption={shortDate(clubDate(earned_at, zone), today)}
+              caption={shortDate(getClubDate(earned_at, zone), today)}
             />
           ))}
           {!!nextLevel && <BadgeTile kind={nextLevel} earned={false} caption="to come" />}
           {!!nextCount && (
             <BadgeTile
-              kind={flightsBadge(nextCount)}
+              kind={getFlightsBadgeKind(nextCount)}
               earned={false}
               caption={`${launches} of ${nextCount}`}
             />

@@ -7,7 +7,7 @@ import {
   whyWriteUpIsLocked,
   type CountedGrade,
 } from '@yawstring/domain';
-import { clubDate, weekdayDate } from '@yawstring/format';
+import { getClubDate, weekdayDate } from '@yawstring/format';
 import { useState } from 'react';
 import { editing, removing } from '../../../application/records/writes.ts';
 import {
@@ -41,7 +41,7 @@ function GivenGrade({
   const club = useClub();
   const openFlight = useOpenFlight();
   const [correcting, setCorrecting] = useState(false);
-  const date = weekdayDate(clubDate(at, club.zone), club.today);
+  const date = weekdayDate(getClubDate(at, club.zone), club.today);
   const lockedBecause = whyWriteUpIsLocked(club.me, grade, space.backend.now());
   const occasion = flight
     ? `${registrationOf(club, flight)} · ${timesText(club, flight)}`

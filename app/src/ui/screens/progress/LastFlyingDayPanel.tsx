@@ -1,5 +1,5 @@
 import { currentGrades, tallyOf, type Timeline } from '@yawstring/domain';
-import { clubDate, instantAt, weekdayDate } from '@yawstring/format';
+import { getClubDate, instantAt, weekdayDate } from '@yawstring/format';
 import { ListRow, Panel } from '../../components/index.ts';
 import { useClub } from '../../state/records.ts';
 import { crewText, tallyText } from '../flights/flightWords.ts';
@@ -13,7 +13,7 @@ export function LastFlyingDayPanel({ timeline }: { timeline: Timeline }) {
   const lastFlight = timeline.flights.at(-1);
   if (!lastFlight) return null;
 
-  const date = clubDate(lastFlight.takeoff_at, club.zone);
+  const date = getClubDate(lastFlight.takeoff_at, club.zone);
   const dayStart = instantAt(date, '00:00', club.zone);
   const flights = timeline.flights.filter((flight) => flight.takeoff_at >= dayStart);
   const grades = currentGrades(

@@ -1,7 +1,7 @@
 import type { Grade, GradeLetter, LaunchMethod, Member } from '@yawstring/contract';
 import { carriedGradeId, type Timeline } from '@yawstring/domain';
 import {
-  clubDate,
+  getClubDate,
   hoursAndMinutes,
   instantAt,
   isWholeDate,
@@ -55,7 +55,7 @@ export function readExperienceForm(
   const carried = carriedGrades(timeline);
   // Dated before anything flown or graded here, so that they override none of it.
   const starts = [
-    instantAt(clubDate(member.joined_at, zone), '00:01', zone),
+    instantAt(getClubDate(member.joined_at, zone), '00:01', zone),
     lastFlightOn && instantAt(lastFlightOn, '12:00', zone),
     timeline.flights[0]?.takeoff_at,
     timeline.grades[0]?.at,

@@ -1,5 +1,5 @@
 import type { Row } from '@yawstring/contract';
-import { clubDate, shortDate, weekdayDate } from '@yawstring/format';
+import { getClubDate, shortDate, weekdayDate } from '@yawstring/format';
 import type { ClubView } from '../../state/records.ts';
 import { rolesText } from '../club/roleNames.ts';
 import { registrationOf, timesText } from '../flights/flightWords.ts';
@@ -14,7 +14,7 @@ export function describeRecord(club: ClubView, row: Row): { title: string; detai
     return {
       title: `Flight · ${nameOf(row.pilot_id)}`,
       detail: lines(
-        `${shortDate(clubDate(row.takeoff_at, zone), today)} · ${registrationOf(club, row)} · ${timesText(club, row)}`,
+        `${shortDate(getClubDate(row.takeoff_at, zone), today)} · ${registrationOf(club, row)} · ${timesText(club, row)}`,
         row.remarks,
       ),
     };

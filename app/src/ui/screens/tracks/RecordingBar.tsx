@@ -1,4 +1,4 @@
-import { clubTime, stopwatch } from '@yawstring/format';
+import { getClubTime, stopwatch } from '@yawstring/format';
 import { space, widths } from '@yawstring/tokens';
 import { createContext, use, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,7 +28,7 @@ function Filing({ pilotId }: { pilotId: string }) {
     const filing = fileRecording(space, recorder).then((filed) => {
       const note = filed?.lengthened ? ', recorded as 1 minute' : '';
       if (filed)
-        say({ text: `GPS logged the landing at ${clubTime(filed.landing_at, zone)}${note}` });
+        say({ text: `GPS logged the landing at ${getClubTime(filed.landing_at, zone)}${note}` });
     });
     void ignoreFailure(filing);
   }, [space, recorder, zone, traced, logged]);

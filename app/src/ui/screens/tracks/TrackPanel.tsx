@@ -2,7 +2,7 @@ import type { Flight } from '@yawstring/contract';
 import { hasLanded, mayReadRecord } from '@yawstring/domain';
 import { mayAttachTrack, millisInCommon } from '@yawstring/domain/tracks/track';
 import { writeIgc } from '@yawstring/domain/tracks/writeIgc';
-import { clubDate, clubTime } from '@yawstring/format';
+import { getClubDate, getClubTime } from '@yawstring/format';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { pickIgcFlights } from '../../../application/tracks/igcFiles.ts';
@@ -29,7 +29,7 @@ export function TrackPanel({ flight }: { flight: Flight }) {
   const { documents } = useApp().services;
   const space = useSpace();
   const club = useClub();
-  const date = clubDate(flight.takeoff_at, club.zone);
+  const date = getClubDate(flight.takeoff_at, club.zone);
   const day = useDay(date);
   const attempt = useAttempt();
   const [showsMap, setShowsMap] = useState(false);
@@ -68,7 +68,7 @@ export function TrackPanel({ flight }: { flight: Flight }) {
       type,
       registration,
     });
-    const name = `flight-${date}-${clubTime(flight.takeoff_at, club.zone).replace(':', '')}.igc`;
+    const name = `flight-${date}-${getClubTime(flight.takeoff_at, club.zone).replace(':', '')}.igc`;
     await documents.offer(name, 'application/vnd.fai.igc', new TextEncoder().encode(text));
   }
 

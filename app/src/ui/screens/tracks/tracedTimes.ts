@@ -1,6 +1,6 @@
 import { recordedLanding } from '@yawstring/domain';
 import type { DetectedFlight } from '@yawstring/domain/tracks/detector';
-import { clubDate } from '@yawstring/format';
+import { getClubDate } from '@yawstring/format';
 import { enteredTime, type FlightForm } from '../flights/flightForm.ts';
 
 /** The form with the traced times wherever nobody has chosen one. */
@@ -13,7 +13,7 @@ export function withTracedTimes(
   const { takeoff, landing } = traced;
   const filled = { ...form };
   if (form.takeoff_at.open) {
-    filled.date = clubDate(takeoff, zone);
+    filled.date = getClubDate(takeoff, zone);
     filled.takeoff_at = { ...enteredTime(takeoff, zone), open: true };
     if (form.landing_at.open) filled.source = 'gps';
   }

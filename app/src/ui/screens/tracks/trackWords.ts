@@ -1,5 +1,5 @@
 import type { DetectedFlight } from '@yawstring/domain/tracks/detector';
-import { clubDate, clubTime, shortDate } from '@yawstring/format';
+import { getClubDate, getClubTime, shortDate } from '@yawstring/format';
 import type { Recording } from '../../../application/tracks/recorder.ts';
 import type { ClubView } from '../../state/records.ts';
 
@@ -13,8 +13,8 @@ export function phaseOf({ running, current, latest }: Recording): string {
 }
 
 export function tracedTimesText({ zone, today }: ClubView, flight: DetectedFlight): string {
-  const landing = flight.landing === null ? '' : clubTime(flight.landing, zone);
-  return `${shortDate(clubDate(flight.takeoff, zone), today)}, ${clubTime(flight.takeoff, zone)}–${landing}`;
+  const landing = flight.landing === null ? '' : getClubTime(flight.landing, zone);
+  return `${shortDate(getClubDate(flight.takeoff, zone), today)}, ${getClubTime(flight.takeoff, zone)}–${landing}`;
 }
 
 export const heightText = (metres: number | undefined): string =>

@@ -1,5 +1,5 @@
 import type { TrackPoint } from '@yawstring/domain/tracks/track';
-import { clubTime } from '@yawstring/format';
+import { getClubTime } from '@yawstring/format';
 import { space } from '@yawstring/tokens';
 import { useMemo } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
@@ -62,7 +62,7 @@ export function HeightProfile({ points, lowest, highest, panelWidth }: Props) {
         <Inline spread>
           <Text as="smallCode">{heightText(lowest)}</Text>
           <Text as="smallCode">
-            {clubTime(start, zone)}–{clubTime(end, zone)}
+            {getClubTime(start, zone)}–{getClubTime(end, zone)}
           </Text>
         </Inline>
       </Stack>
