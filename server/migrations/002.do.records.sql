@@ -72,6 +72,7 @@ create table exercises (
   "order" integer not null,
   required_grade text not null check (required_grade in ('S', 'M')),
   archived boolean not null,
+  previous_rules jsonb not null,
   added_at timestamptz,
   primary key (id, club_id)
 );

@@ -81,13 +81,20 @@ const aircraft = synced.extend({
   active: z.boolean(),
 });
 
+/** The fields of an exercise that decide whether a phase is complete. */
+const exerciseRule = z.object({
+  phase: z.int().min(1).max(HIGHEST_PHASE),
+  required_grade: z.enum(['S', 'M']),
+  archived: z.boolean(),
+});
+
 const exercise = synced.extend({
   code,
   title: textSchema(TEXT_LIMITS.title).trim(),
-  phase: z.int().min(1).max(HIGHEST_PHASE),
   order: z.int32(),
-  required_grade: z.enum(['S', 'M']),
-  archived: z.boolean(),
+  ...exerciseRule.shape,
+  /** Oldest first. Badges are replayed against them, so that a syllabus edit revokes none. */
+  previous_rules: z.array(exerciseRule.extend({ valid_until: instantSchema })),
   /** Set when added to a syllabus in use, so that it takes no earlier badge away. */
   added_at: instantSchema.nullable(),
 });

@@ -56,6 +56,7 @@ export function newClubRows(
           order: index + 1,
           required_grade,
           archived: false,
+          previous_rules: [],
           added_at: null,
         };
       }),

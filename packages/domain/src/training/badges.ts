@@ -19,23 +19,36 @@ export function badgeTitle(kind: string): string {
   return family === 'level' ? `Level ${number}` : `${number} flights`;
 }
 
-const syllabusAt = (syllabus: readonly Exercise[], instant: string) =>
-  syllabus.filter((exercise) => exercise.added_at === null || exercise.added_at <= instant);
+/**
+ * Returns the syllabus with the rules in force at `instant`, and with the current rules. Meeting
+ * either earns a badge: a stricter rule revokes none, and a relaxed one awards it at once.
+ */
+function getSyllabusVersions(syllabus: readonly Exercise[], instant: string): Exercise[][] {
+  const current = syllabus.filter(({ added_at }) => added_at === null || added_at <= instant);
+  const findRule = ({ previous_rules }: Exercise) =>
+    previous_rules.find(({ valid_until }) => instant < valid_until);
+  if (!current.some(findRule)) return [current];
+  const historical = current
+    .map((exercise) => ({ ...exercise, ...findRule(exercise) }))
+    .filter(({ archived }) => !archived);
+  return [historical, current];
+}
 
-function levelBadges(timeline: Timeline, syllabus: readonly Exercise[]): EarnedBadge[] {
+function findLevelBadges(timeline: Timeline, syllabus: readonly Exercise[]): EarnedBadge[] {
   const badges: EarnedBadge[] = [];
   const grades: CurrentGrades = {};
   for (const { grade, at } of timeline.grades) {
     if (grades[grade.exercise_id] === grade.grade) continue;
     grades[grade.exercise_id] = grade.grade;
-    const level = levelOf(syllabusAt(syllabus, grade.created_at), grades);
+    const versions = getSyllabusVersions(syllabus, grade.created_at);
+    const level = Math.max(...versions.map((version) => levelOf(version, grades)));
     while (badges.length + 1 < level)
       badges.push({ kind: getLevelBadgeKind(badges.length + 2), earned_at: at });
   }
   return badges;
 }
 
-function firstSoloBadge(timeline: Timeline, syllabus: readonly Exercise[]): EarnedBadge[] {
+function findFirstSoloBadge(timeline: Timeline, syllabus: readonly Exercise[]): EarnedBadge[] {
   const grades: CurrentGrades = {};
   const unread = [...timeline.grades].reverse();
   for (const { instructor_id, takeoff_at } of timeline.flights) {
@@ -44,14 +57,15 @@ function firstSoloBadge(timeline: Timeline, syllabus: readonly Exercise[]): Earn
       grades[next.grade.exercise_id] = next.grade.grade;
       unread.pop();
     }
-    if (completePhases(syllabusAt(syllabus, takeoff_at), grades).includes(PHASE_BEFORE_SOLO)) {
+    const versions = getSyllabusVersions(syllabus, takeoff_at);
+    if (versions.some((version) => completePhases(version, grades).includes(PHASE_BEFORE_SOLO))) {
       return [{ kind: FIRST_SOLO, earned_at: takeoff_at }];
     }
   }
   return [];
 }
 
-function flightCountBadges(timeline: Timeline, member: Member): EarnedBadge[] {
+function findFlightCountBadges(timeline: Timeline, member: Member): EarnedBadge[] {
   const earlier = member.earlier_experience;
   const before = earlier ? earlier.dual_launches + earlier.solo_launches : 0;
   return FLIGHT_MILESTONES.filter((count) => count <= before + timeline.flights.length).map(
@@ -74,8 +88,8 @@ export function earnedBadges(
   const neverTrainedHere = !isStudent(member) && timeline.grades.length === 0;
   if (neverTrainedHere || member.deleted) return [];
   return [
-    ...levelBadges(timeline, syllabus),
-    ...firstSoloBadge(timeline, syllabus),
-    ...flightCountBadges(timeline, member),
+    ...findLevelBadges(timeline, syllabus),
+    ...findFirstSoloBadge(timeline, syllabus),
+    ...findFlightCountBadges(timeline, member),
   ].sort((a, b) => compareText(a.earned_at, b.earned_at));
 }

@@ -1,4 +1,12 @@
-import type { Flight, FlightFiling, Member, PushItem, Row, Table } from '@yawstring/contract';
+import type {
+  Exercise,
+  Flight,
+  FlightFiling,
+  Member,
+  PushItem,
+  Row,
+  Table,
+} from '@yawstring/contract';
 import { minutesBetween } from '../flights/flightTimes.ts';
 
 type Author = Pick<Member, 'id' | 'club_id'>;
@@ -26,6 +34,18 @@ function earlierFilings(flight: Flight, before: Flight | undefined): FlightFilin
     ...before.refiled_from.filter((filing) => filingKey(filing) !== filingKey(flight)),
     { pilot_id, instructor_id, day_id, takeoff_at },
   ];
+}
+
+function getPreviousRules(
+  after: Exercise,
+  before: Exercise | undefined,
+): Exercise['previous_rules'] {
+  if (!before) return [];
+  const { phase, required_grade, archived, previous_rules } = before;
+  const isUnchanged =
+    phase === after.phase && required_grade === after.required_grade && archived === after.archived;
+  if (isUnchanged) return previous_rules;
+  return [...previous_rules, { phase, required_grade, archived, valid_until: after.updated_at }];
 }
 
 // A row is not made after its own first stamp; a future date would stretch the time to edit it.
@@ -60,8 +80,10 @@ const shapes: { [T in Table]: TableShape<T> } = {
   },
   exercises: {
     required: ['code', 'title', 'phase', 'order'],
-    defaults: () => ({ required_grade: 'S', archived: false, added_at: null }),
+    defaults: () => ({ required_grade: 'S', archived: false, previous_rules: [], added_at: null }),
+    owned: ['previous_rules'],
     setOnce: ['added_at'],
+    derive: (row, before) => ({ previous_rules: getPreviousRules(row, before) }),
   },
   flight_days: {
     required: ['date'],

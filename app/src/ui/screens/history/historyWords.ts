@@ -13,7 +13,7 @@ export interface Change {
 
 /** These follow from other fields, or the event's title tells them. */
 const UNLISTED =
-  /^(updated_at|deleted|merged_into|duration_min|refiled_from|track_path|user_id|import_.*)$/;
+  /^(updated_at|deleted|merged_into|duration_min|refiled_from|previous_rules|track_path|user_id|import_.*)$/;
 
 /** Where a field's own name, without its underscores, is not what the forms call it. */
 const LABELS: Record<string, string> = {
