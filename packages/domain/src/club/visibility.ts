@@ -17,6 +17,10 @@ const views: { [T in Table]?: (row: Row<T>, viewer: Viewer) => Row<T> | undefine
       : { ...row, email: null, ...(!instructs(viewer) && { earlier_experience: null }) },
   clubs: (row, viewer) => (isHead(viewer) ? row : { ...row, import_answers: {} }),
   flight_days: (row, viewer) => (instructs(viewer) ? row : { ...row, debrief: null }),
+  flights: (row, viewer) =>
+    mayReadRecord(viewer, row.pilot_id) || row.instructor_id === viewer.id
+      ? row
+      : { ...row, remarks: '' },
   grades: ifReadable,
   badges: ifReadable,
   comments: (row, viewer) =>

@@ -88,7 +88,7 @@ export function flightRights(
     : all;
 }
 
-function flightRefusal(revision: Revision<'flights'>, { actor, rows }: WriteContext): Refusal {
+function getFlightRefusal(revision: Revision<'flights'>, { actor, rows }: WriteContext): Refusal {
   const { before, after } = revision;
   if (!instructs(actor)) {
     if (after.pilot_id !== actor.id) return 'You can log and change only your own flights.';
@@ -103,7 +103,10 @@ function flightRefusal(revision: Revision<'flights'>, { actor, rows }: WriteCont
     graded: hasGrades(before.id, rows),
   });
   if (rights.edit === 'all') return undefined;
-  const allowed =
+  // A flight without a landing time counts for nothing, so clearing it would void the grades.
+  if (rights.edit === 'landing' && before.landing_at && !after.landing_at)
+    return 'This flight is graded, so it must keep a landing time.';
+  const isAllowed =
     rights.edit === 'landing' &&
     changesOnly(
       revision,
@@ -111,7 +114,7 @@ function flightRefusal(revision: Revision<'flights'>, { actor, rows }: WriteCont
       'remarks',
       ...(rights.remove ? (['deleted'] as const) : []),
     );
-  return allowed ? undefined : rights.reason;
+  return isAllowed ? undefined : rights.reason;
 }
 
 function dayRefusal(revision: Revision<'flight_days'>, { actor }: WriteContext): Refusal {
@@ -145,7 +148,7 @@ const refusals: { [T in Table]: (revision: Revision<T>, context: WriteContext) =
   aircraft: () => 'Only the training head manages aircraft.',
   exercises: () => 'Only the training head edits the syllabus.',
   flight_days: dayRefusal,
-  flights: flightRefusal,
+  flights: getFlightRefusal,
   grades: writeUpRefusal,
   comments: (revision, context) =>
     instructs(context.actor) && changesOnly(revision, 'pinned')
