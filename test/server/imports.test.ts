@@ -138,6 +138,25 @@ test('an undo removes what the import added, except what has been worked on sinc
   expect(await imported(SATURDAY)).toMatchObject({ flights: 2 });
 });
 
+async function listDeletedFlightIds() {
+  const { deletions } = await head.call('GET', `${head.clubPath}/deleted-flights`);
+  return deletions.map(({ flight }) => flight.id);
+}
+
+test('flights removed by an undo are not listed as deleted', async () => {
+  await (await imported(SATURDAY)).undo();
+  expect(await listDeletedFlightIds()).toEqual([]);
+});
+
+test('a flight that survived an undo is listed once someone deletes it', async () => {
+  const list = await imported(SATURDAY);
+  const flight = (await live('flights')).find(({ pilot_id }) => pilot_id === tom.member.id);
+  await ruth.write([club.grade({ payload: flight }, 'A1', 'S')]);
+  await list.undo();
+  await ruth.write([remove('flights', flight.id)]);
+  expect(await listDeletedFlightIds()).toEqual([flight.id]);
+});
+
 const SEASON = sheet(
   ...Array.from({ length: 2_400 }, (_, index) => {
     const date = new Date(Date.UTC(2015, 0, 1 + index)).toISOString().slice(0, 10);

@@ -44,23 +44,23 @@ export const selectArrivals = (
     [clubId, value],
   );
 
-/** Leaves out merged entries and undone imports, which nobody deleted one by one. */
+/** Excludes merged flights, and those removed by undoing an import, which also clears `import_id`. */
 export const selectDeletions = (
   sql: Sql,
   clubId: string,
   beforeStamp: number,
-  most: number,
+  limit: number,
 ): Promise<(Deletion & { stamp: number })[]> =>
   run(
     sql,
     `select ${recordJson('flights')} as flight, stamp::float8, deletion.member_id,
        ${asIsoText('coalesce(deletion.at, updated_at)')} as at
      from flights left join lateral (
-       select member_id, at from history
+       select member_id, at, version from history
        where row_id = flights.id and club_id = $1 and outcome = 'replaced' and version->>'deleted' = 'false'
        order by id desc limit 1) deletion on true
      where club_id = $1 and deleted and merged_into is null and stamp < $2
-       and not exists (select from imports where club_id = $1 and id = import_id and state = 'undone')
+       and (import_id is not null or deletion.version->>'import_id' is null)
      order by flights.stamp desc limit $3`,
-    [clubId, beforeStamp, most],
+    [clubId, beforeStamp, limit],
   );
