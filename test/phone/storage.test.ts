@@ -43,6 +43,27 @@ test('removing a value that has shrunk removes its old chunks', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
+test('keys are listed from AsyncStorage only once', async () => {
+  AsyncStorage.getAllKeys.mockClear();
+  await phoneStorage.remove(await phoneStorage.keysUnder('records/'));
+  expect(AsyncStorage.getAllKeys).not.toHaveBeenCalled();
+});
+
+test('a key stored by a write that then failed is listed', async () => {
+  const multiSet = AsyncStorage.multiSet.getMockImplementation();
+  AsyncStorage.multiSet.mockImplementationOnce(async ([firstEntry]) => {
+    await multiSet([firstEntry]);
+    throw new Error('The disk is full');
+  });
+  await expect(
+    phoneStorage.write([
+      ['outbox/1', 'a'],
+      ['outbox/2', 'b'],
+    ]),
+  ).rejects.toThrow();
+  expect(await phoneStorage.keysUnder('outbox/')).toEqual(['outbox/1']);
+});
+
 test('a read that overlaps a write returns the old value or the new one', async () => {
   const newValue = 'y'.repeat(2_000_000);
   const multiGet = AsyncStorage.multiGet.getMockImplementation();

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { onlyCopy } from '../../application/onlyCopy.ts';
 import type { Storage } from '../../application/ports.ts';
 
 // Android cannot read back a value of about 2 MB, and a character can take three bytes. A longer
@@ -40,22 +41,49 @@ async function resolveValue(key: string, storedValue?: string): Promise<string |
   return currentValue === storedValue ? chunks.join('') : resolveValue(key, currentValue);
 }
 
+// `getAllKeys` gets slower as a club's history grows, so it runs once and the set is kept current.
+let keyIndex: Promise<Set<string>> | undefined;
+
+const locks = onlyCopy();
+
+/** Serialized, so that no write is in flight while the index is rebuilt. */
+function withKeyIndex<Result>(operation: (keys: Set<string>) => Promise<Result>): Promise<Result> {
+  return locks.exclusively('key index', async () => {
+    try {
+      keyIndex ??= AsyncStorage.getAllKeys().then((keys) => new Set(keys));
+      return await operation(await keyIndex);
+    } catch (error) {
+      // A failed call may have changed some keys.
+      keyIndex = undefined;
+      throw error;
+    }
+  });
+}
+
 export const phoneStorage: Storage = {
   async read(keys) {
     const storedValues = await readStoredValues(keys);
     return Promise.all(keys.map((key, index) => resolveValue(key, storedValues[index])));
   },
   async write(entries) {
-    if (entries.length > 0) await AsyncStorage.multiSet(entries.flatMap(splitIntoChunks));
+    if (entries.length === 0) return;
+    await withKeyIndex(async (allKeys) => {
+      const storedEntries = entries.flatMap(splitIntoChunks);
+      await AsyncStorage.multiSet(storedEntries);
+      for (const [key] of storedEntries) allKeys.add(key);
+    });
   },
   async remove(keys) {
     if (keys.length === 0) return;
-    // Chunks are found by key, so that those left by a value that has since shrunk are removed too.
-    const parentKeys = new Set(keys);
-    const allKeys = await AsyncStorage.getAllKeys();
-    const chunkKeys = allKeys.filter((key) => parentKeys.has(getParentKey(key)));
-    await AsyncStorage.multiRemove([...keys, ...chunkKeys]);
+    await withKeyIndex(async (allKeys) => {
+      // Chunks are found by key, so that those left by a value that has since shrunk are removed too.
+      const parentKeys = new Set(keys);
+      const chunkKeys = [...allKeys].filter((key) => parentKeys.has(getParentKey(key)));
+      const removedKeys = [...keys, ...chunkKeys];
+      await AsyncStorage.multiRemove(removedKeys);
+      for (const key of removedKeys) allKeys.delete(key);
+    });
   },
-  keysUnder: async (prefix) =>
-    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  keysUnder: (prefix) =>
+    withKeyIndex(async (allKeys) => [...allKeys].filter((key) => key.startsWith(prefix))),
 };
