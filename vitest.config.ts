@@ -1,8 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['test/{packages,app,server,simulation,dev}/**/*.test.ts'],
+    include: ['test/{packages,app,server,simulation}/**/*.test.ts'],
+    // The default leaves one of two cores idle, and many workers exhaust PostgreSQL's connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,42 +1,61 @@
 import { execFile } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-const output = mkdtempSync(join(tmpdir(), 'yawstring-bundles-'));
-const expo = (...words) =>
-  promisify(execFile)('npx', ['expo', ...words], {
+const outputDirectory = mkdtempSync(join(tmpdir(), 'yawstring-bundles-'));
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+/** Exports the production bundle for `platform`, and returns the source paths in its source maps. */
+async function listBundledSources(platform, flags) {
+  const options = [
+    '--platform',
+    platform,
+    '--output-dir',
+    outputDirectory,
+    '--source-maps',
+    ...flags,
+  ];
+  const workerCount = Math.min(availableParallelism(), 4);
+  await promisify(execFile)('npx', ['expo', 'export', ...options, `--max-workers=${workerCount}`], {
     cwd: 'app',
     maxBuffer: 2 ** 26,
     env: { ...process.env, NODE_ENV: 'production' },
   });
+  const scriptDirectory = join(outputDirectory, '_expo/static/js', platform);
+  return readdirSync(scriptDirectory)
+    .filter((name) => name.endsWith('.map'))
+    .flatMap((name) => JSON.parse(readFileSync(join(scriptDirectory, name), 'utf8')).sources);
+}
 
-// Hermes' compiler has no build for Linux on Arm, and the source maps need no bytecode.
-beforeAll(() =>
-  expo(
-    'export',
-    '--platform',
-    'all',
-    '--source-maps',
-    '--no-bytecode',
-    '--output-dir',
-    output,
-  ).then(() => undefined),
-);
-afterAll(() => rmSync(output, { recursive: true }));
+// Source maps need neither step, and the Hermes compiler has no build for Linux on Arm.
+const NATIVE_FLAGS = ['--no-bytecode', '--no-minify'];
 
-test.each(['android', 'ios', 'web'])(
-  'the %s bundle holds nothing from dev/, test/ or the server',
-  (platform) => {
-    const folder = join(output, '_expo/static/js', platform);
-    const sources = readdirSync(folder)
-      .filter((name) => name.endsWith('.map'))
-      .flatMap((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')).sources);
-    const own = sources.filter((path) => !path.includes('node_modules'));
-    expect(own.join()).toContain('StudentsScreen');
-    expect(own.filter((path) => /(^|\/)(dev|test|bench|server)\//.test(path))).toEqual([]);
+describe.each([
+  ['android', NATIVE_FLAGS],
+  ['ios', NATIVE_FLAGS],
+  // The default flags let `npm run build` reuse this export's transform cache.
+  ['web', []],
+])('the %s bundle', (platform, flags) => {
+  let sources, projectSources;
+  beforeAll(async () => {
+    sources = await listBundledSources(platform, flags);
+    projectSources = sources.filter((path) => !path.includes('node_modules'));
+  });
+
+  test('contains the app', () => {
+    expect(projectSources).toContainEqual(expect.stringContaining('StudentsScreen'));
+  });
+
+  test('contains nothing from dev/, test/, bench/ or server/', () => {
+    expect(projectSources.filter((path) => /(^|\/)(dev|test|bench|server)\//.test(path))).toEqual(
+      [],
+    );
+  });
+
+  test('does not contain zod', () => {
     expect(sources.filter((path) => path.includes('node_modules/zod/'))).toEqual([]);
-  },
-);
+  });
+});

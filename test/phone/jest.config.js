@@ -25,6 +25,8 @@ const project = (platform) => ({
 
 export default {
   projects: ['ios', 'android'].map(project),
+  // One for each platform, whose first transform of React Native is most of the run.
+  maxWorkers: 2,
   testTimeout: 120_000,
   // A worker grows to 1 GB otherwise, and then takes longer to exit than the 500 ms that jest allows.
   workerIdleMemoryLimit: '200MB',
