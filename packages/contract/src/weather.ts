@@ -5,7 +5,7 @@ import { textSchema } from './values.ts';
 const measure = (name: keyof typeof WEATHER_RANGES) =>
   z.number().min(WEATHER_RANGES[name][0]).max(WEATHER_RANGES[name][1]);
 
-export const weatherSchema = z
+const knownFields = z
   .object({
     /** Absent when the wind is calm or variable. */
     wind_deg: measure('wind_deg'),
@@ -19,4 +19,19 @@ export const weatherSchema = z
     metar: textSchema(TEXT_LIMITS.remarks),
   })
   .partial();
-export type Weather = z.infer<typeof weatherSchema>;
+export type Weather = z.infer<typeof knownFields>;
+
+const MAX_FIELD_COUNT = 40;
+const scalarSchema = z.union(
+  [textSchema(TEXT_LIMITS.remarks), z.number(), z.boolean(), z.null()],
+  'Use text, a number, a boolean or null',
+);
+
+const hasValidKeys = (weather: object): boolean =>
+  Object.keys(weather).length <= MAX_FIELD_COUNT &&
+  Object.keys(weather).every((key) => /^\w{1,40}$/.test(key));
+
+/** Another API client's scalar fields are stored too, although the app does not show them. */
+export const weatherSchema: z.ZodType<Weather> = knownFields
+  .catchall(scalarSchema)
+  .refine(hasValidKeys, `Use at most ${MAX_FIELD_COUNT} keys of letters, digits and underscores`);

@@ -1,16 +1,26 @@
 import swagger from '@fastify/swagger';
+import { recordSchemas } from '@yawstring/contract';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Services } from '../../application/ports.ts';
 import { Refusal } from '../../application/refusal.ts';
 import { openTo, type Api } from '../access.ts';
+
+const buildRecordJsonSchemas = (): Record<string, object> =>
+  Object.fromEntries(
+    Object.entries(recordSchemas).map(([table, schema]) => [table, z.toJSONSchema(schema)]),
+  );
 
 export async function describeApi(server: FastifyInstance): Promise<void> {
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Yawstring', version: '1' },
-      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        schemas: buildRecordJsonSchemas(),
+        securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
+      },
     },
     transform: (input) => {
       const { schema, url } = jsonSchemaTransform(input);
