@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { databaseUrl, createDatabase, dropDatabase } from '../../dev/postgres.ts';
 import { startLocalServer } from '../../dev/localServer.ts';
-import { makeClub, minutesAgo } from '../support/testClub.ts';
+import { edit, makeClub, minutesAgo } from '../support/testClub.ts';
 import { startTestSite } from '../support/testSite.ts';
 import { expectSameAsServer, readTruth } from './guarantees.ts';
 import { transportInto } from './network.ts';
@@ -98,4 +98,20 @@ test('a push that was answered just before the database was lost is sent again',
   await restore(backup);
   await syncInTurn(ruth, ruth);
   expect(await idsOf('flights')).toEqual([flight.payload.id]);
+});
+
+test("a write queued during the outage does not supersede the device's resent writes", async () => {
+  const flight = club.flight({ landing_at: null });
+  const { pilot_id } = flight.payload;
+  const landing_at = minutesAgo(20);
+  await saveOn(ruth, flight);
+  await syncInTurn(ruth);
+  const backup = backUp();
+  await saveOn(ruth, edit(flight, { pilot_id, landing_at }));
+  await syncInTurn(ruth);
+  await saveOn(ruth, edit(flight, { pilot_id, remarks: 'Gusty' }));
+
+  await restore(backup);
+  await syncInTurn(ruth, ruth);
+  expect(await club.head.rows('flights')).toMatchObject([{ landing_at, remarks: 'Gusty' }]);
 });

@@ -7,7 +7,7 @@ import type {
   VerifyRequest,
 } from '@yawstring/contract';
 import { createStore } from 'zustand/vanilla';
-import { Backend } from './backend.ts';
+import { Backend, Unreachable } from './backend.ts';
 import { ClubSpace, countUnsent, keepOnlyRecordsOf } from './clubSpace.ts';
 import type { Device, Unsubscribe } from './ports.ts';
 import { checkStorageFormat } from './storageFormat.ts';
@@ -36,6 +36,7 @@ export class Account {
   readonly backend: Backend;
   /** The open club's first, then those of the user's other clubs that have something to send. */
   private spaces: ClubSpace[] = [];
+  private isMembershipUnconfirmed = false;
   private stopListening: Unsubscribe | undefined;
 
   constructor(private readonly device: Device) {
@@ -81,11 +82,11 @@ export class Account {
   }
 
   createClub(request: NewClubRequest): Promise<Membership> {
-    return this.backend.call({ method: 'POST', path: '/clubs', json: request });
+    return this.requestMembership('/clubs', request);
   }
 
   joinClub(request: JoinRequest): Promise<Membership> {
-    return this.backend.call({ method: 'POST', path: '/clubs/join', json: request });
+    return this.requestMembership('/clubs/join', request);
   }
 
   /** Opens a club that was just created or joined. */
@@ -114,6 +115,23 @@ export class Account {
   async signOut(): Promise<void> {
     void ignoreFailure(this.backend.call({ method: 'POST', path: '/auth/sign-out', json: {} }));
     await this.forget();
+  }
+
+  /** Neither route is idempotent, so a retry first checks whether only the response was lost. */
+  private async requestMembership(path: string, json: unknown): Promise<Membership> {
+    if (this.isMembershipUnconfirmed) {
+      const knownClubIds = this.store.getState().profile?.memberships.map(({ club }) => club.id);
+      const { memberships } = await this.backend.call<Profile>({ method: 'GET', path: '/me' });
+      this.isMembershipUnconfirmed = false;
+      const newMembership = memberships.find(({ club }) => !knownClubIds?.includes(club.id));
+      if (newMembership) return newMembership;
+    }
+    try {
+      return await this.backend.call({ method: 'POST', path, json });
+    } catch (error) {
+      this.isMembershipUnconfirmed = error instanceof Unreachable;
+      throw error;
+    }
   }
 
   private async signInAt(path: string, json: unknown): Promise<void> {

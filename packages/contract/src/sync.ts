@@ -25,12 +25,19 @@ function hasFewEnoughValues(items: unknown[]): boolean {
   return true;
 }
 
+/** An earlier response's `cursor`; empty or absent for the first page. */
+export const cursorSchema = z.iso.datetime({ offset: true }).or(z.literal('')).optional();
+
 /** Items are parsed one by one, so that a malformed one never blocks the rest. */
 export const pushRequestSchema = z.object({
   items: z
-    .array(z.unknown())
+    .array(
+      z.unknown().describe('{id, table, op, payload}; the payload has the schema named by table'),
+    )
     .max(LARGEST_PUSH, `Push at most ${LARGEST_PUSH} items at a time`)
     .refine(hasFewEnoughValues, `Push at most ${MOST_VALUES} values at a time`),
+  /** The device's pull cursor. If the server never issued it, the whole push is refused. */
+  cursor: cursorSchema,
 });
 
 export type PushResult =
@@ -41,9 +48,6 @@ export type PushResult =
 export interface PushAnswer {
   results: PushResult[];
 }
-
-/** An earlier answer's `cursor`; empty or absent for the first page. */
-export const cursorSchema = z.iso.datetime({ offset: true }).or(z.literal('')).optional();
 
 export const pullQuerySchema = z.object({
   since: cursorSchema,

@@ -1,9 +1,8 @@
 import { TABLES, type PullAnswer, type PullQuery, type Row, type Table } from '@yawstring/contract';
 import { instructs, scopeOf, seenBy } from '@yawstring/domain';
 import { countRows, selectChanges } from '../infrastructure/postgres/changes.ts';
-import { isKnownStamp } from '../infrastructure/postgres/ledgers.ts';
 import type { ClubCaller } from './callers.ts';
-import { toCursor, toStamp } from './cursors.ts';
+import { isCursorUnknown, toCursor, toStamp } from './cursors.ts';
 import type { Services } from './ports.ts';
 import { PILOTS_PER_REFRESH, refreshStandings } from './standings.ts';
 
@@ -21,25 +20,25 @@ export async function pull(
     caller.ledger.stale_pilots.slice(0, PILOTS_PER_REFRESH),
   );
   const since = query.since ? toStamp(query.since) : 0;
-  const wanted = {
+  const filter = {
     clubId: member.club_id,
     tables: query.table ? [query.table] : TABLES,
     studentId: instructs(member) ? null : member.id,
   };
   const tables: { [T in Table]?: Row[] } = Object.fromEntries(
-    wanted.tables.map((table) => [table, []]),
+    filter.tables.map((table) => [table, []]),
   );
-  const answer: PullAnswer = {
+  const response: PullAnswer = {
     tables: tables as PullAnswer['tables'],
     cursor: toCursor(ledger.stamp),
     more: ledger.stale_pilots.length > 0,
     scope: scopeOf(member),
   };
-  if (since === ledger.stamp) return answer;
+  if (since === ledger.stamp) return response;
 
-  if (since > 0 && !(await isKnownStamp(database, member.club_id, since))) answer.restart = true;
+  if (await isCursorUnknown(database, ledger, query.since)) response.restart = true;
   // Every stamp up to the ledger's is committed, so no row can appear behind this cursor later.
-  const changes = await selectChanges(database, wanted, {
+  const changes = await selectChanges(database, filter, {
     after: since,
     upTo: ledger.stamp,
     most: ROWS_PER_PAGE,
@@ -49,11 +48,11 @@ export async function pull(
     if (visible) tables[table]?.push(visible);
   }
   const last = changes[ROWS_PER_PAGE - 1];
-  if (!last || last.stamp === ledger.stamp) return answer;
+  if (!last || last.stamp === ledger.stamp) return response;
   return {
-    ...answer,
+    ...response,
     cursor: toCursor(last.stamp),
     more: true,
-    total: since === 0 ? await countRows(database, wanted) : undefined,
+    total: since === 0 ? await countRows(database, filter) : undefined,
   };
 }

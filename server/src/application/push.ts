@@ -6,8 +6,10 @@ import { lockLedger } from '../infrastructure/postgres/ledgers.ts';
 import { copyTrack } from '../infrastructure/postgres/tracks.ts';
 import { selectWriteContext } from '../infrastructure/postgres/writeContext.ts';
 import { requireMember, type ClubCaller } from './callers.ts';
+import { isCursorUnknown } from './cursors.ts';
 import type { Services } from './ports.ts';
 import { readPushItem } from './pushItems.ts';
+import { Refusal } from './refusal.ts';
 import { pilotsAffectedBy } from './standings.ts';
 
 /** Decides a push's items one after another, each seeing what the earlier ones did. */
@@ -19,16 +21,18 @@ class Batch implements Changes {
 
   constructor(
     private readonly context: WriteContext,
-    private readonly taken: Map<string, 'applied' | 'superseded'>,
+    private readonly statusByItemId: Map<string, 'applied' | 'superseded'>,
   ) {}
 
   get authorId(): string {
     return this.context.actor.id;
   }
 
-  take(item: PushItem): PushResult {
+  processItem(item: PushItem): PushResult {
     const { context } = this;
-    let status = this.taken.get(item.id);
+    // PostgreSQL returns UUIDs in lower case, while the result echoes the id as it was sent.
+    const receiptId = item.id.toLowerCase();
+    let status = this.statusByItemId.get(receiptId);
     if (!status) {
       const verdict = decideWrite(item, context);
       if (verdict.status === 'refused')
@@ -43,7 +47,7 @@ class Batch implements Changes {
           member_id: context.actor.id,
         });
       status = verdict.status;
-      this.taken.set(item.id, status);
+      this.statusByItemId.set(receiptId, status);
       this.receipts.push({ item_id: item.id, status });
     }
     const row = context.rows.find(item.table, item.payload.id);
@@ -68,13 +72,21 @@ class Batch implements Changes {
   }
 }
 
-export function push(
+export async function push(
   { database }: Services,
-  { member }: ClubCaller,
-  sent: unknown[],
+  caller: ClubCaller,
+  request: { items: unknown[]; cursor?: string },
 ): Promise<PushAnswer> {
-  const read = sent.map(readPushItem);
-  const items = read.filter((entry) => 'payload' in entry);
+  if (await isCursorUnknown(database, caller.ledger, request.cursor))
+    throw new Refusal(
+      'conflict',
+      'unknown_cursor',
+      'The cursor predates a database restore. Pull before pushing.',
+    );
+
+  const { member } = caller;
+  const parsedItems = request.items.map(readPushItem);
+  const items = parsedItems.filter((entry) => 'payload' in entry);
 
   return inTransaction(database, async (sql) => {
     const ledger = await lockLedger(sql, member.club_id);
@@ -82,7 +94,9 @@ export function push(
     // Read again under the lock: the member may have been retired while this push waited for it.
     const actor = requireMember(rows.find('members', member.id), 'member');
     const batch = new Batch({ actor, now: Date.now(), rows }, receipts);
-    const results = read.map((entry) => ('payload' in entry ? batch.take(entry) : entry));
+    const results = parsedItems.map((entry) =>
+      'payload' in entry ? batch.processItem(entry) : entry,
+    );
 
     if (batch.receipts.length > 0) {
       const affected = await pilotsAffectedBy(sql, member.club_id, batch.revisions);

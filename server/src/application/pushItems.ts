@@ -1,17 +1,11 @@
-import {
-  idSchema,
-  recordSchemas,
-  TABLES,
-  type PushItem,
-  type PushResult,
-} from '@yawstring/contract';
+import { recordSchemas, TABLES, type PushItem, type PushResult } from '@yawstring/contract';
 import { z } from 'zod';
 
 const itemSchemas = TABLES.map((table) => {
   const record: z.ZodObject = recordSchemas[table];
   const { id, updated_at } = record.shape;
   return z.object({
-    id: idSchema,
+    id: z.guid(),
     table: z.literal(table),
     op: z.enum(['upsert', 'delete']),
     payload: record.partial().extend({ id, updated_at }),

@@ -2,6 +2,7 @@ import type { PushAnswer, PushItem, PushResult, Row } from '@yawstring/contract'
 import { LARGEST_PUSH } from '@yawstring/contract/terms';
 import type { Problem } from '@yawstring/domain';
 import { dequal } from 'dequal/lite';
+import { Declined } from '../backend.ts';
 import type { ClubSpace } from '../clubSpace.ts';
 import { ignoreFailure } from '../storedJson.ts';
 import type { OutboxItem } from './outbox.ts';
@@ -14,6 +15,11 @@ const MOST_CHARACTERS_ON_RETRY = 30_000;
 export const LOST_TO_LATER_EDIT: Problem = {
   code: 'superseded',
   message: 'Someone changed this after you did, so their version stands.',
+};
+
+const ROW_DELETED: Problem = {
+  code: 'row_deleted',
+  message: 'Someone deleted this before your change arrived.',
 };
 
 function nextBatch(queue: OutboxItem[]): PushItem[] {
@@ -38,13 +44,22 @@ function agreesWith({ op, payload }: PushItem, winner: Row): boolean {
   );
 }
 
-function problemWith(item: PushItem, result: PushResult | undefined): Problem | undefined {
-  if (!result) throw new Error('The server left an item unanswered');
+/** An upsert that omits `deleted` is applied to a deleted row without restoring it. */
+const wasAppliedToDeletedRow = ({ op, payload }: PushItem, row: Row): boolean =>
+  op === 'upsert' &&
+  payload.deleted === undefined &&
+  row.deleted &&
+  !('merged_into' in row && row.merged_into) &&
+  // A replayed item returns the current row, which may have been deleted after this write.
+  row.updated_at <= payload.updated_at;
+
+function findProblem(item: PushItem, result: PushResult | undefined): Problem | undefined {
+  if (!result) throw new Error(`The push response has no result for item ${item.id}`);
   if (result.status === 'refused')
     return { code: result.code, message: result.message, field: result.field };
-  return result.status === 'superseded' && !(result.row && agreesWith(item, result.row))
-    ? LOST_TO_LATER_EDIT
-    : undefined;
+  const { status, row } = result;
+  if (status === 'superseded') return row && agreesWith(item, row) ? undefined : LOST_TO_LATER_EDIT;
+  return row && wasAppliedToDeletedRow(item, row) ? ROW_DELETED : undefined;
 }
 
 /**
@@ -54,13 +69,16 @@ function problemWith(item: PushItem, result: PushResult | undefined): Problem | 
 export async function pushWrites(space: ClubSpace): Promise<OutboxItem[]> {
   const { outbox } = space;
   const queue = [...outbox.waiting];
-  const taken: OutboxItem[] = [];
+  const acceptedItems: OutboxItem[] = [];
   while (queue.length > 0) {
     const items = nextBatch(queue);
-    let answer: PushAnswer;
+    let response: PushAnswer;
     try {
-      answer = await space.call({ method: 'POST', path: '/push', json: { items } });
+      const cursor = space.cache.position?.cursor;
+      response = await space.call({ method: 'POST', path: '/push', json: { items, cursor } });
     } catch (error) {
+      // The database was restored. The pull that follows requeues the older writes ahead of these.
+      if (error instanceof Declined && error.code === 'unknown_cursor') break;
       // The rest only wait behind the first, so a long queue is not rewritten at every try.
       await ignoreFailure(
         outbox.update(
@@ -69,17 +87,17 @@ export async function pushWrites(space: ClubSpace): Promise<OutboxItem[]> {
         ),
       );
       // What got through is settled first, so that a weak signal still makes headway.
-      if (taken.length > 0) break;
+      if (acceptedItems.length > 0) break;
       throw error;
     }
 
     const problems = new Map<string, Problem>();
     queue.splice(0, items.length).forEach((item, index) => {
-      const problem = problemWith(item, answer.results[index]);
+      const problem = findProblem(item, response.results[index]);
       if (problem) problems.set(item.id, problem);
-      else taken.push(item);
+      else acceptedItems.push(item);
     });
     await outbox.update(problems.keys(), (item) => ({ ...item, problem: problems.get(item.id) }));
   }
-  return taken;
+  return acceptedItems;
 }

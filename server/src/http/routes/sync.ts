@@ -18,7 +18,7 @@ export function syncRoutes(api: Api, services: Services): void {
       bodyLimit: LARGEST_PUSH_BYTES,
       schema: { summary: 'Apply queued writes, in order', body: pushRequestSchema },
     },
-    ({ clubCaller, body }) => push(services, clubCaller, body.items),
+    ({ clubCaller, body }) => push(services, clubCaller, body),
   );
 
   // Every open app polls this, so only its failures are logged.

@@ -8,6 +8,7 @@ import { useSpace } from '../../state/app.ts';
 import { fieldProblems } from '../../state/attempts.ts';
 import { useForm } from '../../state/forms.ts';
 import { useClub } from '../../state/records.ts';
+import { HistoryRow } from '../history/HistoryRow.tsx';
 
 const SEATS = [
   { value: 2, label: 'Two seats' },
@@ -85,6 +86,7 @@ export function AircraftScreen({ route }: ScreenProps<'Aircraft'>) {
             onChoose={(seats) => form.change({ seats })}
           />
         </Section>
+        {aircraft && <HistoryRow table="aircraft" id={aircraft.id} />}
       </Panel>
       {aircraft && (
         <Button

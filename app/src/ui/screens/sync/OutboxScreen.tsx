@@ -86,9 +86,13 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
     detail: `From ${recentMoment(file.created_at, club.zone, club.today)}`,
     actions: file.kind === 'dictation' && <PlayButton recording={file} />,
   });
-  const repairOf = (item: OutboxItem): Action => {
+  const getRepairAction = (item: OutboxItem): Action => {
     if (item.problem?.code === 'flight_deleted')
       return { label: 'Restore flight', onPress: () => restoreFlightOf(space, item).then(report) };
+    if (item.problem?.code === 'row_deleted') {
+      const restoringItem = { ...item, payload: { ...item.payload, deleted: false } };
+      return { label: 'Restore it', onPress: () => sendAgain(space, restoringItem).then(report) };
+    }
     if (item.table === 'flights' && !item.before)
       return {
         label: 'Correct it',
@@ -145,7 +149,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
               key={item.id}
               {...describe(item)}
               problem={item.problem}
-              repair={repairOf(item)}
+              repair={getRepairAction(item)}
               onDiscard={() => discard(item)}
             />
           ))}
