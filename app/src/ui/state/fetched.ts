@@ -1,45 +1,54 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { ignoreFailure } from '../../application/storedJson.ts';
 import { useSpace } from './app.ts';
 
 export interface Fetched<Answer> {
-  /** The latest answer, or the one kept from last time. */
+  /** The latest response, or the cached one. */
   answer?: Answer;
   fetchedAt?: number;
-  /** Why the answer could not be renewed. */
+  /** Why the request failed. */
   failure?: string;
   reload(): void;
 }
 
-/** One of the club's routes, asked whenever its screen opens. The last answer is kept under `name`. */
-export function useFetched<Answer>(path: string, name = path): Fetched<Answer> {
-  type Kept = Pick<Fetched<Answer>, 'answer' | 'fetchedAt' | 'failure'>;
+/** Requests the club's `path` whenever the screen gains focus, and caches the response under `cacheKey`. */
+export function useFetched<Answer>(path: string, cacheKey = path): Fetched<Answer> {
+  type Result = Omit<Fetched<Answer>, 'reload'>;
   const space = useSpace();
-  const [state, setState] = useState<Kept & { name?: string }>({});
+  const [state, setState] = useState<Result & { cacheKey?: string }>({});
+  const [reloadCount, setReloadCount] = useState(0);
   const isFocused = useIsFocused();
-  const [round, setRound] = useState(0);
+  // The first sync starts by clearing the cache, which would erase a response stored before it.
+  const isCacheReady = useStore(space.cache.store, ({ position }) => position !== undefined);
 
   useEffect(() => {
-    if (!isFocused) return;
-    let wanted = true;
-    const show = (kept: Kept | undefined) => wanted && setState({ ...kept, name });
-    void (async () => {
-      const kept = await space.cache.readAside<Kept>(`answer${name}`);
-      show(kept);
+    if (!isFocused || !isCacheReady) return;
+    let isCancelled = false;
+    const setResult = (result: Result | undefined) => {
+      if (!isCancelled) setState({ ...result, cacheKey });
+    };
+    async function fetchResult() {
+      const cachedResult = await space.cache.readAside<Result>(`answer${cacheKey}`);
+      setResult(cachedResult);
       try {
-        const fresh = {
-          answer: await space.call<Answer>({ method: 'GET', path }),
-          fetchedAt: space.backend.now(),
-        };
-        show(fresh);
-        await ignoreFailure(space.cache.writeAside(`answer${name}`, fresh));
+        const answer = await space.call<Answer>({ method: 'GET', path });
+        const result = { answer, fetchedAt: space.backend.now() };
+        setResult(result);
+        await ignoreFailure(space.cache.writeAside(`answer${cacheKey}`, result));
       } catch (error) {
-        show({ ...kept, failure: (error as Error).message });
+        setResult({ ...cachedResult, failure: (error as Error).message });
       }
-    })();
-    return () => void (wanted = false);
-  }, [space, path, name, round, isFocused]);
+    }
+    void fetchResult();
+    return () => {
+      isCancelled = true;
+    };
+  }, [space, path, cacheKey, reloadCount, isFocused, isCacheReady]);
 
-  return { ...(state.name === name && state), reload: () => setRound((last) => last + 1) };
+  return {
+    ...(state.cacheKey === cacheKey && state),
+    reload: () => setReloadCount((count) => count + 1),
+  };
 }
