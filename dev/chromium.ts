@@ -1,6 +1,12 @@
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell starts pages about twice as fast as the full browser.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** How tests and the benchmark start the Chromium at `CHROMIUM_PATH`, or else the one on the PATH. */
 export function chromiumOptions(...moreArguments: string[]): {
@@ -9,7 +15,7 @@ export function chromiumOptions(...moreArguments: string[]): {
 } {
   const executablePath =
     process.env.CHROMIUM_PATH ||
-    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
   return {
     executablePath,

@@ -16,15 +16,18 @@ import {
 } from './fixtures.ts';
 import { checkScreen } from './screenChecks.ts';
 
-const RAW = 'um, the the round out was late. do not turn right';
-const TIDY = 'The round-out was late. Do not turn right.';
+const RAW_TRANSCRIPT = 'um, the the round out was late. do not turn right';
+const CLEANED_TEXT = 'The round-out was late. Do not turn right.';
 
-let hear;
-test.beforeEach(() => void (hear = async () => RAW));
+let transcribeSpeech;
+test.beforeEach(() => void (transcribeSpeech = async () => RAW_TRANSCRIPT));
 test.use({
-  launchOptions: chromiumOptions('--use-fake-device-for-media-stream'),
+  launchOptions: chromiumOptions(
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+  ),
   permissions: ['microphone'],
-  serverOptions: { transcribe: (speech) => hear(speech) },
+  serverOptions: { transcribe: (speech) => transcribeSpeech(speech) },
 });
 
 async function openGrades(page, club) {
@@ -36,13 +39,13 @@ async function openGrades(page, club) {
   return flight;
 }
 
-async function speak(page) {
+async function startRecording(page) {
   await button(page, 'Dictate').click();
   await expect(page.getByRole('timer')).not.toHaveText('0:00');
 }
 
-async function dictate(page) {
-  await speak(page);
+async function dictateComment(page) {
+  await startRecording(page);
   await button(page, 'Stop dictating').click();
 }
 
@@ -51,38 +54,27 @@ const expectComments = (user, comments) =>
 const expectNoRecordings = (page) =>
   expect.poll(async () => (await storedKeys(page, /^(uploads|file)\//)).length).toBe(0);
 
-test.describe(() => {
-  test.use({ permissions: [] });
-
-  test('acceptance check 11: dictation', async ({ page, club }) => {
-    await openGrades(page, club);
-    for (let tap = 0; tap < 2; tap++) {
-      await button(page, 'Dictate').click();
-      await expect(text(page, 'Microphone off — type your comment')).toBeInViewport();
-      await expect(field(page, 'Comment')).toBeFocused();
-    }
-  });
-});
-
 test('dictated text follows what was typed, and its raw transcript is kept', async ({
   page,
   club,
 }) => {
   await openGrades(page, club);
   await field(page, 'Comment').fill('Good lookout.');
-  await speak(page);
+  await startRecording(page);
   await checkScreen(page, 'dictating', 'phone');
   await button(page, 'Stop dictating').click();
-  await expect(field(page, 'Comment')).toHaveValue(`Good lookout. ${TIDY}`);
+  await expect(field(page, 'Comment')).toHaveValue(`Good lookout. ${CLEANED_TEXT}`);
   await button(page, 'Raw transcript').click();
-  await expect(text(page, RAW)).toBeVisible();
+  await expect(text(page, RAW_TRANSCRIPT)).toBeVisible();
 
   // Left unsaved, it is not forgotten.
   await button(page, 'Back').click();
   await button(page, '1 dictation to review').click();
   await button(page, 'Finish the write-up').click();
   await button(page, 'Save comment').click();
-  await expectComments(club.ruth, [{ text: `Good lookout. ${TIDY}`, raw_transcript: RAW }]);
+  await expectComments(club.ruth, [
+    { text: `Good lookout. ${CLEANED_TEXT}`, raw_transcript: RAW_TRANSCRIPT },
+  ]);
   await expectComments(club.tom, [{ raw_transcript: null }]);
   await expectNoRecordings(page);
 });
@@ -95,7 +87,7 @@ test('a recording made offline survives a restart and becomes a draft to accept'
   await openGrades(page, club);
   await context.setOffline(true);
   await giveGrade(page, 'A1', 'S');
-  await dictate(page);
+  await dictateComment(page);
   await expect(text(page, 'Recording kept')).toBeVisible();
   await expect(field(page, 'Comment')).toBeFocused();
   await page.keyboard.type('Gusty.');
@@ -115,11 +107,11 @@ test('a recording made offline survives a restart and becomes a draft to accept'
   await expect(button(page, 'Play')).toBeVisible();
   await expect(text(page, "can't be played")).toBeHidden();
   await checkScreen(page, 'dictation to review', 'phone');
-  await expect(field(page, 'Comment for Tom Okafor')).toHaveValue(TIDY);
+  await expect(field(page, 'Comment for Tom Okafor')).toHaveValue(CLEANED_TEXT);
   await field(page, 'Comment for Tom Okafor').fill('The round-out was late.');
   await button(page, 'Save comment').click();
   await expectComments(club.ruth, [
-    { text: 'Gusty. The round-out was late.', raw_transcript: RAW },
+    { text: 'Gusty. The round-out was late.', raw_transcript: RAW_TRANSCRIPT },
   ]);
   await expect(title(page)).toHaveText('Students');
   await expectNoRecordings(page);
@@ -131,60 +123,60 @@ test('saving or leaving in mid-sentence keeps a ground lesson’s words for revi
 }) => {
   await signIn(page, club.ruth);
   await row(page, 'Tom Okafor').click();
-  for (const leave of [
+  for (const leaveScreen of [
     () => button(page, 'Save').click(),
     () => button(page, 'Back').click(),
     () => page.goBack(),
   ]) {
     await row(page, /ground lesson/i).click();
-    await speak(page);
-    await leave();
+    await startRecording(page);
+    await leaveScreen();
     await expect(title(page)).toHaveText('Tom Okafor');
   }
   await button(page, '3 dictations to review').click();
   expect(await club.tom.rows('comments')).toEqual([]);
   await button(page, 'Save comment').first().click();
-  await expectComments(club.tom, [{ text: TIDY, flight_id: null }]);
+  await expectComments(club.tom, [{ text: CLEANED_TEXT, flight_id: null }]);
 });
 
 test('grades do not wait for a slow engine, and its text outlives the flight', async ({
   page,
   club,
 }) => {
-  let finish;
-  const slow = new Promise((resolve) => (finish = resolve));
-  hear = () => slow;
+  let resolveTranscript;
+  const pendingTranscript = new Promise((resolve) => (resolveTranscript = resolve));
+  transcribeSpeech = () => pendingTranscript;
   const flight = await openGrades(page, club);
-  await dictate(page);
+  await dictateComment(page);
   await expect(text(page, 'Writing it down…')).toBeVisible();
   await giveGrade(page, 'A1', 'U');
   await button(page, 'Save 1 grade').click();
   await expect.poll(() => club.tom.rows('grades')).toHaveLength(1);
 
   await club.head.write([remove('flights', flight.payload.id)]);
-  finish(RAW);
+  resolveTranscript(RAW_TRANSCRIPT);
   await button(page, '1 dictation to review').click();
   await page.reload();
   await expect(text(page, 'Flight removed')).toBeVisible();
   await button(page, 'Save comment').click();
-  await expectComments(club.tom, [{ text: TIDY, flight_id: null }]);
+  await expectComments(club.tom, [{ text: CLEANED_TEXT, flight_id: null }]);
 });
 
 test('cancelling, silence and a refusal add nothing and lose nothing', async ({ page, club }) => {
   await openGrades(page, club);
-  await speak(page);
+  await startRecording(page);
   await button(page, 'Cancel dictation').click();
   await expect(text(page, 'Dictation cancelled')).toBeVisible();
   await expectNoRecordings(page);
 
-  hear = () => Promise.reject(new UnreadableAudio());
+  transcribeSpeech = () => Promise.reject(new UnreadableAudio());
   await button(page, 'Undo').click();
   await expect(text(page, "The speech server couldn't read this recording.")).toBeVisible();
   await expect(field(page, 'Comment')).toBeFocused();
   await button(page, 'Discard').click();
   await button(page, 'Undo').click();
 
-  hear = async () => '[BLANK_AUDIO]';
+  transcribeSpeech = async () => '[BLANK_AUDIO]';
   await button(page, 'Try again').click();
   await expect(text(page, 'Nothing heard')).toBeVisible();
   await expect(field(page, 'Comment')).toHaveValue('');

@@ -37,9 +37,10 @@ function layoutFaults() {
   return faults;
 }
 
-/** Checks the layout at every size, and with axe at one. Set `SCREENSHOTS` to a folder to get pictures. */
-export async function checkScreen(page, name, axeSize) {
-  for (const [size, { width, textSize }] of Object.entries(SIZES)) {
+/** Checks the layout at each of `sizeNames`, and runs axe at `axeSize`. Saves images to the `SCREENSHOTS` directory, if set. */
+export async function checkScreen(page, name, axeSize, sizeNames = Object.keys(SIZES)) {
+  for (const size of sizeNames) {
+    const { width, textSize } = SIZES[size];
     await page.setViewportSize({ width, height: 844 });
     await page.evaluate(async (percent) => {
       document.documentElement.style.fontSize = `${percent}%`;
