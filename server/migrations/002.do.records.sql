@@ -1,6 +1,10 @@
 -- Every key and reference includes club_id, so no row can point into another club.
 -- `stamp` orders pulls: microseconds since the epoch, unique and rising within a club.
 -- `first_stamp` is the one that the row arrived with; its commit says who sent it.
+--
+-- On tables that grow with a club's history, each index that starts with club_id has an always-true
+-- predicate, so that only a query which filters on its second column can use it. Without current
+-- statistics the planner would also choose it for foreign-key checks, and scan the club for each.
 
 create table clubs (
   id uuid primary key,
@@ -96,7 +100,7 @@ create table flight_days (
   primary key (id, club_id),
   exclude (club_id with =, date with =) where (not deleted) deferrable
 );
-create index on flight_days (club_id, stamp);
+create index on flight_days (club_id, stamp) where stamp is not null;
 
 create table flights (
   id uuid,
@@ -132,8 +136,8 @@ create table flights (
   foreign key (aircraft_id, club_id) references aircraft,
   foreign key (merged_into, club_id) references flights
 );
-create index on flights (club_id, stamp);
-create index on flights (club_id, takeoff_at);
+create index on flights (club_id, stamp) where stamp is not null;
+create index on flights (club_id, takeoff_at) where takeoff_at is not null;
 create index on flights (pilot_id);
 create index on flights (club_id, stamp) where deleted and merged_into is null;
 create index on flights (day_id) where day_id is not null;
@@ -158,7 +162,7 @@ create table grades (
   foreign key (exercise_id, club_id) references exercises,
   foreign key (instructor_id, club_id) references members
 );
-create index on grades (club_id, stamp);
+create index on grades (club_id, stamp) where stamp is not null;
 create index on grades (student_id, stamp);
 create index on grades (flight_id);
 
@@ -181,7 +185,7 @@ create table comments (
   foreign key (flight_id, club_id) references flights,
   foreign key (author_id, club_id) references members
 );
-create index on comments (club_id, stamp);
+create index on comments (club_id, stamp) where stamp is not null;
 create index on comments (student_id, stamp);
 create index on comments (flight_id);
 
@@ -198,7 +202,7 @@ create table badges (
   primary key (id, club_id),
   foreign key (student_id, club_id) references members
 );
-create index on badges (club_id, stamp);
+create index on badges (club_id, stamp) where stamp is not null;
 create index on badges (student_id, stamp);
 
 create table invites (

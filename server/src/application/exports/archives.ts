@@ -16,6 +16,7 @@ import { selectMemberships } from '../../infrastructure/postgres/accounts.ts';
 import type { Condition } from '../../infrastructure/postgres/bulk.ts';
 import { inTransaction } from '../../infrastructure/postgres/database.ts';
 import { lockLedger } from '../../infrastructure/postgres/ledgers.ts';
+import { ALL_ROWS } from '../../infrastructure/postgres/records.ts';
 import { selectTrack } from '../../infrastructure/postgres/tracks.ts';
 import { zipped, type ArchivedFile } from '../../infrastructure/zip.ts';
 import type { ClubCaller } from '../callers.ts';
@@ -124,7 +125,7 @@ async function* clubFiles(reader: RecordReader, selection: Selection): AsyncIter
 
 export async function clubArchive({ database }: Services, { member, ledger }: ClubCaller) {
   await refreshStandings(database, ledger);
-  return zipped(clubFiles(new RecordReader(database, member), () => ['true']));
+  return zipped(clubFiles(new RecordReader(database, member), () => [ALL_ROWS]));
 }
 
 async function* personalFiles({ database }: Services, user: User): AsyncIterable<ArchivedFile> {
@@ -135,7 +136,9 @@ async function* personalFiles({ database }: Services, user: User): AsyncIterable
     // Whoever has left a club keeps the right to their own record, but not to what a role showed them.
     const viewer = member.active ? member : { ...member, roles: [] };
     const own: Selection = (table) =>
-      PERSONAL_FIELDS[table] ? [`$2::uuid = any(${PERSONAL_FIELDS[table]})`, member.id] : ['true'];
+      PERSONAL_FIELDS[table]
+        ? [`$2::uuid = any(${PERSONAL_FIELDS[table]})`, member.id]
+        : [ALL_ROWS];
     const folder = fileName(club.name, club.id.slice(0, 8));
     for await (const [path, content] of clubFiles(new RecordReader(database, viewer), own))
       yield [`${folder}/${path}`, content];

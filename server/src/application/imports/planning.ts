@@ -12,7 +12,7 @@ import { Questions } from '@yawstring/domain/flightLists/questions';
 import { selectByIds } from '../../infrastructure/postgres/bulk.ts';
 import type { Sql } from '../../infrastructure/postgres/database.ts';
 import { selectFlightsAround, selectImport } from '../../infrastructure/postgres/imports.ts';
-import { selectClub, selectTables } from '../../infrastructure/postgres/records.ts';
+import { ALL_ROWS, selectClub, selectTables } from '../../infrastructure/postgres/records.ts';
 import { Refusal } from '../refusal.ts';
 import { readListFile } from './listFile.ts';
 
@@ -38,7 +38,7 @@ export async function planImport(sql: Sql, head: Member, importId: string, answe
 
   const club = await selectClub(sql, clubId);
   const rows = new RowSet(
-    await selectTables(sql, clubId, { members: 'true', aircraft: 'true', flight_days: 'true' }),
+    await selectTables(sql, clubId, { members: 'true', aircraft: 'true', flight_days: ALL_ROWS }),
   );
   const questions = new Questions(answers, club.import_answers);
   const byteStream = createGunzip().end(gzipped);

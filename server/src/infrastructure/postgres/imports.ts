@@ -80,6 +80,7 @@ export async function markImport(
   return marked.length > 0;
 }
 
+/** `offset 0` keeps the planner on the crew index: the takeoff range can span the whole history. */
 export const selectFlightsAround = (
   sql: Sql,
   clubId: string,
@@ -92,7 +93,8 @@ export const selectFlightsAround = (
       .map(
         (seat) => `select id, pilot_id, instructor_id,
             ${asIsoText('takeoff_at')} as takeoff_at, ${asIsoText('landing_at')} as landing_at
-          from flights where ${seat} = any($2) and club_id = $1 and not deleted
+          from (select * from flights where ${seat} = any($2) offset 0) flights
+          where club_id = $1 and not deleted
             and takeoff_at between $3::timestamptz - interval '1 day' and $4::timestamptz + interval '1 day'`,
       )
       .join(' union '),

@@ -12,6 +12,9 @@ import { runForOne, type Sql } from './database.ts';
 
 export const columnsOf = (table: Table): string[] => Object.keys(recordSchemas[table].shape);
 
+/** An always-true condition that lets a whole-club query use the partial (club_id, stamp) index. */
+export const ALL_ROWS = 'stamp > 0';
+
 export const asIsoText = (column: string): string =>
   `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
