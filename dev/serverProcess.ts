@@ -21,7 +21,9 @@ export async function launchServer(
     PORT: String(port),
     ...settings,
   };
-  const child = spawn(process.execPath, ['--import', 'tsx', entry], { env });
+  const child = spawn(process.execPath, ['--max-old-space-size=1024', '--import', 'tsx', entry], {
+    env,
+  });
   const server = {
     url,
     child,

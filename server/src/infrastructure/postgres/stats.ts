@@ -33,6 +33,7 @@ export async function countBySpan(sql: Sql, period: Period, starts: string[]) {
   return new Map(rows.map(({ span, ...counts }) => [span, counts]));
 }
 
+/** Filters after grouping, so that the members are matched once per pilot rather than per flight. */
 export const countByStudent = (sql: Sql, period: Period): Promise<Stats['students']> =>
   run(
     sql,
@@ -40,19 +41,21 @@ export const countByStudent = (sql: Sql, period: Period): Promise<Stats['student
        coalesce(sum(duration_min) filter (where instructor_id is not null), 0)::int as dual_min,
        coalesce(sum(duration_min) filter (where instructor_id is null), 0)::int as solo_min
      from (${FLOWN}) flown
-     where pilot_id in (select id from members where club_id = $1 and 'student' = any(roles))
-     group by pilot_id order by sum(duration_min) desc, pilot_id`,
+     group by pilot_id
+     having pilot_id in (select id from members where club_id = $1 and 'student' = any(roles))
+     order by sum(duration_min) desc, pilot_id`,
     valuesOf(period),
   );
 
 /** Hardest is the highest share of U among the student's own attempts; a demonstration is none. */
+// The id array and `offset 0` give one pass over the flight_id index, with or without statistics.
 export const countByExercise = (sql: Sql, period: Period): Promise<Stats['exercises']> =>
   run(
     sql,
     `with counted as (
        (select distinct on (flight_id, exercise_id) exercise_id, grade
-        from grades join (${FLOWN}) flown on flown.id = flight_id
-        where grades.club_id = $1 and not grades.deleted
+        from (select * from grades where flight_id = any(array(select id from (${FLOWN}) flown)) offset 0) grades
+        where club_id = $1 and not deleted
         order by flight_id, exercise_id, created_at desc, grades.id desc)
        union all
        select exercise_id, grade from grades
