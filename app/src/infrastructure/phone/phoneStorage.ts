@@ -42,7 +42,7 @@ async function resolveValue(key: string, storedValue?: string): Promise<string |
 }
 
 // `getAllKeys` gets slower as a club's history grows, so it runs once and the set is kept current.
-let keyIndex: Promise<Set<string>> | undefined;
+let keyIndex: Set<string> | undefined;
 
 const locks = onlyCopy();
 
@@ -50,8 +50,8 @@ const locks = onlyCopy();
 function withKeyIndex<Result>(operation: (keys: Set<string>) => Promise<Result>): Promise<Result> {
   return locks.exclusively('key index', async () => {
     try {
-      keyIndex ??= AsyncStorage.getAllKeys().then((keys) => new Set(keys));
-      return await operation(await keyIndex);
+      keyIndex ??= new Set(await AsyncStorage.getAllKeys());
+      return await operation(keyIndex);
     } catch (error) {
       // A failed call may have changed some keys.
       keyIndex = undefined;
