@@ -1,4 +1,4 @@
-import { recordedLanding } from '@yawstring/domain';
+import { gradeIdFor, recordedLanding } from '@yawstring/domain';
 import { DAY_MS, MINUTE_MS, toIso } from '@yawstring/format';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -182,6 +182,72 @@ describe('an instructor', () => {
       'applied',
       'applied',
     ]);
+  });
+});
+
+describe('a second grade for one flight and exercise', () => {
+  let flight, firstGrade, fields;
+  beforeEach(() => {
+    flight = club.flight();
+    firstGrade = club.grade(flight, 'A1', 'U');
+    const { flight_id, student_id, exercise_id } = firstGrade;
+    fields = { flight_id, student_id, exercise_id, grade: 'M' };
+  });
+
+  test('needs the permission to edit the first', () => {
+    expect([peter, ruth, head].map((actor) => write(actor, 'grades', fields))).toEqual([
+      'forbidden',
+      'applied',
+      'applied',
+    ]);
+  });
+
+  test("is refused from the first one's author after 7 days", () => {
+    expect(write(ruth, 'grades', fields, { at: NOW + 8 * DAY_MS })).toBe('forbidden');
+  });
+
+  test('is accepted once the first is deleted', () => {
+    write(ruth, 'grades', { id: firstGrade.id }, deleting);
+    expect(write(peter, 'grades', fields)).toBe('applied');
+  });
+
+  test('is accepted when it arrives for an entry that was merged into the graded one', () => {
+    const duplicate = club.flight({ merged_into: flight.id });
+    const id = gradeIdFor(duplicate, fields.exercise_id);
+    expect(write(peter, 'grades', { ...fields, id, flight_id: duplicate.id })).toBe('applied');
+  });
+
+  test('is accepted when it arrives for the entry that the graded one was merged into', () => {
+    const survivor = club.flight();
+    write(ruth, 'flights', { id: flight.id, merged_into: survivor.id });
+    const id = gradeIdFor(survivor, fields.exercise_id);
+    expect(write(peter, 'grades', { ...fields, id, flight_id: survivor.id })).toBe('applied');
+  });
+});
+
+describe("a flight's day", () => {
+  const seedClosedDay = (date) => club.seed('flight_days', { date, state: 'closed' }).id;
+
+  test('is cleared when the takeoff is on another date', () => {
+    log({ day_id: seedClosedDay('2026-05-15') });
+    expect(club.rows.all('flights')).toMatchObject([{ day_id: null }]);
+  });
+
+  test('is cleared when an edit moves the takeoff to another date', () => {
+    const { id } = club.flight({ day_id: seedClosedDay('2026-05-16') });
+    write(ruth, 'flights', { id, takeoff_at: inMinutes(-1500), landing_at: inMinutes(-1490) });
+    expect(club.rows.find('flights', id).day_id).toBeNull();
+  });
+
+  test('is not reopened by a new airborne flight of another date', () => {
+    log({ day_id: seedClosedDay('2026-05-15'), landing_at: null }, tom);
+    expect(club.rows.all('flight_days')).toMatchObject([{ state: 'closed' }]);
+  });
+
+  test('is not reopened by a stored flight of another date that loses its landing', () => {
+    const { id } = club.flight({ day_id: seedClosedDay('2026-05-15') });
+    expect(write(tom, 'flights', { id, landing_at: null })).toBe('applied');
+    expect(club.rows.all('flight_days')).toMatchObject([{ state: 'closed' }]);
   });
 });
 

@@ -29,9 +29,13 @@ export async function randomWrites({ records, backend, clubId }, dice, newId) {
   const takeoff_at = toIso(backend.now() - dice.between(30, 3_000) * MINUTE_MS);
   const landingAfter = (takeoff) => toIso(toMillis(takeoff) + dice.between(1, 25) * MINUTE_MS);
   const instructor_id = dice.pick([null, ...members.filter(instructs).map(({ id }) => id)]);
+  const takeoffDate = getClubDate(takeoff_at, club.time_zone);
+  const takeoffDay = (await records.read(monthShelf(takeoffDate))).find(
+    (row) => row.date === takeoffDate,
+  );
   const newFlight = {
     id: newId(),
-    day_id: dice.pick([null, day?.id ?? null]),
+    day_id: dice.pick([null, (takeoffDay ?? day)?.id ?? null]),
     pilot_id: member.id,
     instructor_id,
     aircraft_id: aircraft[0].id,

@@ -10,6 +10,7 @@ import {
   survivorOf,
   timelineOf,
 } from '@yawstring/domain';
+import { getClubDate } from '@yawstring/format';
 import { expect } from 'vitest';
 import { shelvesOf } from '../../app/src/application/records/shelves.ts';
 import { selectTables } from '../../server/src/infrastructure/postgres/records.ts';
@@ -68,8 +69,13 @@ export function fateOf({ id, table, op, payload, before, author_id }, parked, { 
     repointed(table, row, (target, ref) => survivorOf(ref, (next) => rows.find(target, next))?.id);
   const { updated_at, ...written } = op === 'delete' ? { deleted: true } : payload;
   if (!before && AUTHOR_FIELDS[table]) written[AUTHOR_FIELDS[table]] = author_id;
+  // The server clears a `day_id` whose date is not the takeoff's.
+  const [{ time_zone }] = rows.all('clubs');
+  const day = rows.find('flight_days', written.day_id);
+  const getExpectedFields = ({ takeoff_at }) =>
+    day && day.date !== getClubDate(takeoff_at, time_zone) ? { ...written, day_id: null } : written;
   const holdsWrite = (version) =>
-    Object.entries(afterMerges(written)).every(([field, value]) =>
+    Object.entries(afterMerges(getExpectedFields(version))).every(([field, value]) =>
       isDeepStrictEqual(afterMerges(version)[field], value),
     );
   const versions = (wanted) =>

@@ -101,13 +101,14 @@ export class ImportPlan {
 
   /** The rows to write for a batch: its new flights, and the newcomers first seen on them. */
   planBatch(batch: PlannedFlight[], { sameIds, nearby }: Held): RowSet {
-    const { rows } = this.context;
+    const { club, rows } = this.context;
     const imported = new Set(sameIds.filter((flight) => !wasUndone(flight)).map(({ id }) => id));
     const isNotImported = ({ id }: TimedFlight) => !imported.has(id);
     const logged = alreadyLogged(batch.filter(isNotImported), nearby.filter(isNotImported));
     const writeContext = {
       ...this.context,
       rows: new RowSet({
+        clubs: [club],
         members: rows.all('members'),
         aircraft: rows.all('aircraft'),
         flight_days: rows.all('flight_days'),

@@ -2,7 +2,7 @@ import type { Flight, Member, Row, Table } from '@yawstring/contract';
 import { TABLES } from '@yawstring/contract/terms';
 import { isInTheAir } from '../flights/flightTimes.ts';
 import { withDerivedFields } from './applyPayload.ts';
-import type { Revision } from './context.ts';
+import { isOnDay, type Revision } from './context.ts';
 import { repointed } from './references.ts';
 import type { RowSet } from './rowSet.ts';
 
@@ -40,7 +40,7 @@ function afterFlight(flight: Flight, rows: RowSet): Revision[] {
     ];
   }
   const day = rows.find('flight_days', flight.day_id);
-  return day?.state === 'closed' && isInTheAir(flight)
+  return day?.state === 'closed' && isInTheAir(flight) && isOnDay(flight.takeoff_at, day, rows)
     ? [revised('flight_days', day, { state: 'debrief' })]
     : [];
 }

@@ -1,4 +1,5 @@
-import type { Member, Row, Table } from '@yawstring/contract';
+import type { FlightDay, Member, Row, Table } from '@yawstring/contract';
+import { getClubDate } from '@yawstring/format';
 import { dequal } from 'dequal/lite';
 import type { RowSet } from './rowSet.ts';
 
@@ -37,6 +38,12 @@ export function changesOnly<T extends Table>(
     fields.every((field) => ignored.has(field) || dequal(before[field], after[field]))
   );
 }
+
+export const getTimeZone = (rows: RowSet): string => rows.all('clubs')[0]?.time_zone ?? 'UTC';
+
+/** Whether `instant` is on the date of `day`, in the club's time zone. */
+export const isOnDay = (instant: string, day: FlightDay, rows: RowSet): boolean =>
+  getClubDate(instant, getTimeZone(rows)) === day.date;
 
 export const hasGrades = (flightId: string, rows: RowSet): boolean =>
   rows.all('grades').some((grade) => grade.flight_id === flightId && !grade.deleted);

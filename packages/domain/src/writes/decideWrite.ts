@@ -1,12 +1,13 @@
-import type { Payload, PushItem, Row, Table } from '@yawstring/contract';
+import type { Flight, Payload, PushItem, Row, Table } from '@yawstring/contract';
 import { toIso, toMillis } from '@yawstring/format';
 import { seenBy } from '../club/visibility.ts';
 import { survivorOf } from '../training/record.ts';
 import { applyPayload, missingFields, startsAfresh } from './applyPayload.ts';
 import { consequencesOf } from './consequences.ts';
-import { changesOnly, type Problem, type Revision, type WriteContext } from './context.ts';
-import { whyForbidden } from './permissions.ts';
+import { changesOnly, isOnDay, type Problem, type Revision, type WriteContext } from './context.ts';
+import { getGradeOverrideRefusal, whyForbidden } from './permissions.ts';
 import { repointed } from './references.ts';
+import type { RowSet } from './rowSet.ts';
 import { problemsWith } from './validation.ts';
 
 export type Verdict =
@@ -19,6 +20,14 @@ const refused = (code: string, message: string): Verdict => ({
   status: 'refused',
   problems: [{ code, message }],
 });
+
+/** Whether `payload` changes `day_id` or `takeoff_at` so that their dates differ. */
+function causesDayMismatch(payload: Payload, stored: Flight | undefined, rows: RowSet): boolean {
+  const { day_id, takeoff_at } = { ...stored, ...payload } as Flight;
+  if (day_id === stored?.day_id && takeoff_at === stored?.takeoff_at) return false;
+  const day = rows.find('flight_days', day_id);
+  return day !== undefined && !isOnDay(takeoff_at, day, rows);
+}
 
 /** The payload as the club's present state reads it. */
 function normalised(
@@ -35,6 +44,9 @@ function normalised(
   };
   // A fast clock must not win against edits that have yet to be made.
   if (toMillis(payload.updated_at) > now) payload.updated_at = toIso(now);
+  // Concurrent edits or a changed time zone can cause a mismatch, so the flight is not refused.
+  if (item.table === 'flights' && causesDayMismatch(payload, stored as Flight | undefined, rows))
+    payload.day_id = null;
 
   // Whoever sends a row back as they were shown it does not mean to blank what was hidden.
   const shown: Record<string, unknown> | undefined = stored && seenBy(actor, item.table, stored);
@@ -70,7 +82,8 @@ export function decideWrite(pushed: PushItem, context: WriteContext): Verdict {
   const item = normalised(pushed, stored, context);
   const after = applyPayload(item, stored, context.actor);
   const revision = { table, before: startsAfresh(item, stored) ? undefined : stored, after };
-  const forbidden = whyForbidden(revision, context);
+  const forbidden =
+    whyForbidden(revision, context) ?? getGradeOverrideRefusal(pushed, revision, context);
   if (forbidden) return refused('forbidden', forbidden);
 
   if (stored) {

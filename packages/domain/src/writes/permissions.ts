@@ -1,5 +1,14 @@
-import type { Comment, Flight, FlightDay, Grade, Member, Table } from '@yawstring/contract';
+import type {
+  Comment,
+  Flight,
+  FlightDay,
+  Grade,
+  Member,
+  PushItem,
+  Table,
+} from '@yawstring/contract';
 import { DAY_MS, toMillis } from '@yawstring/format';
+import { gradeIdFor } from '../club/derivedIds.ts';
 import { instructs, isHead } from '../club/roles.ts';
 import { changesOnly, hasGrades, type Revision, type WriteContext } from './context.ts';
 
@@ -44,6 +53,34 @@ function writeUpRefusal(
   if (!mayGrade(actor, after.student_id))
     return 'Another instructor must write about your own flying.';
   return before && whyWriteUpIsLocked(actor, before, toMillis(after.updated_at), now);
+}
+
+/**
+ * A new grade overrides others of the same flight and exercise, so it needs permission to edit them.
+ * One pushed under its derived id is exempt: after a merge, each entry's grade must be accepted.
+ */
+export function getGradeOverrideRefusal(
+  pushed: PushItem,
+  revision: Revision,
+  { actor, now, rows }: WriteContext,
+): Refusal {
+  if (revision.table !== 'grades' || revision.before) return undefined;
+  const { id, flight_id, student_id, exercise_id } = pushed.payload as Grade;
+  if (!flight_id || id === gradeIdFor({ id: flight_id, pilot_id: student_id }, exercise_id))
+    return undefined;
+
+  // Unlike `pushed`, `newGrade` refers to the surviving flight of a merge.
+  const newGrade = revision.after as Grade;
+  return rows
+    .all('grades')
+    .filter(
+      (grade) =>
+        !grade.deleted &&
+        grade.flight_id === newGrade.flight_id &&
+        grade.exercise_id === exercise_id,
+    )
+    .map((grade) => whyWriteUpIsLocked(actor, grade, toMillis(newGrade.updated_at), now))
+    .find((refusal) => refusal !== undefined);
 }
 
 export interface FlightRights {

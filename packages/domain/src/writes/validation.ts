@@ -2,7 +2,7 @@ import type { Club, Member, Table } from '@yawstring/contract';
 import { getClubDate, getClubTime, toMillis } from '@yawstring/format';
 import { isHead } from '../club/roles.ts';
 import { byTakeoff, CLOCK_ERROR_MS, isInTheAir } from '../flights/flightTimes.ts';
-import type { Problem, Revision, WriteContext } from './context.ts';
+import { getTimeZone, type Problem, type Revision, type WriteContext } from './context.ts';
 import { flightProblems } from './flightValidation.ts';
 import type { RowSet } from './rowSet.ts';
 
@@ -11,8 +11,6 @@ function* blanks<R>(row: R, prompts: { [Field in keyof R]?: string }): Iterable<
     if (String(row[field]).trim() === '') yield { field, code: 'required', message };
   }
 }
-
-const zoneOf = (rows: RowSet) => rows.all('clubs')[0]?.time_zone ?? 'UTC';
 
 function isTimeZone(zone: string): boolean {
   try {
@@ -86,7 +84,7 @@ function* memberProblems(
   yield* blanks(after, { display_name: 'Enter a name.' });
   if (
     (after.earlier_experience?.last_flight_on ?? '') >
-    getClubDate(now + CLOCK_ERROR_MS, zoneOf(rows))
+    getClubDate(now + CLOCK_ERROR_MS, getTimeZone(rows))
   ) {
     yield {
       field: 'last_flight_on',
@@ -142,7 +140,7 @@ function* dayProblems(
   if (open.length > 0) {
     const names = open.map(
       (flight) =>
-        `${rows.find('members', flight.pilot_id)?.display_name} in ${rows.find('aircraft', flight.aircraft_id)?.registration}, launched ${getClubTime(flight.takeoff_at, zoneOf(rows))}`,
+        `${rows.find('members', flight.pilot_id)?.display_name} in ${rows.find('aircraft', flight.aircraft_id)?.registration}, launched ${getClubTime(flight.takeoff_at, getTimeZone(rows))}`,
     );
     yield {
       code: 'open_flight',

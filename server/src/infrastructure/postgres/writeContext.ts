@@ -71,18 +71,18 @@ export async function selectWriteContext(
       .map(({ id }) => id)
       .filter((id) => rows.find(table, id));
 
+  want(['clubs', actor.club_id]);
   want(['members', actor.id]);
   for (const { table, payload } of items) {
     want([table, payload.id]);
     referencesOf(table, payload).forEach(want);
-    if (table === 'members' || table === 'flight_days') want(['clubs', actor.club_id]);
   }
   await loadWanted();
 
   const dayIds = storedIds('flight_days');
   await load(
     { grades: 'flight_id = any($2)', comments: 'flight_id = any($2)' },
-    storedIds('flights'),
+    rows.all('flights').map(({ id }) => id),
   );
   await load({ flights: 'day_id = any($2)' }, dayIds);
   await load(
