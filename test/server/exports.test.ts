@@ -178,6 +178,15 @@ test("the archive holds every row and track; one's own data holds nobody else's 
     expect(data).not.toContain(hidden);
 });
 
+test("grades.csv ignores another club's deleted flight with the same id", async () => {
+  const flight = club.flight();
+  await ruth.write([flight, club.grade(flight, 'A1', 'U')]);
+  const otherClub = await makeClub(site);
+  await otherClub.head.write([otherClub.flight({ id: flight.payload.id, deleted: true })]);
+  const archive = await unzipped(head, `${head.clubPath}/archive.zip`);
+  expect(archive['grades.csv']).toContain('Tom Okafor,A1');
+});
+
 test('a deleted account leaves its training record, and no trace of its address', async () => {
   await head.write([
     club.flight(),

@@ -138,6 +138,20 @@ test('an undo removes what the import added, except what has been worked on sinc
   expect(await imported(SATURDAY)).toMatchObject({ flights: 2 });
 });
 
+test("an undo ignores the write-up of another club's flight with the same id", async () => {
+  const list = await imported(SATURDAY);
+  const [{ id }] = await live('flights');
+  const otherClub = await makeClub(site);
+  const otherFlight = otherClub.flight({ id });
+  await otherClub.head.write([
+    otherFlight,
+    otherClub.grade(otherFlight, 'A1', 'S'),
+    otherClub.comment(otherFlight, 'Good lookout'),
+    otherClub.flight({ merged_into: id }),
+  ]);
+  expect(await list.undo()).toMatchObject({ flights: 0 });
+});
+
 async function listDeletedFlightIds() {
   const { deletions } = await head.call('GET', `${head.clubPath}/deleted-flights`);
   return deletions.map(({ flight }) => flight.id);

@@ -47,7 +47,8 @@ const PERSONAL_FIELDS: { [T in Table]?: string } = {
   badges: 'array[student_id]',
 };
 
-const OF_NO_DELETED_FLIGHT = 'not exists (select from flights where id = flight_id and deleted)';
+const OF_NO_DELETED_FLIGHT =
+  'not exists (select from flights where id = flight_id and club_id = $1 and deleted)';
 
 const living = ([text, ...values]: Condition, also = 'true'): Condition => [
   `not deleted and ${also} and (${text})`,

@@ -104,9 +104,9 @@ export const selectFlightsAround = (
 /** A condition: the flight came with import `$3`, and nobody has added to it or changed it since. */
 export const UNTOUCHED_SINCE_IMPORT = `import_id = $3 and not deleted and track_path is null
   and updated_at <= (select saved_at from imports where club_id = $1 and id = $3)
-  and not exists (select from grades where flight_id = flights.id and not deleted)
-  and not exists (select from comments where flight_id = flights.id and not deleted)
-  and not exists (select from flights merged where merged.merged_into = flights.id)`;
+  and not exists (select from grades where flight_id = flights.id and club_id = $1 and not deleted)
+  and not exists (select from comments where flight_id = flights.id and club_id = $1 and not deleted)
+  and not exists (select from flights merged where merged.merged_into = flights.id and club_id = $1)`;
 
 /** The members and aircraft that an import added, and that nothing refers to any more. */
 export function selectUnusedNewcomers(sql: Sql, { clubId, importId }: ImportKey) {
