@@ -7,7 +7,7 @@ const inLivingMemory = (value: string) => value >= '1900' && value < '3000';
 
 export const dateSchema = z.iso.date().refine(inLivingMemory, 'That year is not possible');
 
-/** Any ISO 8601 instant, brought to one spelling so that instants compare as text. */
+/** An RFC 3339 timestamp, normalised to UTC with milliseconds so that instants compare as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
   .overwrite((value) => new Date(value).toISOString())
