@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { gradeIdFor, recordedLanding } from '@yawstring/domain';
 import { DAY_MS, MINUTE_MS, toIso } from '@yawstring/format';
 import fc from 'fast-check';
@@ -66,6 +67,17 @@ describe('a flight', () => {
     expect(write(head, 'flights', { id: flight.id, pilot_id: mara.id })).toBe('graded');
     write(head, 'grades', { id: grade.id }, deleting);
     expect(write(head, 'flights', { id: flight.id, pilot_id: mara.id })).toBe('applied');
+  });
+
+  test('does not take import_id from a push', () => {
+    log({ import_id: randomUUID() }, tom);
+    expect(club.rows.all('flights')).toMatchObject([{ import_id: null }]);
+  });
+
+  test('keeps import_id when a push deletes it, so that it is listed as deleted', () => {
+    const { id, import_id } = club.flight({ import_id: randomUUID() });
+    write(tom, 'flights', { id, deleted: true, import_id: null });
+    expect(club.rows.find('flights', id)).toMatchObject({ deleted: true, import_id });
   });
 
   test('of 40 s is recorded as one minute', () => {
@@ -260,6 +272,12 @@ describe('a club', () => {
     ]).toEqual(['last_head', 'last_head']);
     write(head, 'members', { id: ruth.id, roles: ['head'] });
     expect(write(head, 'members', { id: head.id, active: false })).toBe('applied');
+  });
+
+  test('keeps its last head when the merge of that member also clears the roles', () => {
+    const survivor = club.seed('members', { display_name: 'H. Marsh' });
+    write(head, 'members', { id: head.id, merged_into: survivor.id, roles: [] });
+    expect(club.rows.find('members', survivor.id).roles).toContain('head');
   });
 
   test('has one day per date, which keeps its date and is deleted only while planned', () => {

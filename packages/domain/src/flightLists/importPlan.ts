@@ -101,7 +101,7 @@ export class ImportPlan {
 
   /** The rows to write for a batch: its new flights, and the newcomers first seen on them. */
   planBatch(batch: PlannedFlight[], { sameIds, nearby }: Held): RowSet {
-    const { club, rows } = this.context;
+    const { club, rows, importId } = this.context;
     const imported = new Set(sameIds.filter((flight) => !wasUndone(flight)).map(({ id }) => id));
     const isNotImported = ({ id }: TimedFlight) => !imported.has(id);
     const logged = alreadyLogged(batch.filter(isNotImported), nearby.filter(isNotImported));
@@ -127,7 +127,7 @@ export class ImportPlan {
       else if (verdict.status === 'superseded') this.alreadyLogged++;
       else {
         this.accepted.push(flight);
-        this.add(verdict.revisions[0].after as Flight, written);
+        this.add({ ...(verdict.revisions[0].after as Flight), import_id: importId }, written);
       }
     }
     return written;
@@ -236,7 +236,7 @@ export class ImportPlan {
 
   private buildPayload(flight: PlannedFlight): Payload<'flights'> {
     const { listed, ...plannedFields } = flight;
-    const { club, importId } = this.context;
+    const { club } = this.context;
     return {
       updated_at: this.updatedAt,
       deleted: false,
@@ -245,7 +245,6 @@ export class ImportPlan {
       launch: listed.launch,
       place: this.placeOf(listed.place),
       remarks: listed.remarks,
-      import_id: importId,
       ...plannedFields,
     };
   }

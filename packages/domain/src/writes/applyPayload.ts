@@ -114,7 +114,7 @@ const shapes: { [T in Table]: TableShape<T> } = {
       import_id: null,
       refiled_from: [],
     }),
-    owned: ['track_path', 'logged_by', 'refiled_from'],
+    owned: ['track_path', 'logged_by', 'import_id', 'refiled_from'],
     derive: (row, before) => ({
       deleted: row.deleted || row.merged_into !== null,
       duration_min: row.landing_at === null ? null : minutesBetween(row.takeoff_at, row.landing_at),

@@ -1,4 +1,4 @@
-import type { Flight, Member, Row, Table } from '@yawstring/contract';
+import type { Flight, Row, Table } from '@yawstring/contract';
 import { TABLES } from '@yawstring/contract/terms';
 import { isInTheAir } from '../flights/flightTimes.ts';
 import { withDerivedFields } from './applyPayload.ts';
@@ -45,16 +45,18 @@ function afterFlight(flight: Flight, rows: RowSet): Revision[] {
     : [];
 }
 
-function afterMember(duplicate: Member, wasActive: boolean, rows: RowSet): Revision[] {
+function afterMember({ before, after: duplicate }: Revision<'members'>, rows: RowSet): Revision[] {
   const survivor = rows.find('members', duplicate.merged_into);
   if (!survivor) return [];
+  // The merging write deactivates `duplicate`, and could also clear the last head's roles.
+  const { roles, active } = before ?? duplicate;
   return [
     revised('members', duplicate, { user_id: null, email: null }),
     revised('members', survivor, {
       user_id: survivor.user_id ?? duplicate.user_id,
       email: survivor.email ?? duplicate.email,
-      roles: [...survivor.roles, ...duplicate.roles],
-      active: survivor.active || wasActive,
+      roles: [...survivor.roles, ...roles],
+      active: survivor.active || active,
       earlier_experience: survivor.earlier_experience ?? duplicate.earlier_experience,
     }),
     ...handOver('members', duplicate.id, survivor.id, rows),
@@ -64,9 +66,7 @@ function afterMember(duplicate: Member, wasActive: boolean, rows: RowSet): Revis
 export const trackPathOf = (flightId: string): string => `/flights/${flightId}/track`;
 
 /** What else changes because of this revision. */
-export function consequencesOf({ table, before, after }: Revision, rows: RowSet): Revision[] {
-  if (table === 'flights') return afterFlight(after as Flight, rows);
-  return table === 'members'
-    ? afterMember(after as Member, (before as Member | undefined)?.active ?? false, rows)
-    : [];
+export function consequencesOf(revision: Revision, rows: RowSet): Revision[] {
+  if (revision.table === 'flights') return afterFlight(revision.after as Flight, rows);
+  return revision.table === 'members' ? afterMember(revision as Revision<'members'>, rows) : [];
 }
