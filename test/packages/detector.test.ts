@@ -178,6 +178,25 @@ const FLIGHTS = {
   ],
 };
 
+/** A circuit without its final approach, which ends at 95 m and 25 m/s. */
+const CIRCUIT_TO_FINAL = circuit(0).slice(0, -landingAt().length);
+
+const AIRBORNE_ENDINGS = {
+  'in a low pass': [
+    { seconds: 34, height: 5, speed: 40 },
+    { seconds: 12, speed: 25 },
+  ],
+  'on an approach into a gale': [
+    { seconds: 22, height: 30 },
+    { seconds: 12, height: 10, speed: 8 },
+  ],
+  'after slowing down 95 m above the field': [{ seconds: 12, speed: 8 }],
+  'after turning into wind at the height of a hilltop field': [
+    { seconds: 34, height: 10, speed: 20 },
+    { seconds: 12, speed: 7, turn: 90 },
+  ],
+};
+
 describe.each([
   ['a phone', (readings) => noisy(readings)],
   ['a logger at 1 s', (readings) => logged(noisy(readings), 1)],
@@ -198,6 +217,21 @@ describe.each([
       [{ landing: null }],
     ]);
   });
+
+  test('a recording that ends during the landing roll lands at its last reading', () => {
+    const [approach] = landingAt();
+    const legs = [standing(60), ...CIRCUIT_TO_FINAL, approach, { seconds: 10, speed: 7 }];
+    const readings = recorded(simulate(legs, START));
+    expect(flightsIn(readings)).toMatchObject([{ landing: readings.at(-1).time }]);
+  });
+
+  test.each(Object.entries(AIRBORNE_ENDINGS))(
+    'a recording that ends %s has no landing',
+    (_, legs) => {
+      const readings = recorded(simulate([standing(60), ...CIRCUIT_TO_FINAL, ...legs], START));
+      expect(flightsIn(readings)).toMatchObject([{ landing: null }]);
+    },
+  );
 
   test('three circuits, pushed back between them, are three flights', () => {
     const round = [

@@ -6,6 +6,7 @@ import {
   isLandingConfirmed,
   isOnField,
   isPositionJitter,
+  isRollingOutAtEnd,
   LANDING_SECONDS,
   type Field,
 } from './landing.ts';
@@ -95,12 +96,7 @@ export class Detector {
 
   /** The flights, given that no more readings will come. */
   flightsOnStopping(): DetectedFlight[] {
-    const { recent, slow, field } = this;
-    const lastSample = slow.samples.at(-1);
-    const landingTime =
-      lastSample && isLandedAtEnd(slow.samples, field)
-        ? endOfRoll(recent, slow.samples, lastSample)
-        : null;
+    const landingTime = this.findLandingTimeAtEnd();
     return this.flights.map((flight) => ({
       ...flight,
       landing: flight.landing ?? landingTime,
@@ -112,6 +108,14 @@ export class Detector {
   trackOf({ takeoff, landing }: Pick<DetectedFlight, 'takeoff' | 'landing'>): TrackPoint[] {
     const [from, to] = [takeoff - TRACK_MARGIN_MS, (landing ?? Infinity) + TRACK_MARGIN_MS];
     return this.points.filter(({ time }) => time >= from && time <= to);
+  }
+
+  private findLandingTimeAtEnd(): number | null {
+    const { recent, slow, field } = this;
+    const lastSample = recent.at(-1);
+    if (!lastSample) return null;
+    if (isLandedAtEnd(slow.samples, field)) return endOfRoll(recent, slow.samples, lastSample);
+    return isRollingOutAtEnd(recent, field) ? lastSample.time : null;
   }
 
   private processSample(sample: Moving): void {

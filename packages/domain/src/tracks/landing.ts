@@ -9,9 +9,10 @@ import {
   slowest,
   STANDING_SPEED,
   thirds,
+  trailing,
   type Moving,
 } from './motion.ts';
-import { LANDED_SPEED } from './readings.ts';
+import { FLYING_SPEED, LANDED_SPEED } from './readings.ts';
 
 export const LANDING_SECONDS = 30;
 
@@ -29,6 +30,12 @@ const DRIFT_M = 5;
 const HEIGHT_DRIFT_M = 10;
 const JITTER_RADIUS_M = 15;
 const LONGEST_ROLL_OUT_MS = 20_000;
+// In the air, losing this much speed in a straight line would gain about 15 m of height.
+const MIN_ROLL_SPEED_LOSS = 10;
+const MAX_ROLL_HEIGHT_CHANGE_M = 6;
+// Displacement over path length. A turn into wind also reduces ground speed at a constant height.
+const MIN_ROLL_STRAIGHTNESS = 0.98;
+const MAX_TURN_OFF_SECONDS = 10;
 // Two fixes that are one thermalling turn apart can have the same position.
 const MIN_LANDING_SAMPLE_COUNT = 3;
 const JITTER_WINDOW_SECONDS = 10;
@@ -80,6 +87,58 @@ export function isLandedAtEnd(slowSamples: Moving[], field: Field): boolean {
   // Some receivers low-pass filter the height, which then decays for minutes after the landing.
   if (finalSamples.length >= MIN_LANDING_SAMPLE_COUNT && standsStill(finalSamples)) return true;
   return isOnGround(finalSamples, field);
+}
+
+/** False if a sample has no position. */
+function isStraightPath(samples: Moving[]): boolean {
+  const positions = samples.map(({ position }) => position);
+  if (positions.includes(undefined)) return false;
+  const pathMetres = positions.reduce(
+    (sum, position, index) => sum + (metresApart(positions[index - 1], position) ?? 0),
+    0,
+  );
+  return (metresApart(positions[0], positions.at(-1)) ?? 0) >= MIN_ROLL_STRAIGHTNESS * pathMetres;
+}
+
+/** False if a sample has no height. */
+function isLevelPath(samples: Moving[]): boolean {
+  const heights = samples.map(({ height }) => height);
+  return (
+    !heights.includes(undefined) &&
+    allAgree(heights, (a, b) => isLevel(a, b, MAX_ROLL_HEIGHT_CHANGE_M))
+  );
+}
+
+/** The shortest run of `samples` up to `endSample` that loses `MIN_ROLL_SPEED_LOSS`. */
+function findDeceleration(samples: Moving[], endSample: Moving): Moving[] | undefined {
+  const earlierSamples = samples.filter(({ time }) => time <= endSample.time);
+  const startSample = earlierSamples
+    .filter(({ speed }) => speed >= endSample.speed + MIN_ROLL_SPEED_LOSS)
+    .at(-1);
+  if (!startSample || endSample.time - startSample.time > LONGEST_ROLL_OUT_MS) return undefined;
+  return earlierSamples.filter(
+    ({ time }) => time >= (startSample.averagedFrom ?? startSample.time),
+  );
+}
+
+/**
+ * Whether `samples` end in a landing roll on `field`: a straight deceleration to below
+ * `FLYING_SPEED`, and at most a turn off the runway after it, all at one height.
+ */
+export function isRollingOutAtEnd(samples: Moving[], field: Field): boolean {
+  const finalSamples = trailing(
+    lastSeconds(samples, MAX_TURN_OFF_SECONDS),
+    ({ speed }) => speed < FLYING_SPEED,
+  );
+  return finalSamples.some((sample) => {
+    const deceleration = findDeceleration(samples, sample);
+    return (
+      deceleration !== undefined &&
+      isStraightPath(deceleration) &&
+      isLevelPath([...deceleration, ...finalSamples]) &&
+      isOnField(finalSamples, field)
+    );
+  });
 }
 
 /** Whether the speed of `sample` is derived from position noise around the latest `slowSamples`. */
