@@ -1,6 +1,6 @@
 import { space } from '@yawstring/tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { Stack } from '../basics/Stack.tsx';
 import { pageScrolling } from './Frame.tsx';
 
@@ -13,16 +13,20 @@ interface Props<Item> {
   onEndReached?: () => void;
 }
 
-/** A list that draws only what is near the screen. It goes in a `fixed` frame. */
+/** A virtualised list. It goes in a `fixed` frame. */
 export function LongList<Item>({ items, keyOf, draw, above, below, onEndReached }: Props<Item>) {
+  const { contentContainerStyle, ...scrollProps } = pageScrolling();
   return (
     <FlatList
-      {...pageScrolling()}
+      {...scrollProps}
+      contentContainerStyle={[contentContainerStyle, Platform.OS === 'web' && styles.blockLayout]}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => draw(item, index)}
       initialNumToRender={12}
-      maxToRenderPerBatch={6}
+      // Small batches at the frame interval, so that each renders within one frame.
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
       windowSize={5}
       onEndReached={onEndReached}
       ListHeaderComponent={
@@ -44,4 +48,6 @@ export function LongList<Item>({ items, keyOf, draw, above, below, onEndReached 
 const styles = StyleSheet.create({
   above: { paddingBottom: space.md },
   below: { paddingTop: space.md },
+  // A CSS flex container lays out every row again when one row is added.
+  blockLayout: { display: 'block' as ViewStyle['display'] },
 });
