@@ -1,7 +1,7 @@
 import { addressOf, EVERY_SCREEN } from '../support/everyScreen.ts';
 import { newAddress, upsert } from '../support/testClub.ts';
 import { button, choose, expect, field, signIn, test, text, title } from './fixtures.ts';
-import { checkScreen, SIZES } from './screenChecks.ts';
+import { checkScreen } from './screenChecks.ts';
 
 const LONG_NAME = 'Maximiliane Wolfeschlegelsteinhausenbergerdorff-Łukasiewicz von Hohenzollern';
 
@@ -43,11 +43,11 @@ async function fillWithLongNames(club) {
   };
 }
 
-// Themes differ in layout only by border width, so the one with the widest borders runs every size.
-for (const [theme, axeSize, sizeNames] of [
-  ['Light', 'desk', ['desk']],
-  ['Dark', 'phone', ['phone']],
-  ['High contrast', 'largeText', Object.keys(SIZES)],
+// Layout is checked at every size in every theme. axe is slow, so each theme runs it at one size.
+for (const [theme, axeSize] of [
+  ['Light', 'desk'],
+  ['Dark', 'phone'],
+  ['High contrast', 'largeText'],
 ]) {
   test(`every screen is accessible and fits, in the ${theme} theme`, async ({
     page,
@@ -59,7 +59,7 @@ for (const [theme, axeSize, sizeNames] of [
     const check = async (name, words) => {
       await expect(text(page, words).first()).toBeVisible();
       await expect(page).toHaveTitle(`${await title(page).textContent()} · Yawstring`);
-      await checkScreen(page, `${theme} ${name}`, axeSize, sizeNames);
+      await checkScreen(page, `${theme} ${name}`, axeSize);
     };
 
     for (const who of ['tom', 'head']) {

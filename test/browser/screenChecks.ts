@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-export const SIZES = {
+const SIZES = {
   phone: { width: 390, textSize: 100 },
   smallPhone: { width: 320, textSize: 100 },
   largeText: { width: 320, textSize: 200 },
@@ -37,10 +37,9 @@ function layoutFaults() {
   return faults;
 }
 
-/** Checks the layout at each of `sizeNames`, and runs axe at `axeSize`. Saves images to the `SCREENSHOTS` directory, if set. */
-export async function checkScreen(page, name, axeSize, sizeNames = Object.keys(SIZES)) {
-  for (const size of sizeNames) {
-    const { width, textSize } = SIZES[size];
+/** Checks the layout at each of `SIZES`, and runs axe at `axeSize`. Saves images to the `SCREENSHOTS` directory, if set. */
+export async function checkScreen(page, name, axeSize) {
+  for (const [size, { width, textSize }] of Object.entries(SIZES)) {
     await page.setViewportSize({ width, height: 844 });
     await page.evaluate(async (percent) => {
       document.documentElement.style.fontSize = `${percent}%`;
