@@ -67,7 +67,9 @@ export function useForm<Values extends object>(
         const refused = await saveForm(space, writes, text ? { text, undoable } : undefined);
         if (refused.length > 0) return refused;
         saved.current = true;
-        await Promise.all([draft.finish(), next()]);
+        // The user may close the app once the screen changes, so the draft is deleted first.
+        await draft.finish();
+        await next();
       }),
   };
 }
