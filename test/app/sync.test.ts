@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { gradeIdFor } from '@yawstring/domain';
 import { DAY_MS, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { Account } from '../../app/src/application/account.ts';
 import { instructorShelves, pilotShelf } from '../../app/src/application/records/shelves.ts';
 import { adding, editing, removing } from '../../app/src/application/records/writes.ts';
-import { sendAgain } from '../../app/src/application/sync/repair.ts';
+import { restoreFlightOf, restoreRow, sendAgain } from '../../app/src/application/sync/repair.ts';
 import { clubInMemory, NOW } from '../support/clubInMemory.ts';
 import { MemoryBackend } from '../support/memoryBackend.ts';
 import { memoryDevice } from '../support/memoryDevice.ts';
@@ -241,4 +242,68 @@ test('a launch whose pull broke off does not hide the landing that follows it', 
   await space().save(editing('flights', (await shownFlights())[0], { landing_at: toIso(NOW) }));
   await wait();
   expect(await shownFlights()).toMatchObject([{ duration_min: 60 }]);
+});
+
+describe('an offline edit of a row that another device deleted', () => {
+  /** Saves `writes` offline, deletes `row` on the server `deletionDelayMs` later, and reconnects. */
+  async function editDeletedRow(table, row, writes, deletionDelayMs = 1000) {
+    await reconnect();
+    backend.fault = 'offline';
+    await wait(2000);
+    await space().save(...writes);
+    club.seed(table, {
+      id: row.id,
+      deleted: true,
+      updated_at: toIso(Date.now() + deletionDelayMs),
+    });
+    await wait(2000);
+    await reconnect();
+  }
+  const getProblemCodes = () => space().outbox.parked.map(({ problem }) => problem.code);
+
+  test.each([-1000, 1000])('can restore a row deleted %i ms after the edit', async (delayMs) => {
+    const flight = club.flight();
+    await editDeletedRow(
+      'flights',
+      flight,
+      [editing('flights', flight, { remarks: 'Gusty' })],
+      delayMs,
+    );
+    expect(getProblemCodes()).toEqual(['row_deleted']);
+
+    await restoreRow(space(), space().outbox.parked[0]);
+    await wait();
+    expect(club.rows.find('flights', flight.id)).toMatchObject({
+      deleted: false,
+      remarks: 'Gusty',
+    });
+  });
+
+  test('is not restorable by a member who lacks the permission', async () => {
+    const day = club.seed('flight_days', { date: '2026-05-16', instructor_ids: [club.ruth.id] });
+    await editDeletedRow('flight_days', day, [
+      editing('flight_days', day, { student_ids: [club.tom.id] }),
+    ]);
+    expect(getProblemCodes()).toEqual(['row_not_restorable']);
+  });
+
+  test('is released when the flight is restored through its grade', async () => {
+    const flight = club.flight();
+    const exercise_id = club.exercise('A1').id;
+    await editDeletedRow('flights', flight, [
+      editing('flights', flight, { remarks: 'Gusty' }),
+      adding('grades', {
+        id: gradeIdFor(flight, exercise_id),
+        flight_id: flight.id,
+        student_id: club.tom.id,
+        exercise_id,
+        grade: 'S',
+      }),
+    ]);
+    expect(getProblemCodes()).toEqual(['row_deleted', 'flight_deleted']);
+
+    await restoreFlightOf(space(), space().outbox.parked[1]);
+    await wait();
+    expect(getProblemCodes()).toEqual([]);
+  });
 });

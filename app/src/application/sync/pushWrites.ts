@@ -1,26 +1,16 @@
-import type { PushAnswer, PushItem, PushResult, Row } from '@yawstring/contract';
+import type { PushAnswer, PushItem } from '@yawstring/contract';
 import { LARGEST_PUSH } from '@yawstring/contract/terms';
 import type { Problem } from '@yawstring/domain';
-import { dequal } from 'dequal/lite';
 import { Declined } from '../backend.ts';
 import type { ClubSpace } from '../clubSpace.ts';
 import { ignoreFailure } from '../storedJson.ts';
 import type { OutboxItem } from './outbox.ts';
+import { findPushProblem } from './pushProblems.ts';
 
 /** Keeps a push under 1 MB in any script, which a proxy's default passes. */
 const MOST_CHARACTERS = 300_000;
 /** After a failed try: little enough for the weakest signal to carry before the time-out. */
 const MOST_CHARACTERS_ON_RETRY = 30_000;
-
-export const LOST_TO_LATER_EDIT: Problem = {
-  code: 'superseded',
-  message: 'Someone changed this after you did, so their version stands.',
-};
-
-const ROW_DELETED: Problem = {
-  code: 'row_deleted',
-  message: 'Someone deleted this before your change arrived.',
-};
 
 function nextBatch(queue: OutboxItem[]): PushItem[] {
   const most = queue[0]?.attempts ? MOST_CHARACTERS_ON_RETRY : MOST_CHARACTERS;
@@ -32,34 +22,6 @@ function nextBatch(queue: OutboxItem[]): PushItem[] {
     batch.push({ id, table, op, payload });
   }
   return batch;
-}
-
-/** Nothing was lost when the winning version says the same. */
-function agreesWith({ op, payload }: PushItem, winner: Row): boolean {
-  const { updated_at, created_at, ...wanted } = (
-    op === 'delete' ? { deleted: true } : payload
-  ) as Record<string, unknown>;
-  return Object.entries(wanted).every(([field, value]) =>
-    dequal(value, winner[field as keyof Row]),
-  );
-}
-
-/** An upsert that omits `deleted` is applied to a deleted row without restoring it. */
-const wasAppliedToDeletedRow = ({ op, payload }: PushItem, row: Row): boolean =>
-  op === 'upsert' &&
-  payload.deleted === undefined &&
-  row.deleted &&
-  !('merged_into' in row && row.merged_into) &&
-  // A replayed item returns the current row, which may have been deleted after this write.
-  row.updated_at <= payload.updated_at;
-
-function findProblem(item: PushItem, result: PushResult | undefined): Problem | undefined {
-  if (!result) throw new Error(`The push response has no result for item ${item.id}`);
-  if (result.status === 'refused')
-    return { code: result.code, message: result.message, field: result.field };
-  const { status, row } = result;
-  if (status === 'superseded') return row && agreesWith(item, row) ? undefined : LOST_TO_LATER_EDIT;
-  return row && wasAppliedToDeletedRow(item, row) ? ROW_DELETED : undefined;
 }
 
 /**
@@ -92,11 +54,11 @@ export async function pushWrites(space: ClubSpace): Promise<OutboxItem[]> {
     }
 
     const problems = new Map<string, Problem>();
-    queue.splice(0, items.length).forEach((item, index) => {
-      const problem = findProblem(item, response.results[index]);
+    for (const [index, item] of queue.splice(0, items.length).entries()) {
+      const problem = await findPushProblem(space, item, response.results[index]);
       if (problem) problems.set(item.id, problem);
       else acceptedItems.push(item);
-    });
+    }
     await outbox.update(problems.keys(), (item) => ({ ...item, problem: problems.get(item.id) }));
   }
   return acceptedItems;

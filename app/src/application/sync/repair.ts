@@ -1,5 +1,5 @@
 import type { Row } from '@yawstring/contract';
-import { applyPayload, decideWrite, referencesOf } from '@yawstring/domain';
+import { applyPayload, decideWrite, referencesOf, type WriteContext } from '@yawstring/domain';
 import type { ClubSpace } from '../clubSpace.ts';
 import { rowsConsulted, type SaveResult } from '../records/save.ts';
 import { pilotShelf } from '../records/shelves.ts';
@@ -20,23 +20,28 @@ const asWrite = ({ table, op, before, payload }: OutboxItem): Write => ({
 const lacksARow = ({ problem }: OutboxItem) =>
   /^(unknown_.+|incomplete|not_found)$/.test(problem?.code ?? '');
 
+async function loadWriteContext(space: ClubSpace, items: OutboxItem[]): Promise<WriteContext> {
+  const rows = await rowsConsulted(space, items.map(asWrite));
+  return { actor: space.records.directory().me, now: space.backend.now(), rows };
+}
+
 /** Queues again, unchanged, what was parked for want of a row that another device has since sent. */
 export async function resumeWhatNowFits(space: ClubSpace): Promise<void> {
   const blocked = space.outbox.parked.filter(lacksARow);
   if (blocked.length === 0) return;
-  const rows = await rowsConsulted(space, blocked.map(asWrite));
-  const context = { actor: space.records.directory().me, now: space.backend.now(), rows };
+  const context = await loadWriteContext(space, blocked);
   await space.outbox.update(
     blocked.filter((item) => decideWrite(item, context).status !== 'refused').map(({ id }) => id),
     (item) => ({ ...item, problem: undefined }),
   );
 }
 
-/** Sends again what was parked because this row was missing. */
+/** Requeues the items that were parked because `rowId` was missing or deleted. */
 export async function releaseDependants(space: ClubSpace, rowId: string): Promise<void> {
   const depends = (item: OutboxItem) =>
     item.problem?.code !== 'superseded' &&
-    ((item.payload.id === rowId && item.problem?.code === 'incomplete') ||
+    ((item.payload.id === rowId &&
+      ['incomplete', 'row_deleted'].includes(item.problem?.code ?? '')) ||
       referencesOf(item.table, intendedRow(item, space.clubId)).some(([, id]) => id === rowId));
   for (const { id } of space.outbox.parked.filter(depends)) {
     // An earlier one may have released it already.
@@ -62,6 +67,25 @@ export async function sendAgain(
   }
   return result;
 }
+
+const toRestoringItem = (item: OutboxItem): OutboxItem => ({
+  ...item,
+  payload: { ...item.payload, deleted: false },
+});
+
+export async function canRestoreRow(
+  space: ClubSpace,
+  item: OutboxItem,
+  deletedRow: Row,
+): Promise<boolean> {
+  const context = await loadWriteContext(space, [item]);
+  context.rows.put(item.table, deletedRow);
+  return decideWrite(toRestoringItem(item), context).status !== 'refused';
+}
+
+/** Restores the deleted row that `item` edits, with that edit. */
+export const restoreRow = (space: ClubSpace, item: OutboxItem): Promise<SaveResult> =>
+  sendAgain(space, toRestoringItem(item));
 
 /** For a grade or comment that arrived after its flight was deleted. */
 export async function restoreFlightOf(space: ClubSpace, item: OutboxItem): Promise<SaveResult> {

@@ -3,7 +3,13 @@ import { recentMoment } from '@yawstring/format';
 import type { ReactNode } from 'react';
 import type { SaveResult } from '../../../application/records/save.ts';
 import type { OutboxItem } from '../../../application/sync/outbox.ts';
-import { intendedRow, restoreFlightOf, sendAgain } from '../../../application/sync/repair.ts';
+import { isRowDeleted } from '../../../application/sync/pushProblems.ts';
+import {
+  intendedRow,
+  restoreFlightOf,
+  restoreRow,
+  sendAgain,
+} from '../../../application/sync/repair.ts';
 import type { Upload } from '../../../application/sync/uploads.ts';
 import {
   Button,
@@ -40,7 +46,7 @@ function ParkedRow({
   title: string;
   detail: string;
   problem?: Problem;
-  repair: Action;
+  repair: Action | undefined;
   actions?: ReactNode;
   onDiscard: () => unknown;
 }) {
@@ -57,17 +63,21 @@ function ParkedRow({
       </Text>
       <ButtonRow>
         {actions}
-        <Button {...repair} />
-        <Button look="danger" label="Discard" onPress={onDiscard} />
+        {repair && <Button {...repair} />}
+        <Button
+          look="danger"
+          label={isRowDeleted(problem) ? 'Leave deleted' : 'Discard'}
+          onPress={onDiscard}
+        />
       </ButtonRow>
     </Section>
   );
 }
 
-const report = (result: SaveResult) =>
+const createResultHandler = (successText: string) => (result: SaveResult) =>
   say(
     result.saved
-      ? { text: 'Saved again' }
+      ? { text: successText }
       : { text: result.problems[0]?.message ?? '', failed: true },
   );
 
@@ -86,13 +96,18 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
     detail: `From ${recentMoment(file.created_at, club.zone, club.today)}`,
     actions: file.kind === 'dictation' && <PlayButton recording={file} />,
   });
-  const getRepairAction = (item: OutboxItem): Action => {
+  const getRepairAction = (item: OutboxItem): Action | undefined => {
     if (item.problem?.code === 'flight_deleted')
-      return { label: 'Restore flight', onPress: () => restoreFlightOf(space, item).then(report) };
-    if (item.problem?.code === 'row_deleted') {
-      const restoringItem = { ...item, payload: { ...item.payload, deleted: false } };
-      return { label: 'Restore it', onPress: () => sendAgain(space, restoringItem).then(report) };
-    }
+      return {
+        label: 'Restore flight',
+        onPress: () => restoreFlightOf(space, item).then(createResultHandler('Flight restored')),
+      };
+    if (item.problem?.code === 'row_deleted')
+      return {
+        label: 'Restore it',
+        onPress: () => restoreRow(space, item).then(createResultHandler('Restored')),
+      };
+    if (isRowDeleted(item.problem)) return undefined;
     if (item.table === 'flights' && !item.before)
       return {
         label: 'Correct it',
@@ -100,12 +115,15 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
       };
     return {
       label: item.problem?.code === 'superseded' ? 'Use mine' : 'Try again',
-      onPress: () => sendAgain(space, item).then(report),
+      onPress: () => sendAgain(space, item).then(createResultHandler('Saved again')),
     };
   };
   const discard = async (item: OutboxItem) => {
     await space.outbox.remove([item.id]);
-    say({ text: 'Discarded', undo: () => space.outbox.add([item]) });
+    say({
+      text: isRowDeleted(item.problem) ? 'Left deleted' : 'Discarded',
+      undo: () => space.outbox.add([item]),
+    });
   };
 
   return (
