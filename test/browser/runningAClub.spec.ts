@@ -141,6 +141,15 @@ test('members get roles, are retired and restored, and one added twice is merged
   expect(await club.peter.rows('flights')).toMatchObject([{ pilot_id: club.tom.member.id }]);
 });
 
+test('retiring an aircraft also saves its edited fields', async ({ page, club }) => {
+  await signIn(page, club.head, `/club/aircraft/${club.twoSeaterId}`);
+  await field(page, 'Type').fill('ASK 13');
+  await button(page, 'Retire aircraft').click();
+  await expect
+    .poll(() => club.head.rows('aircraft'))
+    .toContainEqual(expect.objectContaining({ type: 'ASK 13', active: false }));
+});
+
 test('Stats names the stalled, opens their card, and stays readable offline', async ({
   page,
   context,

@@ -19,34 +19,35 @@ export function AircraftScreen({ route }: ScreenProps<'Aircraft'>) {
   const space = useSpace();
   const { aircraft: fleet, club } = useClub();
   const [newId] = useState(space.device.newId);
-  const wantedId = route.params?.aircraftId;
-  const aircraft = fleet.find(({ id }) => id === wantedId);
-  const form = useForm(`aircraft/${wantedId ?? 'new'}`, {
+  const aircraftId = route.params?.aircraftId;
+  const aircraft = fleet.find(({ id }) => id === aircraftId);
+  const form = useForm(`aircraft/${aircraftId ?? 'new'}`, {
     registration: aircraft?.registration ?? '',
     type: aircraft?.type ?? '',
     seats: aircraft?.seats ?? 2,
   });
-  if (wantedId && !aircraft) return <AbsentScreen title="Aircraft" />;
+  if (aircraftId && !aircraft) return <AbsentScreen title="Aircraft" />;
 
   const fields = {
     ...form.values,
     registration: form.values.registration.trim().toUpperCase(),
     type: form.values.type.trim(),
   };
-  const taken = fleet.some(
-    ({ id, registration }) => id !== (wantedId ?? newId) && registration === fields.registration,
-  );
-  const save = () =>
+  const isDuplicate =
+    fields.registration !== aircraft?.registration &&
+    fleet.some(({ id, registration }) => id !== newId && registration === fields.registration);
+  const saveAircraft = (text: string, status?: { active: boolean }) =>
     form.submit({
       problems: fieldProblems({
-        registration: taken && `${fields.registration} is already in the fleet.`,
+        registration: isDuplicate && `${fields.registration} is already in the fleet.`,
       }),
       writes: [
         aircraft
-          ? editing('aircraft', aircraft, fields)
+          ? editing('aircraft', aircraft, { ...fields, ...status })
           : adding('aircraft', { id: newId, ...fields }),
       ],
-      text: `${fields.registration} saved`,
+      text,
+      undoable: !!status,
     });
 
   return (
@@ -54,7 +55,10 @@ export function AircraftScreen({ route }: ScreenProps<'Aircraft'>) {
       title={aircraft?.registration ?? 'New aircraft'}
       context={aircraft?.active === false ? 'Retired' : club.name}
       draft={form}
-      action={{ label: 'Save aircraft', onPress: save }}
+      action={{
+        label: 'Save aircraft',
+        onPress: () => saveAircraft(`${fields.registration} saved`),
+      }}
       failure={form.failureBeyond('registration', 'type')}
     >
       <Panel>
@@ -93,11 +97,10 @@ export function AircraftScreen({ route }: ScreenProps<'Aircraft'>) {
           look={aircraft.active ? 'danger' : 'outline'}
           label={aircraft.active ? 'Retire aircraft' : 'Return to service'}
           onPress={() =>
-            form.submit({
-              writes: [editing('aircraft', aircraft, { active: !aircraft.active })],
-              text: `${aircraft.registration} ${aircraft.active ? 'retired. Its flights stay.' : 'is back in service'}`,
-              undoable: true,
-            })
+            saveAircraft(
+              `${fields.registration} ${aircraft.active ? 'retired. Its flights stay.' : 'is back in service'}`,
+              { active: !aircraft.active },
+            )
           }
         />
       )}

@@ -56,19 +56,21 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
             .filter((other) => other.phase === phase)
             .map((other) => other.order),
         );
-  const saveExercise = () =>
+  const saveExercise = (text: string, status?: { archived: boolean }) =>
     form.submit({
       problems: fieldProblems({
         code:
+          !status?.archived &&
           syllabus.some((other) => other.id !== id && folded(other.code) === folded(code)) &&
           `Another exercise has the code ${code}.`,
       }),
       writes: [
         exercise
-          ? editing('exercises', exercise, { ...fields, order })
+          ? editing('exercises', exercise, { ...fields, ...status, order })
           : adding('exercises', { ...fields, id, order, added_at: toIso(space.backend.now()) }),
       ],
-      text: `${code} saved`,
+      text,
+      undoable: !!status,
     });
 
   return (
@@ -76,7 +78,7 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
       title={exercise ? `Exercise ${exercise.code}` : 'New exercise'}
       context={exercise?.archived ? 'Archived' : club.name}
       draft={form}
-      action={{ label: 'Save exercise', onPress: saveExercise }}
+      action={{ label: 'Save exercise', onPress: () => saveExercise(`${code} saved`) }}
       failure={form.failureBeyond('code', 'title')}
     >
       <Panel>
@@ -117,11 +119,10 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
           icon="archive"
           label={exercise.archived ? 'Put back in the syllabus' : 'Archive exercise'}
           onPress={() =>
-            form.submit({
-              writes: [editing('exercises', exercise, { archived: !exercise.archived })],
-              text: `${exercise.code} ${exercise.archived ? 'is back' : 'archived. Its grades stay.'}`,
-              undoable: true,
-            })
+            saveExercise(
+              `${code} ${exercise.archived ? 'is back' : 'archived. Its grades stay.'}`,
+              { archived: !exercise.archived },
+            )
           }
         />
       )}

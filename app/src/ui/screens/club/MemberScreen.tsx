@@ -68,11 +68,12 @@ function MemberEditor({ member }: { member: Member }) {
   const { id, display_name, active } = member;
   const form = useForm(`member/${id}`, { display_name, roles: member.roles });
   const { roles } = form.values;
-  const change = (changes: Partial<Member>, text: string) =>
+  const editedFields = { ...form.changes, display_name: form.changes.display_name?.trim() };
+  const saveMember = (text: string, status: Partial<Member> = {}) =>
     form.submit({
-      writes: [editing('members', member, changes)],
+      writes: [editing('members', member, { ...editedFields, ...status })],
       text,
-      undoable: !changes.merged_into,
+      undoable: !status.merged_into,
     });
   return (
     <Screen
@@ -82,11 +83,7 @@ function MemberEditor({ member }: { member: Member }) {
       failure={form.failureBeyond('display_name', 'roles')}
       action={{
         label: 'Save member',
-        onPress: () =>
-          change(
-            { ...form.changes, display_name: form.changes.display_name?.trim() },
-            'Member saved',
-          ),
+        onPress: () => saveMember('Member saved'),
       }}
     >
       <Panel>
@@ -152,16 +149,16 @@ function MemberEditor({ member }: { member: Member }) {
       <MergePanel
         member={member}
         onMerge={(survivor) =>
-          change({ merged_into: survivor.id }, `Merged into ${survivor.display_name}`)
+          saveMember(`Merged into ${survivor.display_name}`, { merged_into: survivor.id })
         }
       />
       <Button
         look={active ? 'danger' : 'outline'}
         label={active ? 'Retire member' : 'Restore member'}
         onPress={() =>
-          change(
-            { active: !active },
+          saveMember(
             `${display_name} ${active ? 'retired. The record stays.' : 'is active again'}`,
+            { active: !active },
           )
         }
       />

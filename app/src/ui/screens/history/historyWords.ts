@@ -88,8 +88,10 @@ export function eventTitle({ kind, before, after }: HistoryEvent, table: Table):
   if (kind === 'lost')
     return `${after.deleted && !before?.deleted ? 'Deletion' : 'Edit'} overtaken by a later change`;
   if ('merged_into' in after && after.merged_into) return 'Merged into another entry';
-  if (after.deleted === before?.deleted) return 'Changed';
-  return after.deleted ? 'Deleted' : 'Restored';
+  if (after.deleted !== before?.deleted) return after.deleted ? 'Deleted' : 'Restored';
+  if (before && 'active' in before && 'active' in after && after.active !== before.active)
+    return after.active ? 'No longer retired' : 'Retired';
+  return 'Changed';
 }
 
 /** "Ruth Hale · 8 May, 10:48". */
