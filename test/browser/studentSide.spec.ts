@@ -211,3 +211,10 @@ test('an empty ground lesson is not saved, and says what is missing', async ({ p
   await button(page, 'Save lesson').click();
   await expect(page.getByRole('alert')).toHaveText('Choose a grade or write a comment.');
 });
+
+test('earlier hours typed as 630 are refused as ambiguous', async ({ page, club }) => {
+  await signIn(page, club.head, `/students/${club.tom.member.id}/earlier-experience`);
+  await field(page, 'Dual hours').fill('630');
+  await button(page, 'Save experience').click();
+  await expect(text(page, 'Write 6:30 or 630:00.')).toBeVisible();
+});

@@ -54,7 +54,15 @@ function BadgeTile({ kind, earned, caption }: { kind: string; earned: boolean; c
   );
 }
 
-export function BadgesPanel({ badges, launches }: { badges: EarnedBadge[]; launches: number }) {
+export function BadgesPanel({
+  badges,
+  launches,
+  hasFlownSolo,
+}: {
+  badges: EarnedBadge[];
+  launches: number;
+  hasFlownSolo: boolean;
+}) {
   const { syllabus, zone, today } = useClub();
   const lacks = (kind: string) => !badges.some((badge) => badge.kind === kind);
   const nextLevel = phasesOf(syllabus)
@@ -81,7 +89,9 @@ export function BadgesPanel({ badges, launches }: { badges: EarnedBadge[]; launc
               caption={`${launches} of ${nextCount}`}
             />
           )}
-          {lacks(FIRST_SOLO) && <BadgeTile kind={FIRST_SOLO} earned={false} caption="to come" />}
+          {lacks(FIRST_SOLO) && !hasFlownSolo && (
+            <BadgeTile kind={FIRST_SOLO} earned={false} caption="to come" />
+          )}
         </Inline>
       </Section>
     </Panel>

@@ -49,7 +49,11 @@ function Progress({
             shown={comments.slice(0, COMMENTS_SHOWN)}
             total={comments.length}
           />
-          <BadgesPanel badges={badges} launches={totals.all.launches} />
+          <BadgesPanel
+            badges={badges}
+            launches={totals.all.launches}
+            hasFlownSolo={totals.solo.launches > 0}
+          />
         </>
       }
       right={
