@@ -267,6 +267,18 @@ test('a change of runway leaves an old weather report stale', async ({ page, clu
   await expect(panel(page, 'Weather · Runway 09')).toContainText('Stale');
 });
 
+test('the day shows the METAR, also after a change of runway', async ({ page, club }) => {
+  const day = await activeDay(club, {
+    weather_json: { metar: 'EGBB 090850Z 24015G32KT 9999 TSRA SCT030CB 08/06 Q0998' },
+    weather_fetched_at: minutesAgo(20),
+  });
+  await signIn(page, club.ruth, day.path);
+  await row(page, 'Update the weather').click();
+  await field(page, 'Runway').fill('09');
+  await button(page, 'Save weather').click();
+  await expect(panel(page, 'Weather · Runway 09')).toContainText('TSRA SCT030CB');
+});
+
 test('a student who flew without being on the list counts as attending', async ({ page, club }) => {
   const day = await activeDay(club, { student_ids: [] });
   await club.ruth.write([day.flight()]);

@@ -96,7 +96,6 @@ function DayDetail({ day, flights }: { day: FlightDay; flights: Flight[] }) {
 
   const flightPanels = (
     <>
-      {instructs(me) && <DoubleEntryNotices flights={flights} />}
       {(state === 'active' || inTheAir.length > 0) && <InTheAirPanel flights={inTheAir} />}
       {(state !== 'planned' || flights.length > 0) && (
         <LandedPanel day={day} flights={flights} due={isOver ? [] : dueWriteUps} />
@@ -182,6 +181,7 @@ function DayDetail({ day, flights }: { day: FlightDay; flights: Flight[] }) {
       {isOverdue && isHead(me) && (
         <Notice ink="caution" title="This day is still open" action={debriefAction} />
       )}
+      {instructs(me) && <DoubleEntryNotices flights={flights} />}
       <Columns
         left={
           <>

@@ -2,15 +2,15 @@ import type { FlightDay, Weather } from '@yawstring/contract';
 import { runsDay, sunsetOn, weatherIsStale } from '@yawstring/domain';
 import { getClubDate, getClubTime, shortDate } from '@yawstring/format';
 import { memo } from 'react';
-import { Figures, ListRow, Panel, Remark } from '../../components/index.ts';
+import { Figures, ListRow, Panel, Remark, Section, Text } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { useClock } from '../../state/clock.ts';
 import { useClub } from '../../state/records.ts';
 
-function windText({ wind_deg, wind_kt, gust_kt }: Weather): string {
+function formatWind({ wind_deg, wind_kt }: Weather): string {
   if (wind_kt === undefined) return '–';
   if (wind_kt === 0) return 'Calm';
-  return `${wind_deg === undefined ? 'VRB' : String(wind_deg).padStart(3, '0')}/${wind_kt}${gust_kt ? `G${gust_kt}` : ''}`;
+  return `${wind_deg === undefined ? 'VRB' : String(wind_deg).padStart(3, '0')}/${wind_kt}`;
 }
 
 export const WeatherPanel = memo(function WeatherPanel({ day }: { day: FlightDay }) {
@@ -47,11 +47,22 @@ export const WeatherPanel = memo(function WeatherPanel({ day }: { day: FlightDay
     >
       <Figures
         figures={[
-          { label: 'Wind kt', value: windText(weather) },
+          // The gust goes in the label, where it does not wrap the row on a phone.
+          {
+            label: weather.gust_kt ? `Wind G${weather.gust_kt} kt` : 'Wind kt',
+            value: formatWind(weather),
+          },
           { label: 'Base ft', value: weather.cloud_base_ft ?? '–' },
           { label: 'Sunset', value: sunset ? getClubTime(sunset, zone) : 'None' },
         ]}
       />
+      {!!weather.metar && (
+        <Section>
+          <Text as="smallCode" selectable>
+            {weather.metar}
+          </Text>
+        </Section>
+      )}
       {canEdit ? (
         <ListRow
           title={observedAt ? 'Update the weather' : 'Enter the weather'}

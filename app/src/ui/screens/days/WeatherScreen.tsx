@@ -74,7 +74,7 @@ function WeatherEntry({ day }: { day: FlightDay }) {
     form.change({ metar: text, ...(parsedReport && measuresOf(parsedReport, zone)) });
   };
   const saveWeather = () => {
-    const { changes, problems } = readWeatherForm(form.values, now(), zone);
+    const { changes, problems } = readWeatherForm(form.values, day, now(), zone);
     return form.submit({
       problems: [...problems, ...fieldProblems({ metar: metarError })],
       writes: [editing('flight_days', day, changes)],

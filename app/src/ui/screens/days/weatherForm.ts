@@ -42,7 +42,7 @@ const readNumber = (text: string) =>
       .replace(',', '.'),
   );
 
-export function readWeatherForm(form: WeatherForm, now: number, zone: string) {
+export function readWeatherForm(form: WeatherForm, day: FlightDay, now: number, zone: string) {
   const weather: Weather = {};
   const messages: Record<string, string | false> = {};
   for (const name of MEASURES.filter((each) => form[each].trim() !== '')) {
@@ -59,6 +59,9 @@ export function readWeatherForm(form: WeatherForm, now: number, zone: string) {
   messages.observed = observedAt
     ? toMillis(observedAt) > now + CLOCK_ERROR_MS && 'That time is still to come.'
     : 'Enter a time, such as 08:10.';
+  // The stored report stays for as long as its observation does.
+  const storedMetar = observedAt === day.weather_fetched_at && day.weather_json?.metar;
+  if (storedMetar) weather.metar ??= storedMetar;
   return {
     changes: { weather_json: weather, weather_fetched_at: observedAt },
     problems: fieldProblems(messages),
