@@ -1,4 +1,4 @@
-import { getClubTime } from '@yawstring/format';
+import { DAY_MS, getClubTime, HOUR_MS, MINUTE_MS, wallClock } from '@yawstring/format';
 import { daysAgo, minutesAgo, upsert } from '../support/testClub.ts';
 import {
   button,
@@ -207,6 +207,48 @@ test('choosing a single-seater makes the flight a supervised solo', async ({ pag
   await choose(page, 'D-5678');
   await expect(row(page, 'Supervised by Ruth Hale')).toBeVisible();
 });
+
+test('choosing a two-seater after a single-seater makes the flight dual again', async ({
+  page,
+  club,
+}) => {
+  await startFlightWithTom(page, club);
+  await choose(page, 'D-5678');
+  await expect(text(page, "This would be Tom Okafor's first solo.")).toBeInViewport();
+  await choose(page, 'D-1234');
+  await expect(row(page, 'Instructor Ruth Hale')).toBeVisible();
+  await expect(text(page, 'first solo')).toBeHidden();
+});
+
+test('an overlap warning is visible without scrolling', async ({ page, club }) => {
+  await club.peter.write([club.flight({ takeoff_at: minutesAgo(1), landing_at: null })]);
+  await startFlightWithTom(page, club);
+  await expect(text(page, 'This launch may be logged already')).toBeInViewport();
+});
+
+for (const [description, delayMs] of [
+  ['three minutes', 3 * MINUTE_MS],
+  ['a week', 7 * DAY_MS + HOUR_MS],
+]) {
+  test(`an unedited takeoff is the time of saving, ${description} after the draft began`, async ({
+    page,
+    context,
+    club,
+  }) => {
+    await startFlightWithTom(page, club);
+    await choose(page, 'Aerotow');
+    // Offline, so that the server does not correct the clock.
+    await context.setOffline(true);
+    const launchTime = wallClock(Date.now() + delayMs, 'UTC')
+      .second(30)
+      .valueOf();
+    const expectedTakeoff = getClubTime(launchTime, club.zone);
+    await page.clock.setFixedTime(launchTime);
+    await expect(field(page, 'Takeoff')).toHaveValue(expectedTakeoff);
+    await button(page, 'Save as in the air').click();
+    await expect(panel(page, 'In the air')).toContainText('0:00:00');
+  });
+}
 
 test('changing the pilot from a licensed one to a student makes the flight dual again', async ({
   page,

@@ -1,4 +1,4 @@
-import { logbookTotals, pathToLicence, SFCL_MINIMUMS } from '@yawstring/domain';
+import { formatLandingTime, logbookTotals, pathToLicence, SFCL_MINIMUMS } from '@yawstring/domain';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { clubInMemory } from '../support/clubInMemory.ts';
@@ -82,3 +82,16 @@ test('one launch method is enough, and the nearest is shown', () => {
   fly(3, { launch: 'bungee' });
   expect(unmet({ ...JUST_ENOUGH, launch: null })).toEqual([]);
 });
+
+test.each([
+  ['09:02:00', '09:07:00', '09:07'],
+  ['09:02:10', '09:07:50', '09:08'],
+  ['09:02:50', '09:07:10', '09:06'],
+])(
+  'a flight from %s to %s displays its landing as %s, which matches its duration',
+  (takeoff, landing, expectedTime) => {
+    expect(formatLandingTime(`2026-05-16T${takeoff}Z`, `2026-05-16T${landing}Z`, 'UTC')).toBe(
+      expectedTime,
+    );
+  },
+);

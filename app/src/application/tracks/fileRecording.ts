@@ -9,7 +9,7 @@ import { editing } from '../records/writes.ts';
 import { ownerOf, type Recorder } from './recorder.ts';
 import { queueTrack } from './trackFiles.ts';
 
-export type FiledLanding = ReturnType<typeof recordedLanding>;
+export type FiledLanding = ReturnType<typeof recordedLanding> & Pick<Flight, 'takeoff_at'>;
 
 async function land(
   space: ClubSpace,
@@ -22,7 +22,7 @@ async function land(
     if (landing === null || landing < toMillis(takeoff_at)) return undefined;
     const filed = recordedLanding(takeoff_at, landing);
     const write = editing('flights', flight, { ...changes, landing_at: filed.landing_at });
-    return (await space.save(write)).saved ? filed : undefined;
+    return (await space.save(write)).saved ? { ...filed, takeoff_at } : undefined;
   };
   const bothTimes =
     flight.takeoff_at === presetTakeoff &&

@@ -1,5 +1,5 @@
 import type { Flight } from '@yawstring/contract';
-import { HOUR_MS, MINUTE_MS, toIso, toMillis, type Instant } from '@yawstring/format';
+import { getClubTime, HOUR_MS, MINUTE_MS, toIso, toMillis, type Instant } from '@yawstring/format';
 import { compareText } from '../ordering.ts';
 
 export const SHORTEST_FLIGHT_MS = MINUTE_MS;
@@ -20,6 +20,10 @@ export const byTakeoff = (a: Flight, b: Flight): number =>
 
 export const minutesBetween = (takeoff: Instant, landing: Instant): number =>
   Math.round((toMillis(landing) - toMillis(takeoff)) / MINUTE_MS);
+
+/** `takeoff` plus the rounded duration as `HH:mm`, so that a line without seconds still adds up. */
+export const formatLandingTime = (takeoff: Instant, landing: Instant, zone: string): string =>
+  getClubTime(toMillis(takeoff) + minutesBetween(takeoff, landing) * MINUTE_MS, zone);
 
 /** A cable break can be over in 40 s. It is recorded as the shortest flight there can be. */
 export function recordedLanding(

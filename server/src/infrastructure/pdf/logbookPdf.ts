@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Flight } from '@yawstring/contract';
-import { capacityOf, logbookTotals, type Tallies } from '@yawstring/domain';
+import { formatLandingTime, capacityOf, logbookTotals, type Tallies } from '@yawstring/domain';
 import { flightColumns } from '@yawstring/domain/flightLists/flightColumns';
 import { capitalised, getClubTime, counted, hoursAndMinutes } from '@yawstring/format';
 import type { MemberFile } from '../../application/exports/memberFile.ts';
@@ -55,7 +55,7 @@ function flightCells({ club, rows, member }: MemberFile) {
       written.Registration(flight) ?? '',
       written.Place(flight),
       getClubTime(flight.takeoff_at, 'UTC'),
-      getClubTime(flight.landing_at ?? 0, 'UTC'),
+      formatLandingTime(flight.takeoff_at, flight.landing_at ?? 0, 'UTC'),
       capitalised(flight.launch),
       other ?? (supervisor ? `Supervised: ${supervisor}` : ''),
       ...CAPACITIES.map((each) => (each === capacity ? time : '')),

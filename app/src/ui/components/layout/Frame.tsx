@@ -12,8 +12,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../theme/theme.ts';
 import { Button, IconButton, type Action } from '../basics/Button.tsx';
+import { Icon } from '../basics/Icon.tsx';
 import { Inline, Stack } from '../basics/Stack.tsx';
 import { FieldError, Text } from '../basics/Text.tsx';
+import { useAnnouncement } from '../basics/useAnnouncement.ts';
 import { useDivider } from './Panel.tsx';
 
 export interface FrameProps {
@@ -26,6 +28,8 @@ export interface FrameProps {
   action?: Action | false;
   /** Why the action did not go through. */
   failure?: string;
+  /** Shown above the action, which it does not block. `failure` replaces it. */
+  warning?: string;
   /** Room for two columns on a desk. */
   wide?: boolean;
   /** The content scrolls by itself, as a long list does. */
@@ -56,6 +60,18 @@ function useHardwareBack(onBack: (() => void) | undefined): void {
   }, [isEnabled]);
 }
 
+function Warning({ children }: { children: string }) {
+  useAnnouncement(children);
+  return (
+    <Inline noWrap role="status">
+      <Icon name="alert-triangle" ink="caution" />
+      <Text as="option" ink="caution" numberOfLines={3}>
+        {children}
+      </Text>
+    </Inline>
+  );
+}
+
 /** Every screen's frame: safe areas, keyboard, header, scrolling and the main action, handled once. */
 export function Frame({
   title,
@@ -64,6 +80,7 @@ export function Frame({
   tools,
   action,
   failure,
+  warning,
   wide,
   fixed,
   banner,
@@ -119,6 +136,7 @@ export function Frame({
           <View style={divider}>
             <Stack style={[styles.column, styles.footer]}>
               <FieldError>{failure}</FieldError>
+              {!failure && !!warning && <Warning>{warning}</Warning>}
               {action && <Button look="main" {...action} />}
             </Stack>
           </View>

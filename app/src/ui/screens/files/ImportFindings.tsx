@@ -1,4 +1,5 @@
 import type { ImportPreview } from '@yawstring/contract/imports';
+import { formatLandingTime } from '@yawstring/domain';
 import { capitalised, getClubDate, getClubTime, shortDate } from '@yawstring/format';
 import { FieldError, ListRow, Panel } from '../../components/index.ts';
 import { useApp } from '../../state/app.ts';
@@ -16,7 +17,7 @@ export function SampleFlights({ sample }: Pick<ImportPreview, 'sample'>) {
       {sample.map(({ pilot, instructor, registration, launch, takeoff_at, landing_at }, index) => (
         <ListRow
           key={index}
-          label={`${shortDate(getClubDate(takeoff_at, zone), today)} · ${getClubTime(takeoff_at, zone)}–${getClubTime(landing_at, zone)}`}
+          label={`${shortDate(getClubDate(takeoff_at, zone), today)} · ${getClubTime(takeoff_at, zone)}–${formatLandingTime(takeoff_at, landing_at, zone)}`}
           title={pilot}
           detail={`${instructor ? `Student, with instructor ${instructor}` : 'No instructor on board'} · ${registration} · ${capitalised(launch)}`}
         />

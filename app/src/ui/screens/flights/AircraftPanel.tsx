@@ -12,15 +12,23 @@ const CARD_WIDTH = 96;
 
 export function AircraftPanel({ form }: { form: Form<FlightForm> }) {
   const { aircraft, rows, today } = useClub();
-  const { id: flightId, aircraft_id, launch, crew, date } = form.values;
+  const { id: flightId, aircraft_id, launch, crew, crewBeforeSingleSeater, date } = form.values;
   const airborneIds = (useFlightsOn(today) ?? [])
     .filter((flight) => date === today && flight.id !== flightId && isInTheAir(flight))
     .map((flight) => flight.aircraft_id);
 
   function selectAircraft(id: string | null) {
     const isSingleSeater = rows.find('aircraft', id)?.seats === 1;
+    const twoSeaterCrew = crewBeforeSingleSeater ?? crew;
     // The instructor of a dual flight becomes the supervisor of the solo.
-    form.change({ aircraft_id: id, ...(isSingleSeater && crew !== 'solo' && { crew: 'solo' }) });
+    const nextCrew = isSingleSeater ? 'solo' : twoSeaterCrew;
+    form.change({
+      aircraft_id: id,
+      ...(nextCrew !== crew && {
+        crew: nextCrew,
+        crewBeforeSingleSeater: isSingleSeater ? crew : undefined,
+      }),
+    });
   }
 
   const options = aircraft

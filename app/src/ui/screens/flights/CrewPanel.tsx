@@ -59,7 +59,12 @@ export function CrewPanel({ form, isNew }: { form: Form<FlightForm>; isNew: bool
           options={CREWS}
           value={crew}
           onChoose={(chosen) =>
-            form.change({ crew: chosen, instructor_id, aircraft_id: form.values.aircraft_id })
+            form.change({
+              crew: chosen,
+              crewBeforeSingleSeater: undefined,
+              instructor_id,
+              aircraft_id: form.values.aircraft_id,
+            })
           }
         />
       </Section>

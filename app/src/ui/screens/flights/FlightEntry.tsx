@@ -1,6 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
-import { instructs, mayGrade, overlapsOf, type Overlap } from '@yawstring/domain';
+import { instructs, mayGrade, overlapsOf } from '@yawstring/domain';
 import { getClubDate, isWholeDate, weekdayDate } from '@yawstring/format';
 import { useState } from 'react';
 import { adding, editing } from '../../../application/records/writes.ts';
@@ -19,10 +19,12 @@ import { useTracing } from '../tracks/useTracing.ts';
 import { AircraftPanel } from './AircraftPanel.tsx';
 import { CrewPanel } from './CrewPanel.tsx';
 import { readFlightForm, type FlightForm } from './flightForm.ts';
-import { registrationOf, timesText } from './flightWords.ts';
+import { describeOverlap, useFirstSoloWarning } from './flightWarnings.ts';
+import { registrationOf } from './flightWords.ts';
 import { rememberLaunch } from './lastLaunch.ts';
 import { askForMissingLanding } from './missingLanding.ts';
 import { LandingField, TimesPanel } from './TimesPanel.tsx';
+import { useRunningTakeoff } from './useRunningTakeoff.ts';
 
 const FIELDS_WITH_OWN_ERROR = [
   'pilot_id',
@@ -33,23 +35,6 @@ const FIELDS_WITH_OWN_ERROR = [
   'takeoff_at',
   'landing_at',
 ];
-
-function OverlapNotice({ overlap: { other, memberId, cause } }: { overlap: Overlap }) {
-  const club = useClub();
-  const shared = memberId ? club.nameOf(memberId) : registrationOf(club, other);
-  const title = {
-    duplicate: 'This launch may be logged already',
-    landing_missing: `${shared} has not landed yet`,
-    unknown: `${shared} is on another flight then`,
-  }[cause];
-  return (
-    <Notice
-      ink="caution"
-      title={title}
-      text={`${club.nameOf(other.pilot_id)} · ${registrationOf(club, other)} · ${timesText(club, other)}`}
-    />
-  );
-}
 
 interface Props {
   draftName: string;
@@ -68,9 +53,9 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
   const club = useClub();
   const routes = useRoutes();
   const [wasLanded] = useState(!!stored?.landing_at);
-  // A new flight's draft keeps its id and its takeoff, which would otherwise be made anew on reopening.
-  const typed = useForm(draftName, initial, stored ? [] : ['id', 'date', 'takeoff_at']);
-  const tracing = useTracing(typed, entry, !!landingOnly);
+  // The draft omits `id`: one that outlived its save, after a crash, would overwrite that flight.
+  const draftForm = useForm(draftName, initial, stored ? [] : ['date', 'takeoff_at']);
+  const tracing = useTracing(useRunningTakeoff(draftForm), entry, !!landingOnly);
   const { form } = tracing;
   const { date: typedDate, takeoff_at } = form.values;
 
@@ -78,6 +63,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
   const { flight, problems } = readFlightForm(form.values, club.zone, useDay(date));
   const flightsOnDate = useFlightsOn(date);
   const overlaps = flight && flightsOnDate && !landingOnly ? overlapsOf(flight, flightsOnDate) : [];
+  const firstSoloWarning = useFirstSoloWarning(form.values);
 
   function saveFlight() {
     if (!flight) return form.submit({ problems, writes: [] });
@@ -137,6 +123,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
           label: tracing.question ? 'Yes, save flight' : saveLabel,
           onPress: saveFlight,
         }}
+        warning={overlaps[0] ? describeOverlap(club, overlaps[0]) : firstSoloWarning}
         failure={
           tracing.question ??
           form.failureBeyond(...(landingOnly ? ['landing_at'] : FIELDS_WITH_OWN_ERROR))
@@ -161,9 +148,6 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
             {!tracing.cameBack && times}
           </>
         )}
-        {overlaps.slice(0, 2).map((overlap) => (
-          <OverlapNotice key={overlap.other.id} overlap={overlap} />
-        ))}
         <Panel>
           <Section>
             <TextField

@@ -1,5 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import {
+  formatLandingTime,
   bySyllabusOrder,
   hasLanded,
   instructs,
@@ -59,7 +60,9 @@ function FactsPanel({ flight }: { flight: Flight }) {
           { label: 'Takeoff', value: getClubTime(flight.takeoff_at, zone) },
           {
             label: 'Landing',
-            value: flight.landing_at ? getClubTime(flight.landing_at, zone) : '--:--',
+            value: flight.landing_at
+              ? formatLandingTime(flight.takeoff_at, flight.landing_at, zone)
+              : '--:--',
           },
           {
             label: 'Time',

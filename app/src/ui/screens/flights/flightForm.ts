@@ -1,5 +1,11 @@
 import type { Flight, FlightDay, LaunchMethod } from '@yawstring/contract';
-import { instructs, isStudent, responsibleInstructor, type Problem } from '@yawstring/domain';
+import {
+  formatLandingTime,
+  instructs,
+  isStudent,
+  responsibleInstructor,
+  type Problem,
+} from '@yawstring/domain';
 import {
   getClubDate,
   getClubTime,
@@ -26,6 +32,8 @@ export interface FlightForm {
   id: string;
   pilot_id: string | null;
   crew: 'dual' | 'solo' | 'guest';
+  /** Set when selecting a single-seater changed `crew` to solo. A two-seater restores it. */
+  crewBeforeSingleSeater?: FlightForm['crew'];
   /** On board for a dual flight, on the ground for a solo. */
   instructor_id: string | null;
   guest_name: string;
@@ -61,6 +69,15 @@ export const enteredTime = (instant: Instant | null, zone: string): EnteredTime 
     ? { text: '', open: true }
     : { text: getClubTime(instant, zone), exact: toIso(instant) };
 
+export const toEnteredLanding = (
+  takeoff: Instant,
+  landing: Instant | null,
+  zone: string,
+): EnteredTime =>
+  landing === null
+    ? enteredTime(null, zone)
+    : { text: formatLandingTime(takeoff, landing, zone), exact: toIso(landing) };
+
 export const formOfFlight = (flight: Flight, zone: string): FlightForm => ({
   id: flight.id,
   pilot_id: flight.pilot_id,
@@ -71,7 +88,7 @@ export const formOfFlight = (flight: Flight, zone: string): FlightForm => ({
   launch: flight.launch,
   date: getClubDate(flight.takeoff_at, zone),
   takeoff_at: enteredTime(flight.takeoff_at, zone),
-  landing_at: enteredTime(flight.landing_at, zone),
+  landing_at: toEnteredLanding(flight.takeoff_at, flight.landing_at, zone),
   place: flight.place ?? '',
   remarks: flight.remarks,
   source: flight.source,

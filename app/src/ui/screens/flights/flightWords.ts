@@ -1,6 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import { LAUNCH_METHODS } from '@yawstring/contract/terms';
-import type { Tally } from '@yawstring/domain';
+import { formatLandingTime, type Tally } from '@yawstring/domain';
 import {
   capitalised,
   getClubTime,
@@ -32,7 +32,7 @@ export function timesText(
 ): string {
   const takeoff = getClubTime(takeoff_at, zone);
   return landing_at
-    ? `${takeoff}–${getClubTime(landing_at, zone)} · ${spokenDuration(duration_min ?? 0)}`
+    ? `${takeoff}–${formatLandingTime(takeoff_at, landing_at, zone)} · ${spokenDuration(duration_min ?? 0)}`
     : `${takeoff} · in the air`;
 }
 

@@ -1,3 +1,4 @@
+import { formatLandingTime } from '@yawstring/domain';
 import { getClubTime, stopwatch } from '@yawstring/format';
 import { space, widths } from '@yawstring/tokens';
 import { createContext, use, useEffect } from 'react';
@@ -28,7 +29,9 @@ function Filing({ pilotId }: { pilotId: string }) {
     const filing = fileRecording(space, recorder).then((filed) => {
       const note = filed?.lengthened ? ', recorded as 1 minute' : '';
       if (filed)
-        say({ text: `GPS logged the landing at ${getClubTime(filed.landing_at, zone)}${note}` });
+        say({
+          text: `GPS logged the landing at ${formatLandingTime(filed.takeoff_at, filed.landing_at, zone)}${note}`,
+        });
     });
     void ignoreFailure(filing);
   }, [space, recorder, zone, traced, logged]);

@@ -1,7 +1,7 @@
 import { recordedLanding } from '@yawstring/domain';
 import type { DetectedFlight } from '@yawstring/domain/tracks/detector';
 import { getClubDate } from '@yawstring/format';
-import { enteredTime, type FlightForm } from '../flights/flightForm.ts';
+import { enteredTime, toEnteredLanding, type FlightForm } from '../flights/flightForm.ts';
 
 /** The form with the traced times wherever nobody has chosen one. */
 export function withTracedTimes(
@@ -19,7 +19,7 @@ export function withTracedTimes(
   }
   if (form.landing_at.open && landing !== null) {
     const { landing_at } = recordedLanding(takeoff, landing);
-    filled.landing_at = { ...enteredTime(landing_at, zone), open: true };
+    filled.landing_at = { ...toEnteredLanding(takeoff, landing_at, zone), open: true };
   }
   return filled;
 }

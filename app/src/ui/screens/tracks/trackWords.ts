@@ -1,3 +1,4 @@
+import { formatLandingTime } from '@yawstring/domain';
 import type { DetectedFlight } from '@yawstring/domain/tracks/detector';
 import { getClubDate, getClubTime, shortDate } from '@yawstring/format';
 import type { Recording } from '../../../application/tracks/recorder.ts';
@@ -13,7 +14,8 @@ export function phaseOf({ running, current, latest }: Recording): string {
 }
 
 export function tracedTimesText({ zone, today }: ClubView, flight: DetectedFlight): string {
-  const landing = flight.landing === null ? '' : getClubTime(flight.landing, zone);
+  const landing =
+    flight.landing === null ? '' : formatLandingTime(flight.takeoff, flight.landing, zone);
   return `${shortDate(getClubDate(flight.takeoff, zone), today)}, ${getClubTime(flight.takeoff, zone)}–${landing}`;
 }
 

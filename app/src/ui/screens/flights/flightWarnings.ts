@@ -1,0 +1,27 @@
+import { isStudent, type Overlap } from '@yawstring/domain';
+import { pilotShelf } from '../../../application/records/shelves.ts';
+import { useClub, useHasHistory, useShelves, type ClubView } from '../../state/records.ts';
+import type { FlightForm } from './flightForm.ts';
+import { registrationOf, timesText } from './flightWords.ts';
+
+export function describeOverlap(club: ClubView, { other, memberId, cause }: Overlap): string {
+  const subject = memberId ? club.nameOf(memberId) : registrationOf(club, other);
+  const summary = {
+    duplicate: 'This launch may be logged already',
+    landing_missing: `${subject} has not landed yet`,
+    unknown: `${subject} is on another flight then`,
+  }[cause];
+  return `${summary}: ${club.nameOf(other.pilot_id)} · ${registrationOf(club, other)} · ${timesText(club, other)}`;
+}
+
+export function useFirstSoloWarning({ pilot_id, crew }: FlightForm): string | undefined {
+  const pilot = useClub().rows.find('members', pilot_id);
+  const hasHistory = useHasHistory();
+  const mayBeFirstSolo =
+    crew !== 'dual' && !!pilot && isStudent(pilot) && !pilot.earlier_experience?.solo_launches;
+  const flights = useShelves(...(mayBeFirstSolo ? [pilotShelf(pilot.id, 'flights')] : []));
+  if (!mayBeFirstSolo || !hasHistory || !flights) return undefined;
+
+  const hasFlownSolo = flights.some((flight) => !flight.deleted && !flight.instructor_id);
+  return hasFlownSolo ? undefined : `This would be ${pilot.display_name}'s first solo.`;
+}
