@@ -43,6 +43,15 @@ describe('signing in, with mail over real SMTP', () => {
     ]);
   });
 
+  test.each([
+    ['ABCD2345', 'ABCD2345'],
+    ['A&token=', null],
+  ])('a link requested with invite_code %s carries %s', async (invite_code, expectedCode) => {
+    const email = newAddress();
+    await new ApiUser(site, email).call('POST', '/auth/link', { email, invite_code });
+    expect(new URL(site.inbox.latestTo(email).link).searchParams.get('code')).toBe(expectedCode);
+  });
+
   test('a link expires', async () => {
     const { email, token, verify } = await mailedTo();
     await site.sql(
@@ -75,6 +84,29 @@ describe('invites', () => {
     (await head.call('POST', `${head.clubPath}/invites`, { role: 'student', ...body })).code;
   const join = (user, code) =>
     user.request('POST', '/clubs/join', { code, display_name: 'Newcomer' });
+  const previewInvite = (user, code) => user.request('POST', '/clubs/join/preview', { code });
+
+  test('a preview returns only the club name and the roles', async () => {
+    const { body } = await previewInvite(await newUser(site), await invite());
+    expect(body).toEqual({
+      club_name: 'Heath Gliding Club',
+      roles: ['student'],
+      member_name: null,
+    });
+  });
+
+  test('a used code is previewed only for members of its club', async () => {
+    const [code, user, outsider] = await Promise.all([invite(), newUser(site), newUser(site)]);
+    const { member } = (await join(user, code)).body;
+    expect((await previewInvite(user, code)).body.membership.member.id).toBe(member.id);
+    expect((await previewInvite(outsider, code)).body.code).toBe('invite_used');
+  });
+
+  test('failed previews count against the rate limit for joining', async () => {
+    const user = await newUser(site);
+    await Promise.all(Array.from({ length: 10 }, () => previewInvite(user, 'NOSUCH22')));
+    expect((await join(user, await invite())).status).toBe(429);
+  });
 
   test('of several people racing for one code, one gets in', async () => {
     const [code, ...users] = await Promise.all([

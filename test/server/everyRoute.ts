@@ -58,7 +58,7 @@ const inviteBy = async (head) =>
 export const EVERY_ROUTE = [
   ['GET /health', ANYONE],
   ['GET /openapi.json', ANYONE],
-  ['POST /auth/link', ANYONE, () => ({ json: { email: newAddress() } })],
+  ['POST /auth/link', ANYONE, () => ({ json: { email: newAddress(), invite_code: 'ABCD2345' } })],
   ['POST /auth/verify', ANYONE, mailedCode],
   [
     'POST /auth/sign-in',
@@ -74,6 +74,11 @@ export const EVERY_ROUTE = [
     'POST /clubs/join',
     [401, 409, 200, 200, 200, 200, 200],
     async ({ outsider }) => ({ json: { code: await inviteBy(outsider), display_name: 'New' } }),
+  ],
+  [
+    'POST /clubs/join/preview',
+    ACCOUNTS,
+    async ({ head }) => ({ json: { code: await inviteBy(head) } }),
   ],
   [
     'POST /clubs/{clubId}/invites',

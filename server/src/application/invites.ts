@@ -3,6 +3,7 @@ import {
   INVITE_CODE_LENGTH,
   type Club,
   type Invite,
+  type InvitePreview,
   type InviteRequest,
   type JoinRequest,
   type Member,
@@ -19,11 +20,13 @@ import {
   lockInvite,
   markInviteRevoked,
   markInviteUsed,
+  selectInvite,
+  type StoredInvite,
 } from '../infrastructure/postgres/invites.ts';
 import { lockLedger } from '../infrastructure/postgres/ledgers.ts';
 import { selectClub, selectRows } from '../infrastructure/postgres/records.ts';
 import type { ClubCaller } from './callers.ts';
-import { limitingFailures, perNetworkAddress, spend } from './limits.ts';
+import { limitingFailures, perNetworkAddress, spend, type Limit } from './limits.ts';
 import { deliver, buildInviteMail } from './mails.ts';
 import type { Services } from './ports.ts';
 import { Refusal, type RefusalKind } from './refusal.ts';
@@ -88,6 +91,70 @@ export async function revokeInvite(
     throw new Refusal('missing', 'not_found', 'That invite has been used or does not exist.');
 }
 
+/** Joining and previewing share these counters, so a preview gives no extra guesses. */
+const getCodeLimits = (user: User, ip: string): Limit[] => [
+  { key: `invite codes by ${user.id}`, times: 10, minutes: 15 },
+  perNetworkAddress('invite codes', ip),
+];
+
+function requireInvite(invite: StoredInvite | undefined): StoredInvite {
+  if (!invite)
+    throw badCode('missing', 'invite_unknown', 'No invite has this code. Check it for a typo.');
+  return invite;
+}
+
+function assertInviteOpen(invite: StoredInvite): void {
+  if (invite.used_by)
+    throw badCode('conflict', 'invite_used', 'This code has already been used. Ask for a new one.');
+  if (invite.revoked)
+    throw badCode('gone', 'invite_revoked', 'This invite was withdrawn. Ask for a new one.');
+  if (invite.expires_at < toIso(Date.now()))
+    throw badCode('gone', 'invite_expired', 'This code has expired. Ask for a new one.');
+}
+
+/** A retired member may rejoin with their own record, but cannot take over a second one. */
+function assertNoConflictingRecord(invite: Invite, ownRecord: Member | undefined): void {
+  if (ownRecord && (ownRecord.active || invite.member_id))
+    throw badCode('conflict', 'already_member', 'You already have a record in this club.');
+}
+
+/** Resolves `memberId` through merges. Throws if that member is retired or has an account. */
+function getInvitedMember(memberId: string, members: Member[]): Member {
+  const member = survivorOf(memberId, (id) => members.find((candidate) => candidate.id === id));
+  if (!member?.active || member.user_id)
+    throw badCode('gone', 'invite_revoked', 'This invite no longer holds. Ask for a new one.');
+  return member;
+}
+
+export function previewInvite(
+  services: Services,
+  user: User,
+  code: string,
+  ip: string,
+): Promise<InvitePreview> {
+  const { database } = services;
+  return limitingFailures(services, getCodeLimits(user, ip), async () => {
+    const invite = requireInvite(await selectInvite(database, asStored(code)));
+    const club = await selectClub(database, invite.club_id);
+    const members = await selectRows(database, 'members', invite.club_id);
+    const describeMember = ({ roles, display_name }: Member) => ({
+      club_name: club.name,
+      roles,
+      member_name: display_name,
+    });
+
+    const member = members.find(({ user_id }) => user_id === user.id);
+    if (member?.active) {
+      const membership = { club: seenBy(member, 'clubs', club) as Club, member };
+      return { ...describeMember(member), membership };
+    }
+    assertInviteOpen(invite);
+    assertNoConflictingRecord(invite, member);
+    if (invite.member_id) return describeMember(getInvitedMember(invite.member_id, members));
+    return { club_name: club.name, roles: invite.role ? [invite.role] : [], member_name: null };
+  });
+}
+
 function joiningMember(
   invite: Invite & { club_id: string },
   members: Member[],
@@ -95,19 +162,11 @@ function joiningMember(
   displayName: string,
 ): Member {
   const own = members.find((member) => member.user_id === user.id);
-  if (own && (own.active || invite.member_id))
-    throw badCode('conflict', 'already_member', 'You already have a record in this club.');
+  assertNoConflictingRecord(invite, own);
 
   const now = toIso(Date.now());
   const account = { user_id: user.id, email: user.email };
-  if (invite.member_id) {
-    const handedOver = survivorOf(invite.member_id, (id) =>
-      members.find((member) => member.id === id),
-    );
-    if (!handedOver?.active || handedOver.user_id)
-      throw badCode('gone', 'invite_revoked', 'This invite no longer holds. Ask for a new one.');
-    return { ...handedOver, ...account };
-  }
+  if (invite.member_id) return { ...getInvitedMember(invite.member_id, members), ...account };
   const record = own ?? {
     id: randomUUID(),
     club_id: invite.club_id,
@@ -132,25 +191,10 @@ export function joinClub(
   request: JoinRequest,
   ip: string,
 ): Promise<Membership> {
-  const limits = [
-    { key: `invite codes by ${user.id}`, times: 10, minutes: 15 },
-    perNetworkAddress('invite codes', ip),
-  ];
-  return limitingFailures(services, limits, () =>
+  return limitingFailures(services, getCodeLimits(user, ip), () =>
     inTransaction(services.database, async (sql) => {
-      const invite = await lockInvite(sql, asStored(request.code));
-      if (!invite)
-        throw badCode('missing', 'invite_unknown', 'No invite has this code. Check it for a typo.');
-      if (invite.used_by)
-        throw badCode(
-          'conflict',
-          'invite_used',
-          'This code has already been used. Ask for a new one.',
-        );
-      if (invite.revoked)
-        throw badCode('gone', 'invite_revoked', 'This invite was withdrawn. Ask for a new one.');
-      if (invite.expires_at < toIso(Date.now()))
-        throw badCode('gone', 'invite_expired', 'This code has expired. Ask for a new one.');
+      const invite = requireInvite(await lockInvite(sql, asStored(request.code)));
+      assertInviteOpen(invite);
 
       const ledger = await lockLedger(sql, invite.club_id);
       const member = joiningMember(

@@ -1,6 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
 import {
   SIGN_IN_CODE_LENGTH,
+  type LinkRequest,
+  type LinkResponse,
   type Profile,
   type SignedIn,
   type User,
@@ -37,7 +39,11 @@ async function startSession({ database }: Services, user: User): Promise<SignedI
   return { token, user };
 }
 
-export async function mailSignInLink(services: Services, email: string, ip: string): Promise<void> {
+export async function mailSignInLink(
+  services: Services,
+  { email, invite_code }: LinkRequest,
+  ip: string,
+): Promise<LinkResponse> {
   await spend(
     services,
     { key: `link for ${email}`, times: 5, minutes: 15 },
@@ -51,12 +57,14 @@ export async function mailSignInLink(services: Services, email: string, ip: stri
     codeHash: codeFingerprint(email, code),
     minutes: LINK_MINUTES,
   });
-  const link = `${services.publicUrl}/sign-in?token=${token}`;
+  const query = new URLSearchParams({ token, ...(invite_code && { code: invite_code }) });
+  const link = `${services.publicUrl}/sign-in?${query}`;
   await deliver(
     services,
     buildSignInMail(email, link, code, LINK_MINUTES),
     'Sign in with your password, or try again later.',
   );
+  return { expires_in_minutes: LINK_MINUTES };
 }
 
 export function verifyLink(
@@ -131,5 +139,8 @@ export async function openProfile(
       const visible = member.active && seenBy(member, 'clubs', club);
       return visible ? { club: visible, member } : [];
     }),
+    former_clubs: memberships
+      .filter(({ member }) => !member.active)
+      .map(({ club }) => ({ id: club.id, name: club.name })),
   };
 }

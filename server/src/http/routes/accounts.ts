@@ -22,10 +22,7 @@ export function accountRoutes(api: Api, services: Services): void {
       config: openTo('anyone'),
       schema: { summary: 'Mail a sign-in link and code', body: linkRequestSchema },
     },
-    async ({ body, ip }, reply) => {
-      await mailSignInLink(services, body.email, ip);
-      return reply.status(202).send({});
-    },
+    async ({ body, ip }, reply) => reply.status(202).send(await mailSignInLink(services, body, ip)),
   );
 
   api.post(

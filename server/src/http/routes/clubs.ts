@@ -1,7 +1,12 @@
-import { inviteRequestSchema, joinRequestSchema, newClubRequestSchema } from '@yawstring/contract';
+import {
+  invitePreviewRequestSchema,
+  inviteRequestSchema,
+  joinRequestSchema,
+  newClubRequestSchema,
+} from '@yawstring/contract';
 import { z } from 'zod';
 import { createClub } from '../../application/createClub.ts';
-import { createInvite, joinClub, revokeInvite } from '../../application/invites.ts';
+import { createInvite, joinClub, previewInvite, revokeInvite } from '../../application/invites.ts';
 import type { Services } from '../../application/ports.ts';
 import { selectOpenInvites } from '../../infrastructure/postgres/invites.ts';
 import { openTo, type Api } from '../access.ts';
@@ -20,6 +25,18 @@ export function clubRoutes(api: Api, services: Services): void {
       schema: { summary: 'Join a club with an invite code', body: joinRequestSchema },
     },
     ({ caller, body, ip }) => joinClub(services, caller.user, body, ip),
+  );
+
+  api.post(
+    '/clubs/join/preview',
+    {
+      config: openTo('account'),
+      schema: {
+        summary: 'The club and roles that an invite code is for',
+        body: invitePreviewRequestSchema,
+      },
+    },
+    ({ caller, body, ip }) => previewInvite(services, caller.user, body.code, ip),
   );
 
   api.post(

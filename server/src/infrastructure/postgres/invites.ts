@@ -26,16 +26,21 @@ export async function insertInvite(sql: Sql, head: Member, invite: Invite): Prom
   );
 }
 
+export interface StoredInvite extends Invite {
+  club_id: string;
+  revoked: boolean;
+}
+
+const INVITE_BY_CODE = `select ${COLUMNS}, club_id, ${REVOKED} as revoked from invites where code = $1`;
+
+export async function selectInvite(sql: Sql, code: string): Promise<StoredInvite | undefined> {
+  const [invite] = await run<StoredInvite>(sql, INVITE_BY_CODE, [code]);
+  return invite;
+}
+
 /** Of two people racing for one code, the second waits here and then finds it used. */
-export async function lockInvite(
-  sql: Sql,
-  code: string,
-): Promise<(Invite & { club_id: string; revoked: boolean }) | undefined> {
-  const [invite] = await run<Invite & { club_id: string; revoked: boolean }>(
-    sql,
-    `select ${COLUMNS}, club_id, ${REVOKED} as revoked from invites where code = $1 for update`,
-    [code],
-  );
+export async function lockInvite(sql: Sql, code: string): Promise<StoredInvite | undefined> {
+  const [invite] = await run<StoredInvite>(sql, `${INVITE_BY_CODE} for update`, [code]);
   return invite;
 }
 
