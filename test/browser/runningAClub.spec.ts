@@ -122,9 +122,10 @@ test('members get roles, are retired and restored, and one added twice is merged
   await club.ruth.write([twice, club.flight({ pilot_id: twice.payload.id })]);
   await signIn(page, club.head, '/club/members');
   await row(page, 'T. Okafor').click();
+  await row(page, 'Added twice?').click();
   await row(page, 'Same person as').click();
   await choose(page, 'Tom Okafor');
-  await button(page, 'Merge them').click();
+  await button(page, 'Merge records').click();
 
   await row(page, 'Peter Brandt').click();
   await button(page, 'Retire member').click();
@@ -139,6 +140,25 @@ test('members get roles, are retired and restored, and one added twice is merged
   await expect(text(page, 'A club needs a training head')).toBeVisible();
   await expectEmptyOutbox(page);
   expect(await club.peter.rows('flights')).toMatchObject([{ pilot_id: club.tom.member.id }]);
+});
+
+test('two members with one name are flagged, told apart and merged', async ({ page, club }) => {
+  await club.head.write([upsert('members', { display_name: 'tom okafor' }), club.flight()]);
+  await signIn(page, club.head, '/club');
+  await button(page, 'Compare the records of Tom Okafor').click();
+  await expect(panel(page, 'This record goes')).toContainText(/No account.*0 flights/);
+  await expect(panel(page, 'This record stays')).toContainText(/@club.example.*1 flight/);
+  await button(page, 'Merge records').click();
+  await expect(page.getByRole('radio', { name: 'Active 4' })).toBeVisible();
+});
+
+test('an invite can be made for a member without an account', async ({ page, club }) => {
+  await club.head.write([upsert('members', { display_name: 'Lena Novak' })]);
+  await signIn(page, club.head, '/club/invites');
+  await row(page, 'Who is it for').click();
+  await choose(page, 'Lena Novak');
+  await button(page, 'Create invite').click();
+  await expect(panel(page, 'Lena Novak')).toContainText('It lets one person in');
 });
 
 test('retiring an aircraft also saves its edited fields', async ({ page, club }) => {

@@ -21,6 +21,7 @@ export const EVERY_SCREEN = [
   ['club', 'head', 'Set up your club'],
   ['club/members', 'head', 'Ruth Hale'],
   ['club/members/:memberId', 'head', 'Added twice?'],
+  ['club/members/:memberId/merge', 'head', 'This record goes'],
   ['club/add-by-name', 'head', 'Licensed pilot'],
   ['club/invites', 'head', 'No invite is waiting.'],
   ['club/invites/:code', 'head', 'This invite is no longer open'],

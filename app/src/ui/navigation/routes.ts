@@ -25,6 +25,7 @@ export type Routes = {
   Weather: { date: string };
   Members: undefined;
   Member: { memberId: string };
+  MemberMerge: { memberId: string; survivorId?: string };
   AddMembers: undefined;
   ClubDetails: undefined;
   Minimums: undefined;

@@ -9,6 +9,7 @@ import { ClubDetailsScreen } from '../screens/club/ClubDetailsScreen.tsx';
 import { ExerciseScreen } from '../screens/club/ExerciseScreen.tsx';
 import { InviteScreen } from '../screens/club/InviteScreen.tsx';
 import { InvitesScreen } from '../screens/club/InvitesScreen.tsx';
+import { MemberMergeScreen } from '../screens/club/MemberMergeScreen.tsx';
 import { MemberScreen } from '../screens/club/MemberScreen.tsx';
 import { MembersScreen } from '../screens/club/MembersScreen.tsx';
 import { MinimumsScreen } from '../screens/club/MinimumsScreen.tsx';
@@ -98,6 +99,11 @@ export const SCREENS: ScreenTable = {
 
   Members: { path: 'club/members', component: MembersScreen, openTo: isHead },
   Member: { path: 'club/members/:memberId', component: MemberScreen, openTo: isHead },
+  MemberMerge: {
+    path: 'club/members/:memberId/merge',
+    component: MemberMergeScreen,
+    openTo: isHead,
+  },
   AddMembers: { path: 'club/add-by-name', component: AddMembersScreen, openTo: instructs },
   Invites: { path: 'club/invites', component: InvitesScreen, openTo: isHead },
   Invite: { path: 'club/invites/:code', component: InviteScreen, openTo: isHead },

@@ -7,6 +7,7 @@ import { useClub, useHasHistory } from '../../state/records.ts';
 import { ClubFilesRows } from '../files/ClubFilesRows.tsx';
 import { DeletedFlightsRow } from '../history/DeletedFlightsRow.tsx';
 import { AircraftName } from './AircraftName.tsx';
+import { MemberDuplicateNotices } from './MemberDuplicateNotices.tsx';
 import { SetUpPanel } from './SetUpPanel.tsx';
 
 export function ClubScreen() {
@@ -19,6 +20,7 @@ export function ClubScreen() {
       <Columns
         left={
           <>
+            <MemberDuplicateNotices />
             {useHasHistory() && <SetUpPanel />}
             <Panel title="People" note={activeMembers.length}>
               <ListRow

@@ -5,6 +5,7 @@ import {
   ListRow,
   Options,
   Panel,
+  Picker,
   Remark,
   Section,
   TextField,
@@ -18,13 +19,16 @@ import { say } from '../../state/messages.ts';
 import { useClub } from '../../state/records.ts';
 import { FetchStatus } from '../history/FetchStatus.tsx';
 import { formatExpiry, formatInvitee, isInviteExpired } from './inviteLabels.ts';
-import { ROLE_OR_NONE_OPTIONS } from './roleNames.ts';
+import { ROLE_OR_NONE_OPTIONS, rolesText } from './roleNames.ts';
 
 export function InvitesScreen({ route, navigation }: ScreenProps<'Invites'>) {
   const space = useSpace();
   const club = useClub();
   const now = space.backend.now();
-  const memberId = route.params?.memberId;
+  const presetMemberId = route.params?.memberId;
+  const [chosenMemberId, setChosenMemberId] = useState(presetMemberId ?? null);
+  const invitableMembers = club.members.filter(({ active, user_id }) => active && !user_id);
+  const invitedMember = invitableMembers.find(({ id }) => id === chosenMemberId);
   const fetched = useFetched<{ invites: Invite[] }>('/invites');
   const [role, setRole] = useState<Role | null>('student');
   const [email, setEmail] = useState('');
@@ -32,14 +36,15 @@ export function InvitesScreen({ route, navigation }: ScreenProps<'Invites'>) {
 
   const createInvite = async () => {
     const json: InviteRequest = {
-      role: memberId ? null : role,
-      member_id: memberId,
+      role: invitedMember ? null : role,
+      member_id: invitedMember?.id,
       email: email.trim() || null,
     };
     const { code } = await space.call<Invite>({ method: 'POST', path: '/invites', json });
     setEmail('');
+    setChosenMemberId(null);
     // A member needs only one invite, so Back skips this form.
-    if (memberId) navigation.replace('Invite', { code });
+    if (presetMemberId) navigation.replace('Invite', { code });
     else navigation.navigate('Invite', { code });
   };
   const revokeInvite = async ({ code }: Invite) => {
@@ -59,11 +64,24 @@ export function InvitesScreen({ route, navigation }: ScreenProps<'Invites'>) {
       }}
     >
       <Panel title="New invite">
-        {memberId ? (
-          <ListRow
-            title={club.nameOf(memberId)}
-            detail="Whoever joins with this invite takes over this record and its roles."
+        {invitableMembers.length > 0 && (
+          <Picker
+            label="Who is it for"
+            searchLabel="Find a member"
+            value={invitedMember?.id ?? null}
+            onChoose={setChosenMemberId}
+            options={[
+              { value: null, label: 'Someone not yet on the member list' },
+              ...invitableMembers.map(({ id, display_name, roles }) => ({
+                value: id,
+                label: display_name,
+                detail: `No account · ${rolesText(roles)}`,
+              })),
+            ]}
           />
+        )}
+        {invitedMember ? (
+          <Remark>Whoever joins with this invite takes over this record and its roles.</Remark>
         ) : (
           <Section>
             <Options

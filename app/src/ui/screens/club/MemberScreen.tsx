@@ -1,14 +1,12 @@
 import type { Member } from '@yawstring/contract';
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
 import { isStudent } from '@yawstring/domain';
-import { useState } from 'react';
 import { editing } from '../../../application/records/writes.ts';
 import {
   Button,
   ListRow,
   Options,
   Panel,
-  Picker,
   Section,
   Text,
   TextField,
@@ -21,48 +19,6 @@ import { useClub } from '../../state/records.ts';
 import { HistoryRow } from '../history/HistoryRow.tsx';
 import { ROLE_OPTIONS, rolesText } from './roleNames.ts';
 
-function MergePanel({
-  member,
-  onMerge,
-}: {
-  member: Member;
-  onMerge: (survivor: Member) => unknown;
-}) {
-  const { members } = useClub();
-  const [survivorId, setSurvivorId] = useState<string>();
-  const others = members.filter(({ id }) => id !== member.id);
-  const survivor = others.find(({ id }) => id === survivorId);
-  return (
-    <Panel title="Added twice?">
-      <Picker
-        label="Same person as"
-        searchLabel="Find a member"
-        value={survivorId}
-        onChoose={setSurvivorId}
-        options={others.map(({ id, display_name, roles, email }) => ({
-          value: id,
-          label: display_name,
-          detail: email ?? rolesText(roles),
-        }))}
-      />
-      {survivor && (
-        <Section>
-          <Text as="secondary">
-            Everything of {member.display_name} moves to {survivor.display_name}: flights, grades,
-            comments, roles and account. This cannot be undone.
-          </Text>
-          <Button
-            look="danger"
-            icon="git-merge"
-            label="Merge them"
-            onPress={() => onMerge(survivor)}
-          />
-        </Section>
-      )}
-    </Panel>
-  );
-}
-
 function MemberEditor({ member }: { member: Member }) {
   const routes = useRoutes();
   const { id, display_name, active } = member;
@@ -73,7 +29,7 @@ function MemberEditor({ member }: { member: Member }) {
     form.submit({
       writes: [editing('members', member, { ...editedFields, ...status })],
       text,
-      undoable: !status.merged_into,
+      undoable: true,
     });
   return (
     <Screen
@@ -145,13 +101,13 @@ function MemberEditor({ member }: { member: Member }) {
           onPress={() => routes.navigate('EarlierExperience', { studentId: id })}
         />
         <HistoryRow table="members" id={id} />
+        <ListRow
+          icon="git-merge"
+          title="Added twice?"
+          detail="Merge two records of one person"
+          onPress={() => routes.navigate('MemberMerge', { memberId: id })}
+        />
       </Panel>
-      <MergePanel
-        member={member}
-        onMerge={(survivor) =>
-          saveMember(`Merged into ${survivor.display_name}`, { merged_into: survivor.id })
-        }
-      />
       <Button
         look={active ? 'danger' : 'outline'}
         label={active ? 'Retire member' : 'Restore member'}
