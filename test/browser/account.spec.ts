@@ -1,5 +1,5 @@
 import { SAMPLE_PASSWORD } from '../../dev/logins.ts';
-import { newAddress, newUser } from '../support/testClub.ts';
+import { newAddress, newUser, upsert } from '../support/testClub.ts';
 import {
   button,
   choose,
@@ -17,13 +17,15 @@ import {
   title,
 } from './fixtures.ts';
 
-async function askForLink(page, site, email) {
-  await page.goto('/');
+async function askForLink(page, site, email, path = '/') {
+  await page.goto(path);
   await field(page, 'E-mail address').fill(email);
   await button(page, 'Mail me a link').click();
   await expect(title(page)).toHaveText('Check your mail');
   return site.inbox.latestTo(email);
 }
+
+const createInvite = ({ head }, request) => head.call('POST', `${head.clubPath}/invites`, request);
 
 async function join(page, name, code) {
   await field(page, 'Your name').fill(name);
@@ -113,15 +115,44 @@ test('the mailed link signs in, also after a mail scanner has opened it', async 
   await expect(text(scanner, 'This link no longer works')).toBeVisible();
 });
 
-test('an invite link keeps its code through signing in', async ({ page, club, site }) => {
-  const { code } = await club.head.call('POST', `${club.head.clubPath}/invites`, {
-    role: 'instructor',
-  });
-  await page.goto(`/join?code=${code}`);
-  await submitPassword(page, await newUser(site));
-  await expect(field(page, 'Invite code')).toHaveValue(code);
-  await join(page, 'Gareth Lloyd', code);
-  await expect(title(page)).toHaveText('Students');
+test('an invite to a record survives signing in with another browser', async ({
+  page,
+  otherPage,
+  club,
+  site,
+}) => {
+  const record = upsert('members', { display_name: 'Lena Novak', roles: ['student'] });
+  await club.head.write([record]);
+  const { code } = await createInvite(club, { role: null, member_id: record.payload.id });
+  const { link } = await askForLink(page, site, newAddress(), `/join?code=${code}`);
+  await otherPage.goto(link);
+  await button(otherPage, 'Continue').click();
+  await button(otherPage, 'Not now').click();
+  await expect(text(otherPage, 'Heath Gliding Club')).toBeVisible();
+  await button(otherPage, 'Join club').click();
+  await expect(title(otherPage)).toHaveText('My progress');
+});
+
+test('the mailed code can be typed after a reload', async ({ page, site }) => {
+  const { code } = await askForLink(page, site, newAddress());
+  await page.reload();
+  await field(page, 'Code').fill(code);
+  await button(page, 'Sign in').click();
+  await expect(title(page)).toHaveText('Set a password');
+});
+
+test('an invite link takes an existing member into the club', async ({ page, club }) => {
+  const { code } = await createInvite(club, { role: 'student' });
+  await signIn(page, club.tom, `/join?code=${code}`);
+  await expect(title(page)).toHaveText('My progress');
+});
+
+test('a retired member is told so, and offered their data', async ({ page, club }) => {
+  await club.head.write([upsert('members', { id: club.tom.member.id, active: false })]);
+  await page.goto('/');
+  await submitPassword(page, club.tom);
+  await expect(text(page, 'Your membership of Heath Gliding Club has ended')).toBeVisible();
+  await expect(row(page, 'Download your data')).toBeVisible();
 });
 
 test('a refused token returns to Sign-in, and the queue is sent after signing in again', async ({

@@ -1,11 +1,15 @@
 import type {
+  InvitePreview,
   JoinRequest,
+  LinkRequest,
+  LinkResponse,
   Membership,
   NewClubRequest,
   Profile,
   SignedIn,
   VerifyRequest,
 } from '@yawstring/contract';
+import { MINUTE_MS } from '@yawstring/format';
 import { createStore } from 'zustand/vanilla';
 import { Backend, Unreachable } from './backend.ts';
 import { ClubSpace, countUnsent, keepOnlyRecordsOf } from './clubSpace.ts';
@@ -18,6 +22,8 @@ const KEY = 'account';
 
 interface SavedAccount extends Profile {
   clubId: string | undefined;
+  /** The last sign-in mail requested on this device. Signing in removes it. */
+  pendingLink?: { email: string; expiresAt: number };
 }
 
 export interface AccountState {
@@ -27,6 +33,8 @@ export interface AccountState {
   space?: ClubSpace;
   /** The address whose sign-in the server ended, for the Sign-in screen to say so. */
   expiredEmail?: string;
+  /** The address of an unexpired sign-in mail that was requested before the app restarted. */
+  pendingLinkEmail?: string;
   offersPassword?: boolean;
 }
 
@@ -59,8 +67,19 @@ export class Account {
     await Promise.all(this.spaces.map((space) => space.close()));
   }
 
-  async requestLink(email: string): Promise<void> {
-    await this.backend.call({ method: 'POST', path: '/auth/link', json: { email } });
+  async requestLink(email: string, inviteCode?: string): Promise<void> {
+    const json: LinkRequest = { email, invite_code: inviteCode };
+    const response = await this.backend.call<LinkResponse>({
+      method: 'POST',
+      path: '/auth/link',
+      json,
+    });
+    const expiresAt = this.backend.now() + response.expires_in_minutes * MINUTE_MS;
+    await ignoreFailure(this.savePendingLink({ email, expiresAt }));
+  }
+
+  dismissPendingLink(): void {
+    this.store.setState({ pendingLinkEmail: undefined });
   }
 
   verify(request: VerifyRequest): Promise<void> {
@@ -85,6 +104,10 @@ export class Account {
     return this.requestMembership('/clubs', request);
   }
 
+  previewInvite(code: string): Promise<InvitePreview> {
+    return this.backend.call({ method: 'POST', path: '/clubs/join/preview', json: { code } });
+  }
+
   joinClub(request: JoinRequest): Promise<Membership> {
     return this.requestMembership('/clubs/join', request);
   }
@@ -94,6 +117,7 @@ export class Account {
     return this.change((saved) => ({
       ...saved,
       memberships: [...saved.memberships.filter(({ club }) => club.id !== joined.club.id), joined],
+      former_clubs: saved.former_clubs?.filter(({ id }) => id !== joined.club.id),
       clubId: joined.club.id,
     }));
   }
@@ -134,6 +158,13 @@ export class Account {
     }
   }
 
+  private savePendingLink(pendingLink: SavedAccount['pendingLink']): Promise<void> {
+    return this.alone(async () => {
+      const saved = await readJson<SavedAccount>(this.device.storage, KEY);
+      await writeJson(this.device.storage, KEY, { ...saved, pendingLink });
+    });
+  }
+
   private async signInAt(path: string, json: unknown): Promise<void> {
     const { token } = await this.backend.call<SignedIn>({ method: 'POST', path, json });
     const profile = await this.backend.call<Profile>({ method: 'GET', path: '/me', token });
@@ -150,6 +181,7 @@ export class Account {
       await this.show(saved, {
         offersPassword: !profile.user.has_password && profile.memberships.length === 0,
         expiredEmail: undefined,
+        pendingLinkEmail: undefined,
       });
     });
     this.device.siblings.announce(KEY);
@@ -189,7 +221,9 @@ export class Account {
       ]);
       // The iOS keychain keeps a token after the app and its storage are removed.
       this.backend.session = saved?.user && token ? { token, userId: saved.user.id } : undefined;
-      await this.show(this.backend.session && saved);
+      const link = saved?.pendingLink;
+      const pendingLinkEmail = link && link.expiresAt > this.backend.now() ? link.email : undefined;
+      await this.show(this.backend.session && saved, { pendingLinkEmail });
     });
   }
 
@@ -203,7 +237,11 @@ export class Account {
     for (const each of this.spaces) each.sync.setWatched(each === space);
     this.store.setState({
       ...notices,
-      profile: saved && { user: saved.user, memberships: saved.memberships },
+      profile: saved && {
+        user: saved.user,
+        memberships: saved.memberships,
+        former_clubs: saved.former_clubs,
+      },
       space,
     });
     for (const each of previous) if (!this.spaces.includes(each)) await each.close();

@@ -6,15 +6,16 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { isHead, isStudent } from '@yawstring/domain';
-import { useMemo, type ComponentType } from 'react';
+import { useEffect, useMemo, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { CrashBoundary } from '../components/layout/CrashBoundary.tsx';
 import { OwnBadgeWatch } from '../screens/progress/CelebrationCard.tsx';
 import { useApp } from '../state/app.ts';
 import { ClubContext, useClub, useClubView, type ClubView } from '../state/records.ts';
 import { useIsDesk, usePalette } from '../theme/theme.ts';
 import { createLinkingOptions } from './linking.ts';
-import type { Routes, TabName } from './routes.ts';
+import { useRoutes, type Routes, type TabName } from './routes.ts';
 import { SCREENS, type ScreenName } from './screenTable.ts';
 import { TabBar } from './TabBar.tsx';
 import { TabScene } from './TabScene.tsx';
@@ -27,7 +28,20 @@ const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 const firstTab = ({ me, club, aircraft }: ClubView) =>
   isHead(me) && aircraft.length === 0 && !club.syllabus_checked ? 'Club' : tabsFor(me)[0];
 
+/** Opens the invite that a user who already has a club followed before signing in. */
+function usePendingInvite(): void {
+  const { preferences } = useApp();
+  const routes = useRoutes();
+  const code = useStore(preferences.store, (state) => state.inviteCode);
+  useEffect(() => {
+    if (!code) return;
+    preferences.set({ inviteCode: undefined });
+    routes.navigate('JoinClub', { code });
+  }, [code, preferences, routes]);
+}
+
 function Home() {
+  usePendingInvite();
   const club = useClub();
   const isDesk = useIsDesk();
   return (
@@ -53,7 +67,7 @@ function Home() {
   );
 }
 
-export function ClubNavigator() {
+export function ClubNavigator({ isLaunchUrlStale }: { isLaunchUrlStale: boolean }) {
   const { appUrl } = useApp().services;
   const club = useClubView();
   const { canvas } = usePalette();
@@ -62,7 +76,10 @@ export function ClubNavigator() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }),
     [canvas],
   );
-  const linking = useMemo(() => createLinkingOptions(appUrl), [appUrl]);
+  const linking = useMemo(
+    () => createLinkingOptions(appUrl, isLaunchUrlStale),
+    [appUrl, isLaunchUrlStale],
+  );
   const screenNames = (Object.keys(SCREENS) as ScreenName[]).filter(
     (name) => SCREENS[name].openTo?.(club.me) ?? true,
   );

@@ -14,6 +14,7 @@ export function Entrance() {
   const { account, preferences } = useApp();
   const { profile, space, offersPassword } = useStore(account.store);
   const [linkToken, setLinkToken] = useState<string>();
+  const [isLaunchUrlStale, setLaunchUrlStale] = useState(false);
 
   useEffect(() => {
     const follow = (url: string | null) => {
@@ -21,7 +22,8 @@ export function Entrance() {
       const state = account.store.getState();
       if (!state.profile) setLinkToken(query.get('token') ?? undefined);
       const inviteCode = query.get('code');
-      if (inviteCode && !state.space) preferences.set({ inviteCode });
+      // With a club open, the navigator handles an invite link, but has no route for a sign-in link.
+      if (inviteCode && (!state.space || query.has('token'))) preferences.set({ inviteCode });
     };
     void Linking.getInitialURL().then(follow);
     const subscription = Linking.addEventListener('url', ({ url }) => follow(url));
@@ -34,7 +36,14 @@ export function Entrance() {
       account.store.subscribe((state, before) => {
         if (state.space === before.space) return;
         say(undefined);
-        if (Platform.OS === 'web' && before.profile) history.replaceState(null, '', '/');
+        if (!before.profile) return;
+        if (Platform.OS === 'web') history.replaceState(null, '', '/');
+        else setLaunchUrlStale(true);
+        const formerClub = state.profile?.former_clubs?.find(
+          ({ id }) => id === before.space?.clubId,
+        );
+        if (formerClub)
+          say({ text: `Your membership of ${formerClub.name} has ended`, failed: true });
       }),
     [account],
   );
@@ -49,7 +58,7 @@ export function Entrance() {
   if (!space) return <FirstClubScreen />;
   return (
     <SpaceContext value={space}>
-      <ClubNavigator key={space.userId + space.clubId} />
+      <ClubNavigator key={space.userId + space.clubId} isLaunchUrlStale={isLaunchUrlStale} />
     </SpaceContext>
   );
 }

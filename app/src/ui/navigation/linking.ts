@@ -14,8 +14,13 @@ function findParentTab(path: string): TabName | undefined {
   return (Object.keys(TABS) as TabName[]).find((name) => TABS[name].path === firstSegment);
 }
 
-export const createLinkingOptions = (appUrl: string): LinkingOptions<Routes> => ({
+export const createLinkingOptions = (
+  appUrl: string,
+  isLaunchUrlStale = false,
+): LinkingOptions<Routes> => ({
   prefixes: ['yawstring://', appUrl],
+  // A phone reports its launch URL to every new navigator, which would undo a switch of clubs.
+  ...(isLaunchUrlStale && { getInitialURL: () => null }),
   config: {
     initialRouteName: 'Home',
     screens: { Home: { screens: getPaths(TABS) }, ...getPaths(SCREENS) },

@@ -3,7 +3,12 @@ import { Screen } from '../../navigation/Screen.tsx';
 import { useClub } from '../../state/records.ts';
 import { useClubEntryForm } from './useClubEntryForm.tsx';
 
-export function AnotherClubScreen({ route }: ScreenProps<'JoinClub'>) {
-  const form = useClubEntryForm({ code: route.params?.code, name: useClub().me.display_name });
-  return <Screen {...form} title="Another club" />;
+export function AnotherClubScreen({ route, navigation }: ScreenProps<'JoinClub'>) {
+  const form = useClubEntryForm({
+    title: 'Another club',
+    linkedCode: route.params?.code,
+    initialName: useClub().me.display_name,
+    onCurrentClub: () => navigation.popToTop(),
+  });
+  return <Screen {...form} />;
 }

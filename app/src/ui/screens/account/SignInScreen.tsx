@@ -17,10 +17,13 @@ import { useApp } from '../../state/app.ts';
 import { useAttempt } from '../../state/attempts.ts';
 
 export function SignInScreen() {
-  const { account } = useApp();
-  const expiredEmail = useStore(account.store, (state) => state.expiredEmail);
-  const [step, setStep] = useState<'address' | 'code' | 'password'>('address');
-  const [email, setEmail] = useState(expiredEmail ?? '');
+  const { account, preferences } = useApp();
+  const { expiredEmail, pendingLinkEmail } = useStore(account.store);
+  const { inviteCode } = useStore(preferences.store);
+  const [step, setStep] = useState<'address' | 'code' | 'password'>(
+    pendingLinkEmail ? 'code' : 'address',
+  );
+  const [email, setEmail] = useState(pendingLinkEmail ?? expiredEmail ?? '');
   const [secret, setSecret] = useState('');
   const attempt = useAttempt();
 
@@ -32,7 +35,7 @@ export function SignInScreen() {
   const { label, work } = {
     address: {
       label: 'Mail me a link',
-      work: () => account.requestLink(email).then(() => goTo('code')),
+      work: () => account.requestLink(email, inviteCode).then(() => goTo('code')),
     },
     code: { label: 'Sign in', work: () => account.verify({ email, code: secret }) },
     password: { label: 'Sign in', work: () => account.signIn(email, secret) },
@@ -59,6 +62,9 @@ export function SignInScreen() {
           title="Your sign-in has ended"
           text="Sign in again. Anything not yet sent is still on this device."
         />
+      )}
+      {!!inviteCode && step !== 'code' && (
+        <Notice ink="info" title="You have an invite" text="Sign in to see it and join the club." />
       )}
       <Panel>
         <Section>

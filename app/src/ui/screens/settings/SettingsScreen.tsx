@@ -102,6 +102,13 @@ export function SettingsScreen() {
                   }
                 />
               ))}
+              {profile?.former_clubs?.map(({ id, name }) => (
+                <ListRow
+                  key={id}
+                  title={name}
+                  detail="Membership ended. “Download your data” still has your record."
+                />
+              ))}
               <ListRow
                 icon="plus"
                 title="Join or create a club"
