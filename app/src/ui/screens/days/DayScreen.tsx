@@ -27,7 +27,7 @@ import { askForLanding } from '../flights/missingLanding.ts';
 import { HistoryRow } from '../history/HistoryRow.tsx';
 import { AttendancePanel, ProgrammePanel } from './BriefingPanels.tsx';
 import { DayTotalsPanel, NewBadgesPanel } from './DebriefPanels.tsx';
-import { DoubleEntryNotices } from './DoubleEntryNotices.tsx';
+import { DuplicateFlightPanels } from './DuplicateFlightPanels.tsx';
 import { DueWriteUpsPanel } from './DueWriteUpsPanel.tsx';
 import { InTheAirPanel } from './InTheAirPanel.tsx';
 import { LandedPanel } from './LandedPanel.tsx';
@@ -181,7 +181,7 @@ function DayDetail({ day, flights }: { day: FlightDay; flights: Flight[] }) {
       {isOverdue && isHead(me) && (
         <Notice ink="caution" title="This day is still open" action={debriefAction} />
       )}
-      {instructs(me) && <DoubleEntryNotices flights={flights} />}
+      {instructs(me) && <DuplicateFlightPanels flights={flights} />}
       <Columns
         left={
           <>
