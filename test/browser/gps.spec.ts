@@ -6,6 +6,7 @@ import { trackOf } from '@yawstring/domain/tracks/track';
 import { writeIgc } from '@yawstring/domain/tracks/writeIgc';
 import { getClubTime, MINUTE_MS, toIso } from '@yawstring/format';
 import { circuit, simulate, standing, triangle } from '../../dev/gps/simulatedFlight.ts';
+import { upsert } from '../support/testClub.ts';
 import { button, expect, field, figure, row, signIn, test, text } from './fixtures.ts';
 
 const toggle = (page) => page.getByRole('switch', { name: /Record by GPS/ });
@@ -227,4 +228,16 @@ test('a track is attached and exported, and its map loads only on demand, with R
   expect(exported.toString()).toContain('HFGIDGLIDERID:D-1234');
   const [attachedFlight] = flightsIn(readIgc(Buffer.from(igcOf(points))));
   expect(readIgc(exported)).toHaveLength(attachedFlight.points.length);
+});
+
+test('an IGC flight that took off far from the club asks for its airfield', async ({
+  page,
+  club,
+}) => {
+  await club.head.write([upsert('clubs', { id: club.id, lat: 53.4, lon: -1.3 })]);
+  await openSoloEntry(page, club);
+  await pickFile(page, row(page, /Use an IGC file/), igcOf(flown(circuit(300), minutesAgo(30))));
+  await expect(text(page, 'It took off 111 km from the club.')).toBeVisible();
+  await field(page, 'Airfield, if not at home').fill('Bidford');
+  await expect(text(page, 'km from the club')).toBeHidden();
 });

@@ -113,7 +113,9 @@ export function flightRights(
   }
   if (flight.pilot_id !== actor.id) return none('You can change only your own flights.');
   if (flight.source === 'gps') {
-    const reason = 'This flight was recorded by GPS. Ask an instructor to correct it.';
+    const editor =
+      (flight.instructor_id ?? flight.supervisor_id) ? 'your instructor' : 'the training head';
+    const reason = `This flight was recorded by GPS. Ask ${editor} to correct it.`;
     return flight.landing_at === null ? { edit: 'landing', remove: true, reason } : none(reason);
   }
   return facts.graded

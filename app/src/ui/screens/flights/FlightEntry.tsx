@@ -19,7 +19,7 @@ import { useTracing } from '../tracks/useTracing.ts';
 import { AircraftPanel } from './AircraftPanel.tsx';
 import { CrewPanel } from './CrewPanel.tsx';
 import { readFlightForm, type FlightForm } from './flightForm.ts';
-import { describeOverlap, useFirstSoloWarning } from './flightWarnings.ts';
+import { describeOverlap, getAirfieldWarning, useFirstSoloWarning } from './flightWarnings.ts';
 import { registrationOf } from './flightWords.ts';
 import { rememberLaunch } from './lastLaunch.ts';
 import { askForMissingLanding } from './missingLanding.ts';
@@ -63,6 +63,9 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
   const { flight, problems } = readFlightForm(form.values, club.zone, useDay(date));
   const flightsOnDate = useFlightsOn(date);
   const overlaps = flight && flightsOnDate && !landingOnly ? overlapsOf(flight, flightsOnDate) : [];
+  const overlapWarning = overlaps[0] && describeOverlap(club, overlaps[0]);
+  const igcFlight = tracing.igc?.flights[tracing.igc.chosen];
+  const airfieldWarning = getAirfieldWarning(club.club, form.values, igcFlight?.points[0]);
   const firstSoloWarning = useFirstSoloWarning(form.values);
 
   function saveFlight() {
@@ -123,7 +126,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
           label: tracing.question ? 'Yes, save flight' : saveLabel,
           onPress: saveFlight,
         }}
-        warning={overlaps[0] ? describeOverlap(club, overlaps[0]) : firstSoloWarning}
+        warning={overlapWarning ?? airfieldWarning ?? firstSoloWarning}
         failure={
           tracing.question ??
           form.failureBeyond(...(landingOnly ? ['landing_at'] : FIELDS_WITH_OWN_ERROR))

@@ -1,8 +1,12 @@
+import type { Club } from '@yawstring/contract';
 import { isStudent, type Overlap } from '@yawstring/domain';
+import { metresBetween, type Position } from '@yawstring/domain/tracks/geometry';
 import { pilotShelf } from '../../../application/records/shelves.ts';
 import { useClub, useHasHistory, useShelves, type ClubView } from '../../state/records.ts';
 import type { FlightForm } from './flightForm.ts';
 import { registrationOf, timesText } from './flightWords.ts';
+
+const HOME_AIRFIELD_RADIUS_KM = 10;
 
 export function describeOverlap(club: ClubView, { other, memberId, cause }: Overlap): string {
   const subject = memberId ? club.nameOf(memberId) : registrationOf(club, other);
@@ -12,6 +16,18 @@ export function describeOverlap(club: ClubView, { other, memberId, cause }: Over
     unknown: `${subject} is on another flight then`,
   }[cause];
   return `${summary}: ${club.nameOf(other.pilot_id)} · ${registrationOf(club, other)} · ${timesText(club, other)}`;
+}
+
+export function getAirfieldWarning(
+  club: Club,
+  { place }: FlightForm,
+  takeoffPosition: Position | undefined,
+): string | undefined {
+  if (!takeoffPosition || place.trim()) return undefined;
+  const distanceKm = Math.round(metresBetween(club, takeoffPosition) / 1000);
+  return distanceKm > HOME_AIRFIELD_RADIUS_KM
+    ? `It took off ${distanceKm} km from the club. Enter its airfield.`
+    : undefined;
 }
 
 export function useFirstSoloWarning({ pilot_id, crew }: FlightForm): string | undefined {
