@@ -218,3 +218,13 @@ test('earlier hours typed as 630 are refused as ambiguous', async ({ page, club 
   await button(page, 'Save experience').click();
   await expect(text(page, 'Write 6:30 or 630:00.')).toBeVisible();
 });
+
+test('adding an exercise warns of the students whose level it lowers', async ({ page, club }) => {
+  const flight = club.flight();
+  const phaseOneGrades = [1, 2, 3, 4, 5, 6, 7, 8].map((number) =>
+    club.grade(flight, `A${number}`, 'S'),
+  );
+  await club.ruth.write([flight, ...phaseOneGrades]);
+  await signIn(page, club.head, '/club/exercise?phase=1');
+  await expect(text(page, 'This lowers the level of 1 student')).toBeVisible();
+});

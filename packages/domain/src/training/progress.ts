@@ -3,13 +3,15 @@ import type { CurrentGrades } from './record.ts';
 
 const MOST_RECOMMENDATIONS = 3;
 
-export function isComplete(exercise: Exercise, grades: CurrentGrades): boolean {
+type ExerciseRule = Pick<Exercise, 'id' | 'phase' | 'required_grade'>;
+
+export function isComplete(exercise: ExerciseRule, grades: CurrentGrades): boolean {
   const grade = grades[exercise.id];
   return grade === 'M' || grade === exercise.required_grade;
 }
 
 /** Phases whose every exercise is complete. A phase with no exercises is not among them. */
-export function completePhases(syllabus: readonly Exercise[], grades: CurrentGrades): number[] {
+export function completePhases(syllabus: readonly ExerciseRule[], grades: CurrentGrades): number[] {
   const complete = new Map<number, boolean>();
   for (const exercise of syllabus) {
     if (complete.get(exercise.phase) !== false)
@@ -18,7 +20,7 @@ export function completePhases(syllabus: readonly Exercise[], grades: CurrentGra
   return [...complete.keys()].filter((phase) => complete.get(phase));
 }
 
-export const levelOf = (syllabus: readonly Exercise[], grades: CurrentGrades): number =>
+export const levelOf = (syllabus: readonly ExerciseRule[], grades: CurrentGrades): number =>
   Math.max(0, ...completePhases(syllabus, grades)) + 1;
 
 /** The first phase above the highest complete one; absent once the last is complete. */

@@ -1,6 +1,6 @@
 import { HIGHEST_PHASE, TEXT_LIMITS } from '@yawstring/contract/terms';
-import { formatPhaseHeading } from '@yawstring/domain';
-import { folded, toIso } from '@yawstring/format';
+import { formatPhaseHeading, isActiveStudent, levelOf } from '@yawstring/domain';
+import { counted, folded, toIso } from '@yawstring/format';
 import { useState } from 'react';
 import { adding, editing } from '../../../application/records/writes.ts';
 import { Button, Options, Panel, Picker, Section, TextField } from '../../components/index.ts';
@@ -9,7 +9,7 @@ import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
 import { useSpace } from '../../state/app.ts';
 import { fieldProblems } from '../../state/attempts.ts';
 import { useForm } from '../../state/forms.ts';
-import { useClub } from '../../state/records.ts';
+import { useClub, useSummaries } from '../../state/records.ts';
 import { GRADE_LOOKS } from '../grading/gradeLooks.tsx';
 import { HistoryRow } from '../history/HistoryRow.tsx';
 
@@ -21,7 +21,8 @@ const REQUIRED_GRADES = (['S', 'M'] as const).map((value) => ({
 export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
   const { exerciseId, phase: phaseParam } = route.params ?? {};
   const space = useSpace();
-  const { club, syllabus, rows } = useClub();
+  const { club, members, syllabus, rows } = useClub();
+  const getSummary = useSummaries();
   const [id] = useState(() => exerciseId ?? space.device.newId());
   const exercise = rows.find('exercises', exerciseId);
   const newPhase = Math.min(
@@ -56,6 +57,11 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
             .filter((other) => other.phase === phase)
             .map((other) => other.order),
         );
+  const editedSyllabus = [...syllabus.filter((other) => other.id !== id), { ...fields, id }];
+  const demotedCount = members.filter(isActiveStudent).filter((student) => {
+    const { grades } = getSummary(student.id);
+    return levelOf(editedSyllabus, grades) < levelOf(syllabus, grades);
+  }).length;
   const saveExercise = (text: string, status?: { archived: boolean }) =>
     form.submit({
       problems: fieldProblems({
@@ -79,6 +85,11 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
       context={exercise?.archived ? 'Archived' : club.name}
       draft={form}
       action={{ label: 'Save exercise', onPress: () => saveExercise(`${code} saved`) }}
+      warning={
+        demotedCount > 0
+          ? `This lowers the level of ${counted(demotedCount, 'student')} until they complete it.`
+          : undefined
+      }
       failure={form.failureBeyond('code', 'title')}
     >
       <Panel>
