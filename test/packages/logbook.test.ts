@@ -1,4 +1,10 @@
-import { formatLandingTime, logbookTotals, pathToLicence, SFCL_MINIMUMS } from '@yawstring/domain';
+import {
+  formatLandingTime,
+  getTrainingTotals,
+  logbookTotals,
+  pathToLicence,
+  SFCL_MINIMUMS,
+} from '@yawstring/domain';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { clubInMemory } from '../support/clubInMemory.ts';
@@ -95,3 +101,11 @@ test.each([
     );
   },
 );
+
+test('a flight with a guest does not count towards the licence', () => {
+  const flights = [
+    club.flight({ instructor_id: null, minutes: 6 }),
+    club.flight({ instructor_id: null, guest_name: 'Gran', minutes: 50 }),
+  ];
+  expect(getTrainingTotals(club.tom, flights).solo).toEqual({ launches: 1, minutes: 6 });
+});

@@ -1,7 +1,7 @@
-import type { Exercise, LaunchMethod, LicenceMinimums } from '@yawstring/contract';
+import type { Exercise, Flight, LaunchMethod, LicenceMinimums, Member } from '@yawstring/contract';
 import { LAUNCH_METHODS } from '@yawstring/contract/terms';
 import { capitalised } from '@yawstring/format';
-import type { LogbookTotals } from '../flights/totals.ts';
+import { logbookTotals, type LogbookTotals } from '../flights/totals.ts';
 import { isComplete } from './progress.ts';
 import type { CurrentGrades } from './record.ts';
 
@@ -50,6 +50,12 @@ function nearestMethod(totals: LogbookTotals, minimums: LicenceMinimums): Requir
     rows.reduce((sum, row) => sum + Math.min(1, row.have / row.need), 0) / rows.length;
   const methods = LAUNCH_METHODS.map(rowsFor).filter((rows) => rows.length > 0);
   return methods.sort((a, b) => shareDone(b) - shareDone(a))[0] ?? [];
+}
+
+/** The totals that count towards the licence. A flight with a guest is neither dual nor solo. */
+export function getTrainingTotals(member: Member, flights: readonly Flight[]): LogbookTotals {
+  const trainingFlights = flights.filter((flight) => flight.instructor_id || !flight.guest_name);
+  return logbookTotals(member.id, trainingFlights, member.earlier_experience);
 }
 
 export function pathToLicence(

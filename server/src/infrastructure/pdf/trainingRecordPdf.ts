@@ -3,8 +3,8 @@ import type { Comment, GradeLetter } from '@yawstring/contract';
 import {
   compareText,
   currentGrades,
+  getTrainingTotals,
   isComplete,
-  logbookTotals,
   pathToLicence,
   phasesOf,
   phaseTitle,
@@ -54,7 +54,7 @@ function drawProgress(paper: Paper, file: TrainingFile): void {
   const { club, member, rows, timeline } = file;
   const syllabus = syllabusOf(rows.all('exercises'));
   const grades = currentGrades(timeline.grades);
-  const totals = logbookTotals(member.id, timeline.flights, member.earlier_experience);
+  const totals = getTrainingTotals(member, timeline.flights);
 
   drawSectionTitle(paper, 'Licence minimums');
   paper.drawHeaderRow(MINIMUMS);

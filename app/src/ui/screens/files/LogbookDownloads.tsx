@@ -1,4 +1,4 @@
-import { Button, ButtonRow, FieldError } from '../../components/index.ts';
+import { Button, ButtonRow, FieldError, Text } from '../../components/index.ts';
 import { useMemberDownload } from './useDownload.ts';
 
 export function LogbookDownloads({ memberId }: { memberId: string }) {
@@ -6,6 +6,7 @@ export function LogbookDownloads({ memberId }: { memberId: string }) {
   const csv = useMemberDownload(memberId, 'logbook.csv', 'Logbook');
   return (
     <>
+      <Text as="label">Download the whole logbook</Text>
       <ButtonRow>
         <Button icon="printer" label="PDF" spoken="Logbook as PDF" {...pdf} />
         <Button icon="download" label="CSV" spoken="Logbook as CSV" {...csv} />

@@ -126,7 +126,7 @@ function WriteUpPanel({ flight, record }: { flight: Flight; record: PilotRecord 
       ))}
       {mayGrade(club.me, studentId) && (
         <ListRow
-          title={isEmpty ? 'Grade exercises' : 'Change grades'}
+          title={isEmpty ? 'Grade exercises' : 'Add or change grades'}
           onPress={() => routes.navigate('Grades', { studentId, flightId: flight.id })}
         />
       )}

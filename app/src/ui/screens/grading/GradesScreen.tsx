@@ -1,6 +1,6 @@
 import type { Exercise } from '@yawstring/contract';
 import { hasLanded, mayGrade, survivorOf, whyWriteUpIsLocked } from '@yawstring/domain';
-import { getClubTime, counted, spokenDuration } from '@yawstring/format';
+import { counted, recentMoment, spokenDuration } from '@yawstring/format';
 import { useMemo } from 'react';
 import { lengthProblems } from '../../../application/dictation/dictatedComment.ts';
 import { EmptyState, Panel } from '../../components/index.ts';
@@ -22,7 +22,7 @@ const EMPTY_LESSON_PROBLEM = { code: 'empty', message: 'Choose a grade or write 
 function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
   const space = useSpace();
   const routes = useRoutes();
-  const { me, syllabus, nameOf, zone } = useClub();
+  const { me, syllabus, nameOf, zone, today } = useClub();
   const { studentId, flight, ownComment, briefed, given } = sheet;
   const form = useForm(draftNameOf(sheet), savedWriteUp(sheet));
   const dictation = useDictation(sheet, form);
@@ -42,7 +42,8 @@ function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
     dictation.live || dictation.recordings.some(({ answer, problem }) => !answer && !problem);
 
   function getSaveLabel(): string {
-    if (gradeCount > 0) return `Save ${counted(gradeCount, 'grade')}`;
+    const enteredCount = Object.values(writeUp.grades).filter(Boolean).length;
+    if (enteredCount > 0) return `Save ${counted(enteredCount, 'grade')}`;
     if (writeUp.comment.trim()) return 'Save comment';
     if (given.size > 0 || ownComment || isTranscriptPending) return 'Save';
     return flight ? 'Grade later' : 'Save lesson';
@@ -84,7 +85,7 @@ function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
       context={[
         nameOf(studentId),
         ...(flight
-          ? [getClubTime(flight.takeoff_at, zone), spokenDuration(flight.duration_min ?? 0)]
+          ? [recentMoment(flight.takeoff_at, zone, today), spokenDuration(flight.duration_min ?? 0)]
           : []),
       ].join(' · ')}
       draft={form}

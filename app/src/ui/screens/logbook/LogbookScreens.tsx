@@ -6,6 +6,7 @@ import { EmptyState, Fold, Loading, LongList, Options, Section } from '../../com
 import { useRoutes, type ScreenProps } from '../../navigation/routes.ts';
 import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
 import { useClub, useHasHistory, useShelves } from '../../state/records.ts';
+import { useRecordOwnerName } from '../club/useRecordOwnerName.ts';
 import { LogbookDownloads } from '../files/LogbookDownloads.tsx';
 import { LAUNCH_OPTIONS, registrationOf } from '../flights/flightWords.ts';
 import { FlightLine } from './FlightLine.tsx';
@@ -57,11 +58,12 @@ function Logbook({ member }: { member: Member }) {
     .map((aircraft_id) => ({ value: aircraft_id, label: registrationOf(club, { aircraft_id }) }))
     .sort((a, b) => compareNaturally(a.label, b.label));
   const isMine = member.id === club.me.id;
+  const ownerName = useRecordOwnerName(member);
 
   return (
     <Screen
       title="Logbook"
-      context={`${isMine ? '' : `${member.display_name} · `}${chosen || 'All flights'} · Club time`}
+      context={[ownerName, chosen || 'All flights', 'Club time'].filter(Boolean).join(' · ')}
       fixed
       action={
         member.active && {

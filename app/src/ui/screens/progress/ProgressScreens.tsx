@@ -2,6 +2,7 @@ import type { Member } from '@yawstring/contract';
 import {
   currentGrades,
   earnedBadges,
+  getTrainingTotals,
   logbookTotals,
   nextPhase,
   pathToLicence,
@@ -11,6 +12,7 @@ import { Columns, Loading } from '../../components/index.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
 import { useClub, useWholeRecord, type PilotRecord } from '../../state/records.ts';
+import { useRecordOwnerName } from '../club/useRecordOwnerName.ts';
 import { TrainingRecordDownload } from '../files/TrainingRecordDownload.tsx';
 import { BadgesPanel } from './BadgesPanel.tsx';
 import { ExerciseRow } from './ExerciseRow.tsx';
@@ -59,7 +61,12 @@ function Progress({
       right={
         <>
           <LicencePanel
-            requirements={pathToLicence(totals, club.licence_minimums, syllabus, grades)}
+            requirements={pathToLicence(
+              getTrainingTotals(member, timeline.flights),
+              club.licence_minimums,
+              syllabus,
+              grades,
+            )}
           />
           <SyllabusTree
             grades={grades}
@@ -82,8 +89,9 @@ function Progress({
 
 function ProgressScreen({ title, member }: { title: string; member: Member }) {
   const record = useWholeRecord(member.id);
+  const ownerName = useRecordOwnerName(member);
   return (
-    <Screen title={title} context={member.display_name} wide>
+    <Screen title={title} context={ownerName ?? member.display_name} wide>
       {record ? <Progress member={member} record={record} /> : <Loading />}
     </Screen>
   );

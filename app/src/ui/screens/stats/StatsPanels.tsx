@@ -35,21 +35,22 @@ export function WeeksPanel({ weeks }: Pick<Stats, 'weeks'>) {
   const sumField = (field: 'flights' | 'minutes') =>
     weeks.reduce((total, week) => total + week[field], 0);
   const flightCounts = weeks.map(({ flights }) => flights);
-  if (sumField('flights') === 0)
+  const flyingWeekCount = flightCounts.filter((count) => count > 0).length;
+  if (flyingWeekCount === 0)
     return (
       <Panel title="Flights per week">
         <Remark>Nothing was flown in this period.</Remark>
       </Panel>
     );
   return (
-    <Panel title="Flights per week">
+    <Panel title="Flights per week" note={`${counted(flyingWeekCount, 'week')} flown`}>
       <Figures
         figures={[
           { label: 'Flights', value: sumField('flights') },
           { label: 'Hours', value: hoursAndMinutes(sumField('minutes')) },
           {
-            label: 'Per week',
-            value: (sumField('flights') / Math.max(1, weeks.length)).toFixed(1),
+            label: 'Average',
+            value: (sumField('flights') / flyingWeekCount).toFixed(1),
           },
         ]}
       />
