@@ -228,3 +228,25 @@ test('adding an exercise warns of the students whose level it lowers', async ({ 
   await signIn(page, club.head, '/club/exercise?phase=1');
   await expect(text(page, 'This lowers the level of 1 student')).toBeVisible();
 });
+
+test('a logbook scrolled to its end mounts only the rows near the viewport', async ({
+  page,
+  club,
+}) => {
+  const recentFlights = Array.from({ length: 150 }, (_, index) =>
+    club.flight({ takeoff_at: minutesAgo(30 + 10 * index) }),
+  );
+  await club.ruth.write([
+    ...recentFlights,
+    club.flight({ takeoff_at: daysAgo(9), launch: 'bungee' }),
+  ]);
+  await signIn(page, club.tom, '/logbook');
+  await row(page, /^D-1234/)
+    .first()
+    .hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2_000);
+    expect(await text(page, /· bungee ·/).count()).toBe(1);
+  }).toPass({ intervals: [50] });
+  expect(await row(page, /^D-1234/).count()).toBeLessThan(75);
+});
