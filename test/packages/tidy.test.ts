@@ -26,6 +26,7 @@ test.each([
     'After the cable break, 55 knots in the ASK 21.',
   ],
   ['repeat b seven, B-8, b 12, c4 and exercise a one', 'Repeat B7, B8, B12, C4 and exercise A1.'],
+  ['Good tow. Thanks for watching the tug.', 'Good tow. Thanks for watching the tug.'],
   ['[wind] Nose down. (wind blowing) *coughs* Thanks for watching!', 'Nose down.'],
 ])('tidies "%s"', (raw, expected) => expect(tidy(raw)).toBe(expected));
 

@@ -8,7 +8,7 @@ const ENCLOSED = /\[[^[\]]{0,60}\]|\([^()]{0,60}\)|\*[^*]{1,60}\*/g;
 const NOISE =
   /^\W+wind\W+$|music|musik|silence|stille|noise|static|blowing|howling|rumbling|roaring|revving|laugh|cough|sigh(s|ing)|throat|applau|inaudible|indistinct|beep|chirp|rauschen|geräusch|lach(t|en)\b|hust/i;
 const CREDITS =
-  /(thanks|thank you)( so much| very much)? for watching[.!]?|(please )?(like and subscribe|subscribe to (my|our|the) channel)[.!]?|(subtitles by|untertitel(ung)? (der|des|im auftrag|von)) .{0,60}$|(vielen )?danke? f(ürs|ür's|ür das) zu(schauen|sehen)[.!]?|(copyright )?(swr|wdr|zdf),? \d{4}\.?/gi;
+  /(thanks|thank you)( so much| very much)? for watching([.!]|\s*$)|(please )?(like and subscribe|subscribe to (my|our|the) channel)[.!]?|(subtitles by|untertitel(ung)? (der|des|im auftrag|von)) .{0,60}$|(vielen )?danke? f(ürs|ür's|ür das) zu(schauen|sehen)([.!]|\s*$)|(copyright )?(swr|wdr|zdf),? \d{4}\.?/gi;
 const ONLY_COURTESIES =
   /^(?:[^\p{L}\d]|thank you(?: very much| so much)?|thanks|you|bye|the end|vielen dank|danke|tschüss)*$/iu;
 
