@@ -116,3 +116,12 @@ describe('conditions', () => {
     expect(readMetar(text, NOW)).toBeUndefined();
   });
 });
+
+test('the forecast after a military colour state is not read as the observation', () => {
+  const report = 'EHDL 090855Z AUTO 24010KT 9999 SCT040 08/06 Q1018 BLU 27020G30KT 4000 BKN008';
+  expect(readMetar(report, NOW).weather).toMatchObject({
+    wind_deg: 240,
+    wind_kt: 10,
+    cloud_base_ft: 4000,
+  });
+});

@@ -11,6 +11,8 @@ export interface WeatherReport {
 // The parser takes any prose for a report, so a station and a time are required first.
 const FROM_STATION = /\b[A-Z][A-Z0-9]{3} (0[1-9]|[12]\d|3[01])([01]\d|2[0-3])([0-5]\d)Z [^=]*/;
 const FORECAST = /\bTAF\b|Z \d{4}\/\d{4}\b/;
+/** A military report's colour state, after which a forecast may follow with no trend keyword. */
+const FROM_COLOUR_STATE = / (BLACK)?(BLU|WHT|GRN|YLO[12]?|AMB|RED)\+?( .*|$)/;
 const KNOTS_PER = { KT: 1, MPS: 1.94384, 'KM/H': 0.539957 };
 const KM_PER = { m: 0.001, SM: 1.609344 };
 const HPA_PER = { hPa: 1, inHg: 33.8639 };
@@ -57,7 +59,7 @@ export function readMetar(text: string, now: number): WeatherReport | undefined 
   // Of several pasted reports, the first is read.
   const metar = report.replace(/ (METAR |SPECI )?[A-Z][A-Z0-9]{3} \d{6}Z.*/, '').trim();
   try {
-    const weather = weatherIn(parseMetar(metar));
+    const weather = weatherIn(parseMetar(metar.replace(FROM_COLOUR_STATE, '')));
     if (Object.keys(weather).length === 0) return undefined;
     return {
       weather: { ...weather, metar },
