@@ -314,3 +314,21 @@ test('of a run of circuits, exactly those on a phone with another clock are matc
     ),
   );
 });
+
+test.each([
+  ['UTC', '10:00'],
+  ['UTC+0', '10:00'],
+  ['UTC+2', '08:00'],
+])('10:00 under the heading "Takeoff (%s)" is %s UTC', async (zoneLabel, expectedTime) => {
+  const { flights } = await parseList(
+    `Date,Pilot,Glider,Launch,Takeoff (${zoneLabel}),Landing\n2025-07-19,Ida Berg,D-0815,winch,10:00,10:07`,
+  );
+  expect(flights).toMatchObject([{ takeoff_at: `2025-07-19T${expectedTime}:00.000Z` }]);
+});
+
+test('a row with an empty landing cell uses its duration', async () => {
+  const { flights } = await parseList(
+    'Date,Pilot,Glider,Launch,Takeoff (UTC),Landing,Duration\n2025-07-19,Ida Berg,D-0815,winch,11:00,,7',
+  );
+  expect(flights).toMatchObject([{ landing_at: '2025-07-19T11:07:00.000Z' }]);
+});

@@ -77,7 +77,8 @@ async function readRows({ layout, headings, forEachRow }: Table, columns: Column
 
 function chooseZone(table: Table, columns: Columns, clubZone: string, questions: Questions) {
   const heading = table.headings[columns.takeoff ?? 0] ?? '';
-  const clock = /utc|gmt|\(z\)/i.test(heading) ? 'UTC' : table.layout.clock;
+  // A heading with an offset, such as "UTC+2", denotes local time.
+  const clock = /(utc|gmt)(?!\s*[+−-]\s*0?[1-9])|\(z\)/i.test(heading) ? 'UTC' : table.layout.clock;
   const zones = new Set([clubZone, 'UTC', ...Intl.supportedValuesOf('timeZone')]);
   const assumed = clock === 'UTC' ? 'UTC' : clubZone;
   const { answer } = questions.ask({

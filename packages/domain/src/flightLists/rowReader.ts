@@ -83,7 +83,7 @@ function timesReader({ layout, zone, clubZone, dateOf }: Reading) {
     if (!takeoff) return unread(row.takeoff, 'takeoff time');
     const takeoff_at = instantOn(date, takeoff, zone);
 
-    if (row.landing === undefined) {
+    if (row.landing === undefined || (row.landing === '' && row.duration)) {
       const minutes = readDuration(row.duration ?? '');
       if (minutes === undefined) return unread(row.duration, 'duration');
       return { takeoff_at, landing_at: toIso(toMillis(takeoff_at) + minutes * MINUTE_MS) };
