@@ -3,11 +3,12 @@ import { metresBetween } from '@yawstring/domain/tracks/geometry';
 import { readIgc } from '@yawstring/domain/tracks/readIgc';
 import { trackOf } from '@yawstring/domain/tracks/track';
 import { figuresOf } from '@yawstring/domain/tracks/trackFigures';
-import { writeIgc } from '@yawstring/domain/tracks/writeIgc';
+import { buildIgcHeader, writeIgc } from '@yawstring/domain/tracks/writeIgc';
 import fc from 'fast-check';
 import IGCParser from 'igc-parser';
 import { expect, test } from 'vitest';
 import { circuit, simulate, standing } from '../../dev/gps/simulatedFlight.ts';
+import { clubInMemory } from '../support/clubInMemory.ts';
 import { holds } from '../support/properties.ts';
 
 const HEADER = { pilot: 'Tom Okafor', type: 'ASK 21', registration: 'D-1234' };
@@ -84,5 +85,13 @@ test('figures count the way flown, the furthest point and the heights that are k
     flownMetres: expect.closeTo(16_679, 0),
     furthestMetres: expect.closeTo(11_119, 0),
     heights: { first: 100, lowest: 80, highest: 900 },
+  });
+});
+
+test('the instructor of a dual flight is the pilot in charge', () => {
+  const club = clubInMemory();
+  expect(buildIgcHeader(club.flight(), club.rows)).toMatchObject({
+    pilot: 'Ruth Hale',
+    crew: 'Tom Okafor',
   });
 });

@@ -1,5 +1,7 @@
+import type { Flight } from '@yawstring/contract';
 import type { Track } from '@yawstring/contract/tracks';
 import { toIso } from '@yawstring/format';
+import type { RowSet } from '../writes/rowSet.ts';
 import { pointsOf, type TrackPoint } from './track.ts';
 
 export interface IgcHeader {
@@ -42,6 +44,18 @@ const plain = (text: string) =>
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/\s+/g, ' ')
     .replace(/[^ -~]/g, '?');
+
+/** On a dual flight the instructor is the pilot in charge. */
+export function buildIgcHeader(flight: Flight, rows: RowSet): IgcHeader {
+  const getName = (id: string) => rows.find('members', id)?.display_name ?? '';
+  const { type = '', registration = '' } = rows.find('aircraft', flight.aircraft_id) ?? {};
+  return {
+    pilot: getName(flight.instructor_id ?? flight.pilot_id),
+    crew: flight.instructor_id ? getName(flight.pilot_id) : flight.guest_name,
+    type,
+    registration,
+  };
+}
 
 /** An unsigned IGC file: other programs read it, but it is no evidence for a badge or a record. */
 export function writeIgc(track: Track, { pilot, crew, type, registration }: IgcHeader): string {

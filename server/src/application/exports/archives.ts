@@ -10,7 +10,7 @@ import {
 import { mayReadRecord, type RowSet } from '@yawstring/domain';
 import { csvHeadings, csvRows, type CsvColumns } from '@yawstring/domain/flightLists/csv';
 import { flightColumns } from '@yawstring/domain/flightLists/flightColumns';
-import { writeIgc } from '@yawstring/domain/tracks/writeIgc';
+import { buildIgcHeader, writeIgc } from '@yawstring/domain/tracks/writeIgc';
 import { fileName } from '@yawstring/format/fileName';
 import { selectMemberships } from '../../infrastructure/postgres/accounts.ts';
 import type { Condition } from '../../infrastructure/postgres/bulk.ts';
@@ -97,13 +97,11 @@ async function* trackFiles(
   for await (const flights of pages) {
     for (const flight of flights) {
       const gzipped = mayReadRecord(viewer, flight.pilot_id) && (await selectTrack(sql, flight));
-      const aircraft = rows.find('aircraft', flight.aircraft_id);
-      if (!gzipped || !aircraft) continue;
+      if (!gzipped) continue;
       const pilot = rows.find('members', flight.pilot_id)?.display_name ?? '';
-      const crew = rows.find('members', flight.instructor_id)?.display_name ?? flight.guest_name;
       yield [
         `tracks/${fileName(flight.takeoff_at.slice(0, 10), pilot, flight.id)}.igc`,
-        writeIgc(await unpackTrack(gzipped), { ...aircraft, pilot, crew }),
+        writeIgc(await unpackTrack(gzipped), buildIgcHeader(flight, rows)),
       ];
     }
   }

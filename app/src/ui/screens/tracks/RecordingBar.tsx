@@ -1,5 +1,5 @@
 import { formatLandingTime } from '@yawstring/domain';
-import { getClubTime, stopwatch } from '@yawstring/format';
+import { stopwatch } from '@yawstring/format';
 import { space, widths } from '@yawstring/tokens';
 import { createContext, use, useEffect } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,7 +1,7 @@
 import type { Flight } from '@yawstring/contract';
 import { hasLanded, mayReadRecord } from '@yawstring/domain';
 import { mayAttachTrack, millisInCommon } from '@yawstring/domain/tracks/track';
-import { writeIgc } from '@yawstring/domain/tracks/writeIgc';
+import { buildIgcHeader, writeIgc } from '@yawstring/domain/tracks/writeIgc';
 import { getClubDate, getClubTime } from '@yawstring/format';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -61,13 +61,7 @@ export function TrackPanel({ flight }: { flight: Flight }) {
   }
 
   async function exportIgc() {
-    const { type = '', registration = '' } = club.rows.find('aircraft', flight.aircraft_id) ?? {};
-    const text = writeIgc(await loadTrack(space, flight.id), {
-      pilot: club.nameOf(flight.pilot_id),
-      crew: flight.instructor_id ? club.nameOf(flight.instructor_id) : flight.guest_name,
-      type,
-      registration,
-    });
+    const text = writeIgc(await loadTrack(space, flight.id), buildIgcHeader(flight, club.rows));
     const name = `flight-${date}-${getClubTime(flight.takeoff_at, club.zone).replace(':', '')}.igc`;
     await documents.offer(name, 'application/vnd.fai.igc', new TextEncoder().encode(text));
   }
