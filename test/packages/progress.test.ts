@@ -169,6 +169,12 @@ describe('badges', () => {
     expect(badges()).toContain('first_solo');
   });
 
+  test('a flight with a guest is no first solo', () => {
+    gradePhase(flown(5), 2);
+    flown(2, { instructor_id: null, guest_name: 'Gran' });
+    expect(badges()).not.toContain('first_solo');
+  });
+
   test('flight counts include earlier experience', () => {
     club.seed('members', {
       id: club.tom.id,

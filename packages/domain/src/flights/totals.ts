@@ -20,6 +20,10 @@ export function capacityOf(flight: Flight, memberId: string): Capacity | undefin
   return flight.instructor_id === memberId ? 'instructing' : undefined;
 }
 
+/** The pilot was alone on board. The `solo` capacity also covers a flight with a guest. */
+export const isSoloFlight = (flight: Flight): boolean =>
+  !flight.instructor_id && !flight.guest_name;
+
 export function tallyOf(flights: readonly Flight[]): Tally {
   const landed = flights.filter(hasLanded);
   return {

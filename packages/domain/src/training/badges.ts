@@ -1,5 +1,6 @@
 import type { Badge, Exercise, Member } from '@yawstring/contract';
 import { isStudent } from '../club/roles.ts';
+import { isSoloFlight } from '../flights/totals.ts';
 import { compareText } from '../ordering.ts';
 import { completePhases, levelOf } from './progress.ts';
 import type { CurrentGrades, Timeline } from './record.ts';
@@ -51,8 +52,7 @@ function findLevelBadges(timeline: Timeline, syllabus: readonly Exercise[]): Ear
 function findFirstSoloBadge(timeline: Timeline, syllabus: readonly Exercise[]): EarnedBadge[] {
   const grades: CurrentGrades = {};
   const unread = [...timeline.grades].reverse();
-  for (const { instructor_id, takeoff_at } of timeline.flights) {
-    if (instructor_id !== null) continue;
+  for (const { takeoff_at } of timeline.flights.filter(isSoloFlight)) {
     for (let next = unread.at(-1); next && next.at < takeoff_at; next = unread.at(-1)) {
       grades[next.grade.exercise_id] = next.grade.grade;
       unread.pop();

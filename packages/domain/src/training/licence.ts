@@ -1,7 +1,7 @@
 import type { Exercise, Flight, LaunchMethod, LicenceMinimums, Member } from '@yawstring/contract';
 import { LAUNCH_METHODS } from '@yawstring/contract/terms';
 import { capitalised } from '@yawstring/format';
-import { logbookTotals, type LogbookTotals } from '../flights/totals.ts';
+import { isSoloFlight, logbookTotals, type LogbookTotals } from '../flights/totals.ts';
 import { isComplete } from './progress.ts';
 import type { CurrentGrades } from './record.ts';
 
@@ -52,9 +52,9 @@ function nearestMethod(totals: LogbookTotals, minimums: LicenceMinimums): Requir
   return methods.sort((a, b) => shareDone(b) - shareDone(a))[0] ?? [];
 }
 
-/** The totals that count towards the licence. A flight with a guest is neither dual nor solo. */
+/** The totals that count towards the licence, which exclude flights with a guest. */
 export function getTrainingTotals(member: Member, flights: readonly Flight[]): LogbookTotals {
-  const trainingFlights = flights.filter((flight) => flight.instructor_id || !flight.guest_name);
+  const trainingFlights = flights.filter((flight) => flight.instructor_id || isSoloFlight(flight));
   return logbookTotals(member.id, trainingFlights, member.earlier_experience);
 }
 

@@ -46,6 +46,8 @@ function flightCells({ club, rows, member }: MemberFile) {
   return (flight: Flight, number: number) => {
     const capacity = capacityOf(flight, member.id);
     const supervisor = written['Supervised by'](flight);
+    const supervisorNote = supervisor && `Supervised: ${supervisor}`;
+    const guestNote = flight.guest_name && `Guest: ${flight.guest_name}`;
     const other = capacity === 'instructing' ? written.Pilot(flight) : written.Instructor(flight);
     const time = hoursAndMinutes(flight.duration_min ?? 0);
     return [
@@ -57,7 +59,7 @@ function flightCells({ club, rows, member }: MemberFile) {
       getClubTime(flight.takeoff_at, 'UTC'),
       formatLandingTime(flight.takeoff_at, flight.landing_at ?? 0, 'UTC'),
       capitalised(flight.launch),
-      other ?? (supervisor ? `Supervised: ${supervisor}` : ''),
+      other ?? (guestNote || supervisorNote || ''),
       ...CAPACITIES.map((each) => (each === capacity ? time : '')),
       time,
     ];

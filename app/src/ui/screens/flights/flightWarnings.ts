@@ -1,5 +1,5 @@
 import type { Club } from '@yawstring/contract';
-import { isStudent, type Overlap } from '@yawstring/domain';
+import { isSoloFlight, isStudent, type Overlap } from '@yawstring/domain';
 import { metresBetween, type Position } from '@yawstring/domain/tracks/geometry';
 import { pilotShelf } from '../../../application/records/shelves.ts';
 import { useClub, useHasHistory, useShelves, type ClubView } from '../../state/records.ts';
@@ -34,10 +34,10 @@ export function useFirstSoloWarning({ pilot_id, crew }: FlightForm): string | un
   const pilot = useClub().rows.find('members', pilot_id);
   const hasHistory = useHasHistory();
   const mayBeFirstSolo =
-    crew !== 'dual' && !!pilot && isStudent(pilot) && !pilot.earlier_experience?.solo_launches;
+    crew === 'solo' && !!pilot && isStudent(pilot) && !pilot.earlier_experience?.solo_launches;
   const flights = useShelves(...(mayBeFirstSolo ? [pilotShelf(pilot.id, 'flights')] : []));
   if (!mayBeFirstSolo || !hasHistory || !flights) return undefined;
 
-  const hasFlownSolo = flights.some((flight) => !flight.deleted && !flight.instructor_id);
+  const hasFlownSolo = flights.some((flight) => !flight.deleted && isSoloFlight(flight));
   return hasFlownSolo ? undefined : `This would be ${pilot.display_name}'s first solo.`;
 }

@@ -39,6 +39,7 @@ function Progress({
     [member, timeline, syllabus],
   );
   const totals = logbookTotals(member.id, timeline.flights, member.earlier_experience);
+  const trainingTotals = getTrainingTotals(member, timeline.flights);
   return (
     <Columns
       left={
@@ -54,19 +55,14 @@ function Progress({
           <BadgesPanel
             badges={badges}
             launches={totals.all.launches}
-            hasFlownSolo={totals.solo.launches > 0}
+            hasFlownSolo={trainingTotals.solo.launches > 0}
           />
         </>
       }
       right={
         <>
           <LicencePanel
-            requirements={pathToLicence(
-              getTrainingTotals(member, timeline.flights),
-              club.licence_minimums,
-              syllabus,
-              grades,
-            )}
+            requirements={pathToLicence(trainingTotals, club.licence_minimums, syllabus, grades)}
           />
           <SyllabusTree
             grades={grades}
