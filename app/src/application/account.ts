@@ -80,6 +80,7 @@ export class Account {
 
   dismissPendingLink(): void {
     this.store.setState({ pendingLinkEmail: undefined });
+    void ignoreFailure(this.savePendingLink(undefined));
   }
 
   verify(request: VerifyRequest): Promise<void> {

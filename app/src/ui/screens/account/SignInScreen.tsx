@@ -32,6 +32,10 @@ export function SignInScreen() {
     setSecret('');
     attempt.clear();
   };
+  const leaveCodeStep = () => {
+    account.dismissPendingLink();
+    goTo('address');
+  };
   const { label, work } = {
     address: {
       label: 'Mail me a link',
@@ -46,7 +50,7 @@ export function SignInScreen() {
   return (
     <Frame
       title={step === 'code' ? 'Check your mail' : 'Sign in'}
-      onBack={step === 'code' ? () => goTo('address') : undefined}
+      onBack={step === 'code' ? leaveCodeStep : undefined}
       action={{ label, onPress: submit, busy: attempt.busy }}
       failure={attempt.problems.find(({ field }) => !field)?.message}
     >
