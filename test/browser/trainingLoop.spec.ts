@@ -1,4 +1,13 @@
-import { DAY_MS, getClubTime, HOUR_MS, MINUTE_MS, wallClock } from '@yawstring/format';
+import {
+  DAY_MS,
+  getClubTime,
+  HOUR_MS,
+  instantAt,
+  MINUTE_MS,
+  toIso,
+  toMillis,
+  wallClock,
+} from '@yawstring/format';
 import { daysAgo, minutesAgo, upsert } from '../support/testClub.ts';
 import {
   button,
@@ -249,6 +258,40 @@ for (const [description, delayMs] of [
     await expect(panel(page, 'In the air')).toContainText('0:00:00');
   });
 }
+
+test('with only a landing entered, the takeoff is when the form was last opened', async ({
+  page,
+  context,
+  club,
+}) => {
+  await startFlightWithTom(page, club);
+  await choose(page, 'Aerotow');
+  await button(page, 'Back').click();
+  await context.setOffline(true);
+  const launchTime = Date.now() + 2 * HOUR_MS;
+  await page.clock.setFixedTime(launchTime);
+  await button(page, 'Start flight').click();
+  await expect(text(page, 'Not saved yet')).toBeVisible();
+  await page.clock.setFixedTime(launchTime + 6 * MINUTE_MS);
+  await button(page, 'Landing now').click();
+  await button(page, 'Save flight').click();
+  await button(page, 'Grade later').click();
+  await expect(figure(page, 'Dual 0:06')).toBeVisible();
+});
+
+test('correcting a takeoff saves the landing as the form displays it', async ({ page, club }) => {
+  const takeoffMs = toMillis(instantAt(club.today, '09:02', club.zone)) + 50_000;
+  const flight = club.flight({
+    takeoff_at: toIso(takeoffMs),
+    landing_at: toIso(takeoffMs + 260_000),
+  });
+  await club.ruth.write([flight]);
+  await signIn(page, club.ruth, `/pilots/${club.tom.member.id}/flights/${flight.payload.id}/edit`);
+  await field(page, 'Takeoff').fill('0901');
+  await expect(field(page, 'Landing')).toHaveValue('09:06');
+  await button(page, 'Save flight').click();
+  await expect.poll(() => club.ruth.rows('flights')).toMatchObject([{ duration_min: 5 }]);
+});
 
 test('changing the pilot from a licensed one to a student makes the flight dual again', async ({
   page,

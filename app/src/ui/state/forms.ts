@@ -31,11 +31,7 @@ export interface Form<Values>
 }
 
 /** A screen that saves records: its draft is kept, its problems stand by their fields, and it saves once. */
-export function useForm<Values extends object>(
-  name: string,
-  initial: Values,
-  keptFromFirstChange: (keyof Values)[] = [],
-): Form<Values> {
+export function useForm<Values extends object>(name: string, initial: Values): Form<Values> {
   const space = useSpace();
   const navigation = useNavigation();
   const draft = useDraft(name, initial);
@@ -43,12 +39,7 @@ export function useForm<Values extends object>(
   const saved = useRef(false);
   const change = (changes: Partial<Values>) => {
     if (saved.current) return;
-    const kept = Object.fromEntries(
-      keptFromFirstChange
-        .filter((field) => !(field in draft.changes))
-        .map((field) => [field, initial[field]]),
-    );
-    draft.change({ ...kept, ...changes });
+    draft.change(changes);
     attempt.clear(...Object.keys(changes));
   };
   return {

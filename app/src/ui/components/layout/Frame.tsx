@@ -28,8 +28,8 @@ export interface FrameProps {
   action?: Action | false;
   /** Why the action did not go through. */
   failure?: string;
-  /** Shown above the action, which it does not block. `failure` replaces it. */
-  warning?: string;
+  /** Shown above the action, which they do not block. `failure` replaces them. */
+  warnings?: (string | false | undefined)[];
   /** Room for two columns on a desk. */
   wide?: boolean;
   /** The content scrolls by itself, as a long list does. */
@@ -80,7 +80,7 @@ export function Frame({
   tools,
   action,
   failure,
-  warning,
+  warnings = [],
   wide,
   fixed,
   banner,
@@ -136,7 +136,7 @@ export function Frame({
           <View style={divider}>
             <Stack style={[styles.column, styles.footer]}>
               <FieldError>{failure}</FieldError>
-              {!failure && !!warning && <Warning>{warning}</Warning>}
+              {!failure && warnings.map((text) => !!text && <Warning key={text}>{text}</Warning>)}
               {action && <Button look="main" {...action} />}
             </Stack>
           </View>

@@ -85,11 +85,10 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
       context={exercise?.archived ? 'Archived' : club.name}
       draft={form}
       action={{ label: 'Save exercise', onPress: () => saveExercise(`${code} saved`) }}
-      warning={
-        demotedCount > 0
-          ? `This lowers the level of ${counted(demotedCount, 'student')} until they complete it.`
-          : undefined
-      }
+      warnings={[
+        demotedCount > 0 &&
+          `${exercise?.archived ? 'Putting it back' : 'This'} lowers the level of ${counted(demotedCount, 'student')} until they complete it.`,
+      ]}
       failure={form.failureBeyond('code', 'title')}
     >
       <Panel>

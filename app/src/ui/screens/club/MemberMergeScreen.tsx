@@ -58,7 +58,7 @@ export function MemberMergeScreen({ route, navigation }: ScreenProps<'MemberMerg
     <Screen
       title="Merge records"
       context={club.name}
-      warning={survivor && 'This cannot be undone.'}
+      warnings={[survivor && 'This cannot be undone.']}
       failure={attempt.failureBeyond('merged_into')}
       action={{
         label: 'Merge records',

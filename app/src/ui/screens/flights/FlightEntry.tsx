@@ -53,14 +53,18 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
   const club = useClub();
   const routes = useRoutes();
   const [wasLanded] = useState(!!stored?.landing_at);
-  // The draft omits `id`: one that outlived its save, after a crash, would overwrite that flight.
-  const draftForm = useForm(draftName, initial, stored ? [] : ['date', 'takeoff_at']);
+  const draftForm = useForm(draftName, initial);
   const tracing = useTracing(useRunningTakeoff(draftForm), entry, !!landingOnly);
   const { form } = tracing;
   const { date: typedDate, takeoff_at } = form.values;
 
   const date = isWholeDate(typedDate) ? typedDate : club.today;
-  const { flight, problems } = readFlightForm(form.values, club.zone, useDay(date));
+  // A stored draft may hold the `id` of a flight that has been saved, which must not be overwritten.
+  const { flight, problems } = readFlightForm(
+    { ...form.values, id: initial.id },
+    club.zone,
+    useDay(date),
+  );
   const flightsOnDate = useFlightsOn(date);
   const overlaps = flight && flightsOnDate && !landingOnly ? overlapsOf(flight, flightsOnDate) : [];
   const overlapWarning = overlaps[0] && describeOverlap(club, overlaps[0]);
@@ -126,7 +130,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
           label: tracing.question ? 'Yes, save flight' : saveLabel,
           onPress: saveFlight,
         }}
-        warning={overlapWarning ?? airfieldWarning ?? firstSoloWarning}
+        warnings={[firstSoloWarning, overlapWarning ?? airfieldWarning]}
         failure={
           tracing.question ??
           form.failureBeyond(...(landingOnly ? ['landing_at'] : FIELDS_WITH_OWN_ERROR))

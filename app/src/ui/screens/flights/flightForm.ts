@@ -3,6 +3,7 @@ import {
   formatLandingTime,
   instructs,
   isStudent,
+  minutesBetween,
   responsibleInstructor,
   type Problem,
 } from '@yawstring/domain';
@@ -133,18 +134,29 @@ export function blankFlightForm(
   };
 }
 
+/** Moves `exact` by whole minutes if needed, so that the saved flight displays the landing as `text`. */
+function alignLanding(takeoff: string, exact: string, text: string, zone: string): string {
+  if (formatLandingTime(takeoff, exact, zone) === text) return exact;
+  const rounded = toMillis(takeoff) + minutesBetween(takeoff, exact) * MINUTE_MS;
+  const candidates = [-2, -1, 1, 2].map((minutes) => rounded + minutes * MINUTE_MS);
+  return toIso(candidates.find((instant) => getClubTime(instant, zone) === text) ?? exact);
+}
+
 function readTimes({ date, takeoff_at: takeoff, landing_at: landing }: FlightForm, zone: string) {
   const typed = ({ text }: EnteredTime) => {
     const time = readTime(text);
     return time && isWholeDate(date) ? instantAt(date, time, zone) : null;
   };
   const takeoff_at = takeoff.exact ?? typed(takeoff);
+  if (takeoff_at && landing.exact)
+    return { takeoff_at, landing_at: alignLanding(takeoff_at, landing.exact, landing.text, zone) };
+
   const typedLanding = typed(landing);
   // A typed landing takes the takeoff's seconds, so that 10:42 to 10:47 is five minutes.
   const seconds = takeoff_at ? toMillis(takeoff_at) % MINUTE_MS : 0;
   return {
     takeoff_at,
-    landing_at: landing.exact ?? (typedLanding && toIso(toMillis(typedLanding) + seconds)),
+    landing_at: typedLanding && toIso(toMillis(typedLanding) + seconds),
   };
 }
 

@@ -19,10 +19,11 @@ export function useRunningTakeoff(form: Form<FlightForm>): Form<FlightForm> {
     date: getClubDate(now, zone),
     takeoff_at: { ...enteredTime(now, zone), open: true },
   };
-  const isDraftFromEarlierDay = date !== current.date;
-  return {
-    ...form,
-    values: { ...form.values, ...current },
-    change: (changes) => form.change({ ...(isDraftFromEarlierDay && current), ...changes }),
-  };
+  const openedAt = date === current.date ? { date, takeoff_at } : current;
+  function changeValues(changes: Partial<FlightForm>) {
+    // The draft stores the default takeoff only along with an entered time, so that it cannot go stale.
+    const isTimeEntered = 'takeoff_at' in changes || 'landing_at' in changes;
+    form.change({ ...(isTimeEntered && openedAt), ...changes });
+  }
+  return { ...form, values: { ...form.values, ...current }, change: changeValues };
 }
