@@ -41,7 +41,11 @@ describeOn('android', () => {
   const pressBackButton = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
   test('the back button returns from the sign-in code to the e-mail address', async () => {
-    const transport = async () => ({ status: 202, serverTime: Date.now() });
+    const transport = async () => ({
+      status: 202,
+      serverTime: Date.now(),
+      body: { expires_in_minutes: 15 },
+    });
     await openApp(club, undefined, '', { transport });
     fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'tom@club.example');
     fireEvent.press(screen.getByText('Mail me a link'));
