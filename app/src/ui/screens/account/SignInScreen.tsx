@@ -122,10 +122,7 @@ export function SignInScreen() {
         <TextButton label="No password? Get a link by mail" onPress={() => goTo('address')} />
       )}
       {step === 'code' && (
-        <TextButton
-          label="No mail? Check the address and try again"
-          onPress={() => goTo('address')}
-        />
+        <TextButton label="No mail? Check the address and try again" onPress={leaveCodeStep} />
       )}
     </Frame>
   );
