@@ -17,6 +17,9 @@ import {
   title,
 } from './fixtures.ts';
 
+/** Longer than a list's scroll-end timer and its render batches. */
+const LIST_SETTLE_MS = 400;
+
 const flightPath = ({ payload }) => `/pilots/${payload.pilot_id}/flights/${payload.id}`;
 
 test('acceptance check 6: level up', async ({ page, otherPage: student, context, club }) => {
@@ -45,7 +48,8 @@ test('acceptance check 6: level up', async ({ page, otherPage: student, context,
   await expect(text(student, 'Level 2!')).toBeHidden();
 });
 
-test('acceptance check 10: back navigation', async ({ page, club }) => {
+/** Filters a long logbook, scrolls far down it, and returns the row at the centre. */
+async function openScrolledLogbook(page, club) {
   await club.ruth.write(
     Array.from({ length: 120 }, (_, index) =>
       club.flight({
@@ -63,8 +67,11 @@ test('acceptance check 10: back navigation', async ({ page, club }) => {
     await row(page, new RegExp(`${duration}$`)).evaluate((element) =>
       element.scrollIntoView({ block: 'center' }),
     );
-  const flight = row(page, /1:10$/);
+  return row(page, /1:10$/);
+}
 
+test('acceptance check 10: back navigation', async ({ page, club }) => {
+  const flight = await openScrolledLogbook(page, club);
   for (const goBack of [() => button(page, 'Back').click(), () => page.goBack()]) {
     await flight.hover();
     const expectedBox = await flight.boundingBox();
@@ -76,6 +83,19 @@ test('acceptance check 10: back navigation', async ({ page, club }) => {
     await expect.poll(() => flight.boundingBox()).toEqual(expectedBox);
     await expect(text(page, 'winch · Club time')).toBeVisible();
   }
+});
+
+test('Back shows the same rows when one was opened in mid-scroll', async ({ page, club }) => {
+  const flight = await openScrolledLogbook(page, club);
+  await flight.evaluate(async (element) => {
+    element.scrollIntoView({ block: 'start' });
+    await new Promise(requestAnimationFrame);
+    element.click();
+  });
+  await page.waitForTimeout(LIST_SETTLE_MS);
+  await button(page, 'Back').click();
+  await page.waitForTimeout(LIST_SETTLE_MS);
+  await expect(flight).toBeInViewport();
 });
 
 test('a ground lesson completes an exercise, adds no launch, and can be corrected', async ({

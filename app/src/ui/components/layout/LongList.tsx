@@ -1,6 +1,13 @@
 import { space } from '@yawstring/tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, Platform, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  FlatList,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  type ScrollViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { Stack } from '../basics/Stack.tsx';
 import { pageScrolling } from './Frame.tsx';
 
@@ -13,6 +20,16 @@ interface Props<Item> {
   onEndReached?: () => void;
 }
 
+/** Drops a hidden list's scroll events, whose offset of 0 would unmount the rows that Back returns to. */
+const renderScrollView = ({ onScroll, ...props }: ScrollViewProps) => (
+  <ScrollView
+    {...props}
+    onScroll={(event) => {
+      if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);
+    }}
+  />
+);
+
 /** A virtualised list. It goes in a `fixed` frame. */
 export function LongList<Item>({ items, keyOf, draw, above, below, onEndReached }: Props<Item>) {
   const { contentContainerStyle, ...scrollProps } = pageScrolling();
@@ -20,6 +37,7 @@ export function LongList<Item>({ items, keyOf, draw, above, below, onEndReached 
     <FlatList
       {...scrollProps}
       contentContainerStyle={[contentContainerStyle, Platform.OS === 'web' && styles.blockLayout]}
+      renderScrollComponent={renderScrollView}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => draw(item, index)}
