@@ -10,6 +10,7 @@ import type {
 import { DAY_MS, toMillis } from '@yawstring/format';
 import { gradeIdFor } from '../club/derivedIds.ts';
 import { instructs, isHead } from '../club/roles.ts';
+import { responsibleInstructor } from '../flights/flightTimes.ts';
 import { changesOnly, hasGrades, type Revision, type WriteContext } from './context.ts';
 
 const EDIT_WINDOW_DAYS = 7;
@@ -113,8 +114,7 @@ export function flightRights(
   }
   if (flight.pilot_id !== actor.id) return none('You can change only your own flights.');
   if (flight.source === 'gps') {
-    const editor =
-      (flight.instructor_id ?? flight.supervisor_id) ? 'your instructor' : 'the training head';
+    const editor = responsibleInstructor(flight) ? 'your instructor' : 'the training head';
     const reason = `This flight was recorded by GPS. Ask ${editor} to correct it.`;
     return flight.landing_at === null ? { edit: 'landing', remove: true, reason } : none(reason);
   }
