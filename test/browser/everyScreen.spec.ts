@@ -43,6 +43,27 @@ async function fillWithLongNames(club) {
   };
 }
 
+const getScreensOf = (who) => EVERY_SCREEN.filter(([, opener]) => opener === who);
+
+/** Opens `address` through the app's history listener, which is faster than loading the page. */
+const navigateInApp = (page, address) =>
+  page.evaluate((url) => {
+    history.replaceState(history.state, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/${address}`);
+
+for (const who of ['tom', 'head']) {
+  test(`every screen loads from its address, for ${who}`, async ({ page, club }) => {
+    test.slow();
+    const records = await fillWithLongNames(club);
+    await signIn(page, club[who]);
+    for (const [path, , words] of getScreensOf(who)) {
+      await page.goto(addressOf(path, records));
+      await expect(text(page, words).first()).toBeVisible();
+    }
+  });
+}
+
 // Layout is checked at every size in every theme. axe is slow, so each theme runs it at one size.
 for (const [theme, axeSize] of [
   ['Light', 'desk'],
@@ -65,17 +86,17 @@ for (const [theme, axeSize] of [
     for (const who of ['tom', 'head']) {
       await signIn(page, club[who], '/settings');
       await choose(page, new RegExp(`^${theme}`));
-      for (const [path, , words] of EVERY_SCREEN.filter(([, opener]) => opener === who)) {
-        await page.goto(addressOf(path, records));
+      for (const [path, , words] of getScreensOf(who)) {
+        await navigateInApp(page, addressOf(path, records));
         await check(path, words);
       }
       if (who === 'head') {
-        await page.goto(`/days/${club.today}`);
+        await navigateInApp(page, `days/${club.today}`);
         await button(page, 'Debrief and close').click();
         await button(page, 'Close day').click();
         await check('debrief', 'The day cannot close');
       }
-      await page.goto('/settings');
+      await navigateInApp(page, 'settings');
       await button(page, 'Sign out').click();
       await expect(title(page)).toHaveText('Sign in');
     }

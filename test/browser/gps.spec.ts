@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import { flightsIn } from '@yawstring/domain/tracks/detector';
 import { readIgc } from '@yawstring/domain/tracks/readIgc';
 import { trackOf } from '@yawstring/domain/tracks/track';
@@ -8,6 +7,7 @@ import { getClubTime, MINUTE_MS, toIso } from '@yawstring/format';
 import { circuit, simulate, standing, triangle } from '../../dev/gps/simulatedFlight.ts';
 import { upsert } from '../support/testClub.ts';
 import { button, expect, field, figure, row, signIn, test, text } from './fixtures.ts';
+import { findAxeViolations } from './screenChecks.ts';
 
 const toggle = (page) => page.getByRole('switch', { name: /Record by GPS/ });
 const minutesAgo = (minutes) => (Math.floor(Date.now() / MINUTE_MS) - minutes) * MINUTE_MS;
@@ -68,7 +68,7 @@ test.describe('with location access', () => {
     await expect(field(page, 'Takeoff')).toHaveValue(getClubTime(takeoff, club.zone));
     for (const name of ['km/h 90', 'GPS height 510 m', 'Flight time 0:00:40'])
       await expect(figure(page, name)).toBeVisible();
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    expect(await findAxeViolations(page)).toEqual([]);
 
     // The recording outlives the page, and every screen leads back to it.
     await page.goto('/logbook');
@@ -204,7 +204,7 @@ test('a track is attached and exported, and its map loads only on demand, with R
   await expect(map).toContainText('Rugby');
   await expect(map.locator('image').first()).toBeAttached();
   await expect(figure(page, 'Max height 1710 m')).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await findAxeViolations(page)).toEqual([]);
 
   const [line, scale] = [map.getByTestId('track'), map.getByTestId('scale')];
   const whole = await line.getAttribute('d');

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import axe from 'axe-core';
 
 const SIZES = {
   phone: { width: 390, textSize: 100 },
@@ -37,6 +37,15 @@ function layoutFaults() {
   return faults;
 }
 
+export async function findAxeViolations(page) {
+  // Compiling axe takes longer than running it, so each document gets it once.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
+  });
+}
+
 /** Checks the layout at each of `SIZES`, and runs axe at `axeSize`. Saves images to the `SCREENSHOTS` directory, if set. */
 export async function checkScreen(page, name, axeSize) {
   for (const [size, { width, textSize }] of Object.entries(SIZES)) {
@@ -46,15 +55,7 @@ export async function checkScreen(page, name, axeSize) {
       for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
     }, textSize);
     expect.soft(await page.evaluate(layoutFaults), `${name}, ${size}`).toEqual([]);
-    if (size === axeSize) {
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      expect
-        .soft(
-          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
-          `${name}, ${size}`,
-        )
-        .toEqual([]);
-    }
+    if (size === axeSize) expect.soft(await findAxeViolations(page), `${name}, ${size}`).toEqual([]);
     if (process.env.SCREENSHOTS)
       await page.screenshot({
         path: `${process.env.SCREENSHOTS}/${size}-${name.replace(/\W+/g, '-')}.png`,
