@@ -13,13 +13,16 @@ const project = (platform) => ({
       {
         presets: ['babel-preset-expo'],
         plugins: ['dynamic-import-node'],
-        caller: { name: 'metro', bundler: 'metro', platform },
+        // With `engine`, the preset applies the same transforms as in a phone build.
+        caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
       },
     ],
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|metar-taf-parser|suncalc|uuid))',
     '/node_modules/@react-native/babel-preset/',
+    // Large files that are plain CommonJS already.
+    '/node_modules/(react-native/Libraries/Renderer/implementations/|expo/virtual/streams)',
   ],
 });
 
