@@ -6,6 +6,8 @@ export default defineConfig({
     include: ['test/{packages,app,server,simulation}/**/*.test.ts'],
     // The default leaves one of two cores idle, and many workers exhaust PostgreSQL's connections.
     maxWorkers: Math.min(availableParallelism(), 4),
+    // A worker loads the server's modules once, so each file must restore any global that it changes.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

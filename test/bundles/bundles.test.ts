@@ -8,40 +8,44 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 const outputDirectory = mkdtempSync(join(tmpdir(), 'yawstring-bundles-'));
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
-/** Exports the production bundle for `platform`, and returns the source paths in its source maps. */
-async function listBundledSources(platform, flags) {
-  const options = [
-    '--platform',
-    platform,
-    '--output-dir',
-    outputDirectory,
-    '--source-maps',
-    ...flags,
-  ];
-  const workerCount = Math.min(availableParallelism(), 4);
-  await promisify(execFile)('npx', ['expo', 'export', ...options, `--max-workers=${workerCount}`], {
-    cwd: 'app',
-    maxBuffer: 2 ** 26,
-    env: { ...process.env, NODE_ENV: 'production' },
-  });
+function readSourcePaths(platform) {
   const scriptDirectory = join(outputDirectory, '_expo/static/js', platform);
   return readdirSync(scriptDirectory)
     .filter((name) => name.endsWith('.map'))
     .flatMap((name) => JSON.parse(readFileSync(join(scriptDirectory, name), 'utf8')).sources);
 }
 
-// Source maps need neither step, and the Hermes compiler has no build for Linux on Arm.
-const NATIVE_FLAGS = ['--no-bytecode', '--no-minify'];
+/** Exports the production bundles, and returns the paths in their source maps by platform. */
+async function exportBundles(platforms, flags) {
+  const options = [
+    ...platforms.map((platform) => `--platform=${platform}`),
+    `--output-dir=${outputDirectory}`,
+    `--max-workers=${Math.min(availableParallelism(), 4)}`,
+    '--source-maps',
+    ...flags,
+  ];
+  await promisify(execFile)('npx', ['expo', 'export', ...options], {
+    cwd: 'app',
+    maxBuffer: 2 ** 26,
+    env: { ...process.env, NODE_ENV: 'production' },
+  });
+  return Object.fromEntries(platforms.map((platform) => [platform, readSourcePaths(platform)]));
+}
 
-describe.each([
-  ['android', NATIVE_FLAGS],
-  ['ios', NATIVE_FLAGS],
-  // The default flags let `npm run build` reuse this export's transform cache.
-  ['web', []],
-])('the %s bundle', (platform, flags) => {
+let sourcesByPlatform;
+beforeAll(async () => {
+  sourcesByPlatform = {
+    // Source maps need neither step, and the Hermes compiler has no build for Linux on Arm.
+    ...(await exportBundles(['android', 'ios'], ['--no-bytecode', '--no-minify'])),
+    // The default flags let `npm run build` reuse this export's transform cache.
+    ...(await exportBundles(['web'], [])),
+  };
+});
+
+describe.each(['android', 'ios', 'web'])('the %s bundle', (platform) => {
   let sources, projectSources;
-  beforeAll(async () => {
-    sources = await listBundledSources(platform, flags);
+  beforeAll(() => {
+    sources = sourcesByPlatform[platform];
     projectSources = sources.filter((path) => !path.includes('node_modules'));
   });
 

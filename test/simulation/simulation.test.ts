@@ -22,6 +22,7 @@ beforeAll(async () => {
   holdSyncLoops();
 });
 afterAll(async () => {
+  vi.useRealTimers();
   if (process.env.SEEDS) console.info('Confirmed writes:', fates);
   await pool.end();
   await site.close();

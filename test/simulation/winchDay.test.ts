@@ -14,7 +14,10 @@ beforeAll(async () => {
   vi.useFakeTimers({ toFake: ['Date'] });
   holdSyncLoops();
 });
-afterAll(() => site.close());
+afterAll(async () => {
+  vi.useRealTimers();
+  await site.close();
+});
 
 const ORDERS = ['012', '021', '102', '120', '201', '210'];
 
