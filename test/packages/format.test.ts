@@ -3,6 +3,7 @@ import {
   getClubTime,
   instantAt,
   isWholeDate,
+  matchesSearch,
   mondayOf,
   readCoordinate,
   readHours,
@@ -123,4 +124,17 @@ test.each([
   'Surname;First name;Town\nOkafor;Tom;Rugby\nDuarte;Inês;Bath',
 ])('a pasted list of names: %j', (text) => {
   expect(readNameList(text)).toEqual(['Tom Okafor', 'Inês Duarte']);
+});
+
+test.each([
+  ['duarte ines', 'Inês Duarte', true],
+  ['lukasz', 'Łukasz Wałęsa', true],
+  ['weiss', 'Jörg Weiß', true],
+  ['Weiß', 'Anna Weiss', true],
+  ['soren', 'Søren Kjær', true],
+  ['yildiz', 'Elif Yıldız', true],
+  ['νικος', 'Νίκος Παπάς', true],
+  ['lukas weiss', 'Łukasz Wałęsa', false],
+])('searching for %j in %j gives %s', (query, name, isMatch) => {
+  expect(matchesSearch(name, query)).toBe(isMatch);
 });

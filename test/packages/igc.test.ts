@@ -46,6 +46,17 @@ test('a name stays within its header line, in plain letters', () => {
   });
 });
 
+test.each([
+  ['Jörg Weiß', 'Jorg Weiss'],
+  ['Łukasz Wałęsa', 'Lukasz Walesa'],
+  ['Søren Kjær', 'Soren Kjaer'],
+  ['Ștefan Nguyễn', 'Stefan Nguyen'],
+  ['Seán O’Neill', "Sean O'Neill"],
+])('the header spells %s as %s', (pilot, expectedName) => {
+  const text = writeIgc(trackOf([START]), { ...HEADER, pilot });
+  expect(IGCParser.parse(text).pilot).toBe(expectedName);
+});
+
 const fix = /^(B.{23})A(.{5})(.{5})/gm;
 test.each([
   ['as written', file],

@@ -1,3 +1,5 @@
+import deburr from 'es-toolkit/compat/deburr';
+
 const countFormat = new Intl.NumberFormat('en');
 
 /** "1 flight", "5,000 flights", "2 launches". */
@@ -21,11 +23,14 @@ export const folded = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
+/** Also maps letters such as ß, ł and ø. `folded` cannot: stored import answers are keyed by it. */
+const normaliseForSearch = (text: string) => deburr(folded(text));
+
 /** Whether the text holds every word of the query. */
 export function matchesSearch(text: string, query: string): boolean {
   if (query === '') return true;
-  const haystack = folded(text);
-  return folded(query)
+  const haystack = normaliseForSearch(text);
+  return normaliseForSearch(query)
     .split(' ')
     .every((word) => haystack.includes(word));
 }

@@ -1,6 +1,7 @@
 import type { Flight } from '@yawstring/contract';
 import type { Track } from '@yawstring/contract/tracks';
 import { toIso } from '@yawstring/format';
+import deburr from 'es-toolkit/compat/deburr';
 import type { RowSet } from '../writes/rowSet.ts';
 import { pointsOf, type TrackPoint } from './track.ts';
 
@@ -38,10 +39,9 @@ const fixRecord = ({ time, lat, lon, alt_m }: TrackPoint) =>
   ].join('');
 
 /** The format is printable ASCII, and a line break in a name would start a new record. */
-const plain = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+const toAsciiLine = (text: string) =>
+  deburr(text.normalize('NFKD'))
+    .replaceAll('’', "'")
     .replace(/\s+/g, ' ')
     .replace(/[^ -~]/g, '?');
 
@@ -65,10 +65,10 @@ export function writeIgc(track: Track, { pilot, crew, type, registration }: IgcH
   return [
     'AXXXYAW Yawstring',
     `HFDTEDATE:${date.split('-').reverse().join('')},01`,
-    `HFPLTPILOTINCHARGE:${plain(pilot)}`,
-    `HFCM2CREW2:${plain(crew ?? 'NIL')}`,
-    `HFGTYGLIDERTYPE:${plain(type)}`,
-    `HFGIDGLIDERID:${plain(registration)}`,
+    `HFPLTPILOTINCHARGE:${toAsciiLine(pilot)}`,
+    `HFCM2CREW2:${toAsciiLine(crew ?? 'NIL')}`,
+    `HFGTYGLIDERTYPE:${toAsciiLine(type)}`,
+    `HFGIDGLIDERID:${toAsciiLine(registration)}`,
     'HFDTMGPSDATUM:WGS84',
     'HFFTYFRTYPE:Yawstring',
     ...points.map(fixRecord),
