@@ -259,6 +259,16 @@ describe('an offline edit of a row that another device deleted', () => {
     await wait(2000);
     await reconnect();
   }
+  function createGradeWrite(flight) {
+    const exercise_id = club.exercise('A1').id;
+    return adding('grades', {
+      id: gradeIdFor(flight, exercise_id),
+      flight_id: flight.id,
+      student_id: club.tom.id,
+      exercise_id,
+      grade: 'S',
+    });
+  }
   const getProblemCodes = () => space().outbox.parked.map(({ problem }) => problem.code);
 
   test.each([-1000, 1000])('can restore a row deleted %i ms after the edit', async (delayMs) => {
@@ -279,26 +289,50 @@ describe('an offline edit of a row that another device deleted', () => {
     });
   });
 
-  test('is not restorable by a member who lacks the permission', async () => {
+  /** Only a head may restore a flight day. */
+  async function editDeletedDay(deletionDelayMs?) {
     const day = club.seed('flight_days', { date: '2026-05-16', instructor_ids: [club.ruth.id] });
-    await editDeletedRow('flight_days', day, [
-      editing('flight_days', day, { student_ids: [club.tom.id] }),
-    ]);
+    const write = editing('flight_days', day, { student_ids: [club.tom.id] });
+    await editDeletedRow('flight_days', day, [write], deletionDelayMs);
+    return day;
+  }
+  async function restoreDayAsHead({ id }) {
+    club.seed('flight_days', { id, deleted: false, updated_at: toIso(Date.now()) });
+    await wait(MINUTE_MS);
+  }
+
+  test('is not restorable by a member who lacks the permission', async () => {
+    await editDeletedDay();
     expect(getProblemCodes()).toEqual(['row_not_restorable']);
+  });
+
+  test('leaves the outbox when another member restores the row with that edit', async () => {
+    const day = await editDeletedDay(-1000);
+    await restoreDayAsHead(day);
+    expect(space().outbox).toMatchObject({ parked: [], waiting: [] });
+    expect(club.rows.find('flight_days', day.id).student_ids).toEqual([club.tom.id]);
+  });
+
+  test('becomes an ordinary conflict when another member restores the row without it', async () => {
+    await restoreDayAsHead(await editDeletedDay(1000));
+    expect(getProblemCodes()).toEqual(['superseded']);
+  });
+
+  test('a grade for a deleted flight is sent when another member restores the flight', async () => {
+    const flight = club.flight();
+    await editDeletedRow('flights', flight, [createGradeWrite(flight)]);
+    expect(getProblemCodes()).toEqual(['flight_deleted']);
+
+    club.seed('flights', { id: flight.id, deleted: false, updated_at: toIso(Date.now()) });
+    await wait(MINUTE_MS);
+    expect(club.rows.all('grades')).toMatchObject([{ flight_id: flight.id, grade: 'S' }]);
   });
 
   test('is released when the flight is restored through its grade', async () => {
     const flight = club.flight();
-    const exercise_id = club.exercise('A1').id;
     await editDeletedRow('flights', flight, [
       editing('flights', flight, { remarks: 'Gusty' }),
-      adding('grades', {
-        id: gradeIdFor(flight, exercise_id),
-        flight_id: flight.id,
-        student_id: club.tom.id,
-        exercise_id,
-        grade: 'S',
-      }),
+      createGradeWrite(flight),
     ]);
     expect(getProblemCodes()).toEqual(['row_deleted', 'flight_deleted']);
 

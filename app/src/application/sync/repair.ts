@@ -1,5 +1,11 @@
 import type { Row } from '@yawstring/contract';
-import { applyPayload, decideWrite, referencesOf, type WriteContext } from '@yawstring/domain';
+import {
+  applyPayload,
+  decideWrite,
+  referencesOf,
+  type Problem,
+  type WriteContext,
+} from '@yawstring/domain';
 import type { ClubSpace } from '../clubSpace.ts';
 import { rowsConsulted, type SaveResult } from '../records/save.ts';
 import { pilotShelf } from '../records/shelves.ts';
@@ -17,21 +23,30 @@ const asWrite = ({ table, op, before, payload }: OutboxItem): Write => ({
   fields: payload,
 });
 
-const lacksARow = ({ problem }: OutboxItem) =>
-  /^(unknown_.+|incomplete|not_found)$/.test(problem?.code ?? '');
+const isRowMissing = (problem: Problem | undefined) =>
+  /^(unknown_.+|incomplete|not_found|flight_deleted)$/.test(problem?.code ?? '');
+
+export const isRowDeleted = (problem: Problem | undefined): boolean =>
+  problem?.code === 'row_deleted' || problem?.code === 'row_not_restorable';
 
 async function loadWriteContext(space: ClubSpace, items: OutboxItem[]): Promise<WriteContext> {
   const rows = await rowsConsulted(space, items.map(asWrite));
   return { actor: space.records.directory().me, now: space.backend.now(), rows };
 }
 
-/** Queues again, unchanged, what was parked for want of a row that another device has since sent. */
-export async function resumeWhatNowFits(space: ClubSpace): Promise<void> {
-  const blocked = space.outbox.parked.filter(lacksARow);
+/** Requeues, unchanged, the parked items whose row another device has since sent or restored. */
+export async function requeueUnblockedItems(space: ClubSpace): Promise<void> {
+  const blocked = space.outbox.parked.filter(
+    ({ problem }) => isRowMissing(problem) || isRowDeleted(problem),
+  );
   if (blocked.length === 0) return;
   const context = await loadWriteContext(space, blocked);
+  const isUnblocked = (item: OutboxItem) =>
+    isRowDeleted(item.problem)
+      ? context.rows.find(item.table, item.payload.id)?.deleted === false
+      : decideWrite(item, context).status !== 'refused';
   await space.outbox.update(
-    blocked.filter((item) => decideWrite(item, context).status !== 'refused').map(({ id }) => id),
+    blocked.filter(isUnblocked).map(({ id }) => id),
     (item) => ({ ...item, problem: undefined }),
   );
 }

@@ -3,9 +3,9 @@ import { recentMoment } from '@yawstring/format';
 import type { ReactNode } from 'react';
 import type { SaveResult } from '../../../application/records/save.ts';
 import type { OutboxItem } from '../../../application/sync/outbox.ts';
-import { isRowDeleted } from '../../../application/sync/pushProblems.ts';
 import {
   intendedRow,
+  isRowDeleted,
   restoreFlightOf,
   restoreRow,
   sendAgain,
