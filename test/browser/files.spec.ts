@@ -86,6 +86,21 @@ test("an imported list reaches a student's logbook, once, and can be undone", as
   await expect(row(otherPage, 'D-1234')).toHaveCount(0);
 });
 
+test('the preview warns of rows that overlap', async ({ page, club }) => {
+  await signIn(page, club.head, '/club/import');
+  await chooseFile(
+    page,
+    sheet(
+      '2025-06-14,Tom Okafor,Ruth Hale,D-1234,Winch,10:00,11:05,',
+      '2025-06-14,Tom Okafor,Ruth Hale,D-1234,Winch,10:20,10:25,',
+    ),
+  );
+  await expect(page.getByRole('status').filter({ hasText: '2 flights overlap' })).toContainText(
+    'Lines 2, 3',
+  );
+  await checkScreen(page, 'import overlaps', 'phone');
+});
+
 test('a file that is too large, or no flight list, is refused with its reason', async ({
   page,
   club,

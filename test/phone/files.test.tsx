@@ -36,6 +36,7 @@ test('a picked list is previewed, and saved with the answers given', async () =>
       new_flights: 3,
       already_logged: 0,
       sample: [],
+      overlapping_lines: [],
       skipped: [{ reason: 'No landing time.', lines: [4, 9] }],
     }),
   });

@@ -52,6 +52,16 @@ test('a preview says what would happen, and saves nothing', async () => {
   expect((await head.pull(cursor)).cursor).toBe(cursor);
 });
 
+test('a preview names the lines that overlap, and still counts them as new', async () => {
+  const list = sheet(
+    '2025-06-14,Tom Okafor,Ruth Hale,D-1234,winch,10:00,11:05,',
+    '2025-06-14,Udo Alt,,D-5678,winch,10:10,10:40,',
+    '2025-06-14,Anna Muster,Ruth Hale,D-1234,winch,10:20,10:25,',
+  );
+  const preview = await (await uploadList(head, list)).preview();
+  expect(preview).toMatchObject({ new_flights: 3, overlapping_lines: [2, 4] });
+});
+
 test('importing twice changes nothing, even after flights were corrected or deleted', async () => {
   const first = await imported(SATURDAY);
   expect(first).toMatchObject({ state: 'saved', flights: 3 });

@@ -38,6 +38,8 @@ export interface ImportPreview {
   already_logged: number;
   /** A few of the new flights, dual ones among them if there are any. */
   sample: ShownFlight[];
+  /** The lines of new flights that share an aircraft or a person with another at the same time. */
+  overlapping_lines: number[];
   skipped: { reason: string; lines: number[] }[];
 }
 

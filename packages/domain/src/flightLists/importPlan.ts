@@ -22,6 +22,7 @@ const USUAL_BATCH = 1_000;
 
 /** A listed flight, with the ids of its crew and aircraft. */
 export interface PlannedFlight extends TimedFlight, Pick<Flight, 'supervisor_id' | 'aircraft_id'> {
+  landing_at: string;
   listed: ListedFlight;
 }
 

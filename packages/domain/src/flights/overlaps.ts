@@ -1,5 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import { toMillis } from '@yawstring/format';
+import { compareText } from '../ordering.ts';
 import { CLOCK_ERROR_MS } from './flightTimes.ts';
 
 export interface Overlap {
@@ -40,4 +41,21 @@ export function overlapsOf(flight: Timed, others: readonly Flight[]): Overlap[] 
     if (!memberId && other.aircraft_id !== flight.aircraft_id) return [];
     return { other, memberId, cause: likelyCause(flight, other) };
   });
+}
+
+/** Returns those of `flights` that overlap another of them, in O(n log n) time. */
+export function findOverlappingFlights<F extends Timed & { landing_at: string }>(
+  flights: readonly F[],
+): F[] {
+  const overlapping = new Set<F>();
+  // Maps an aircraft or member id to its flight with the latest landing so far.
+  const lastToLand = new Map<string, F>();
+  for (const flight of [...flights].sort((a, b) => compareText(a.takeoff_at, b.takeoff_at))) {
+    for (const id of [flight.aircraft_id, ...crewOf(flight)]) {
+      const previous = lastToLand.get(id);
+      if (previous && startsBeforeEndOf(flight, previous)) overlapping.add(previous).add(flight);
+      if (!previous || flight.landing_at > previous.landing_at) lastToLand.set(id, flight);
+    }
+  }
+  return flights.filter((flight) => overlapping.has(flight));
 }

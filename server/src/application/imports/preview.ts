@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { Member } from '@yawstring/contract';
 import type { ImportAnswers, ImportPreview } from '@yawstring/contract/imports';
-import { groupBy } from '@yawstring/domain';
+import { findOverlappingFlights, groupBy } from '@yawstring/domain';
 import type { ImportPlan } from '@yawstring/domain/flightLists/importPlan';
 import { upsertDraft } from '../../infrastructure/postgres/imports.ts';
 import { spend } from '../limits.ts';
@@ -55,6 +55,9 @@ export async function previewImport(
       new_flights: plan?.accepted.length ?? 0,
       already_logged: plan?.alreadyLogged ?? 0,
       sample: plan ? sampleOf(plan) : [],
+      overlapping_lines: findOverlappingFlights(plan?.accepted ?? [])
+        .map(({ listed }) => listed.line)
+        .sort((a, b) => a - b),
       skipped: [...groupBy(skipped, ({ reason }) => reason)].map(([reason, rows]) => ({
         reason,
         lines: rows.map(({ line }) => line),

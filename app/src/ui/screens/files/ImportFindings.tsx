@@ -1,7 +1,7 @@
 import type { ImportPreview } from '@yawstring/contract/imports';
 import { formatLandingTime } from '@yawstring/domain';
-import { capitalised, getClubDate, getClubTime, shortDate } from '@yawstring/format';
-import { FieldError, ListRow, Panel } from '../../components/index.ts';
+import { capitalised, counted, getClubDate, getClubTime, shortDate } from '@yawstring/format';
+import { FieldError, ListRow, Notice, Panel } from '../../components/index.ts';
 import { useApp } from '../../state/app.ts';
 import { useAttempt } from '../../state/attempts.ts';
 import { useClub } from '../../state/records.ts';
@@ -23,6 +23,17 @@ export function SampleFlights({ sample }: Pick<ImportPreview, 'sample'>) {
         />
       ))}
     </Panel>
+  );
+}
+
+export function OverlapNotice({ lines }: { lines: number[] }) {
+  if (lines.length === 0) return null;
+  return (
+    <Notice
+      ink="caution"
+      title={`${counted(lines.length, 'flight')} overlap`}
+      text={`${linesText(lines)}: an aircraft or a person is on two flights at once. Correct the times in the file, or import them as they are.`}
+    />
   );
 }
 

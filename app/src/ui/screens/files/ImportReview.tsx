@@ -4,7 +4,7 @@ import type { FlightListImport } from '../../../application/files/flightListImpo
 import { Columns, Figures, Fold, Loading, Notice, Panel } from '../../components/index.ts';
 import { Screen } from '../../navigation/Screen.tsx';
 import { useAttempt } from '../../state/attempts.ts';
-import { SampleFlights, SkippedRows } from './ImportFindings.tsx';
+import { OverlapNotice, SampleFlights, SkippedRows } from './ImportFindings.tsx';
 import { ImportProgress } from './ImportProgress.tsx';
 import { ImportQuestions } from './ImportQuestions.tsx';
 import { usePreview } from './usePreview.ts';
@@ -119,6 +119,7 @@ export function ImportReview({ list, onSaved, onLeave }: Props) {
                 {renderQuestions(askedQuestions)}
               </Panel>
             )}
+            <OverlapNotice lines={preview.overlapping_lines} />
             {!!preview.layout && (
               <Panel title="Read as" note={preview.layout}>
                 {renderQuestions(getDefaultedQuestions('zone', 'launch', 'seating'))}
