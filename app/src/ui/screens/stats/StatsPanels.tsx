@@ -19,6 +19,7 @@ import { useClub, useSummaries } from '../../state/records.ts';
 import { ExerciseName, GRADE_LOOKS } from '../grading/gradeLooks.tsx';
 import { TallyRow } from '../logbook/TallyRow.tsx';
 import { ColumnChart, Legend, SlicedBar } from './charts.tsx';
+import { groupWeeksIntoColumns } from './weekColumns.ts';
 
 const FIRST_ROWS = 6;
 const DUAL = { name: 'Dual', ink: 'info' } as const;
@@ -42,6 +43,8 @@ export function WeeksPanel({ weeks }: Pick<Stats, 'weeks'>) {
         <Remark>Nothing was flown in this period.</Remark>
       </Panel>
     );
+  const { weeksPerColumn, totals } = groupWeeksIntoColumns(flightCounts);
+  const columnPeriod = weeksPerColumn === 1 ? 'week' : `${weeksPerColumn} weeks`;
   return (
     <Panel title="Flights per week" note={`${counted(flyingWeekCount, 'week')} flown`}>
       <Figures
@@ -55,8 +58,11 @@ export function WeeksPanel({ weeks }: Pick<Stats, 'weeks'>) {
         ]}
       />
       <Section>
-        <Text as="label">Busiest week: {counted(Math.max(...flightCounts), 'flight')}</Text>
-        <ColumnChart values={flightCounts} label="Flights per week; the figures follow" />
+        <Text as="label">
+          {weeksPerColumn === 1 ? 'Busiest week' : 'Tallest column'}:{' '}
+          {counted(Math.max(...totals), 'flight')}
+        </Text>
+        <ColumnChart values={totals} label={`Flights per ${columnPeriod}; the figures follow`} />
         <Inline spread>
           {[...new Set([weeks[0], weeks.at(-1)])].map(
             (week) =>
@@ -67,6 +73,7 @@ export function WeeksPanel({ weeks }: Pick<Stats, 'weeks'>) {
               ),
           )}
         </Inline>
+        {weeksPerColumn > 1 && <Text as="secondary">Each column is {columnPeriod}.</Text>}
       </Section>
       <Fold title="Week by week">
         <FirstFew
