@@ -55,7 +55,8 @@ export async function checkScreen(page, name, axeSize) {
       for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
     }, textSize);
     expect.soft(await page.evaluate(layoutFaults), `${name}, ${size}`).toEqual([]);
-    if (size === axeSize) expect.soft(await findAxeViolations(page), `${name}, ${size}`).toEqual([]);
+    if (size === axeSize)
+      expect.soft(await findAxeViolations(page), `${name}, ${size}`).toEqual([]);
     if (process.env.SCREENSHOTS)
       await page.screenshot({
         path: `${process.env.SCREENSHOTS}/${size}-${name.replace(/\W+/g, '-')}.png`,

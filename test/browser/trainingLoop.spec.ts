@@ -235,6 +235,12 @@ test('an overlap warning is visible without scrolling', async ({ page, club }) =
   await expect(text(page, 'This launch may be logged already')).toBeInViewport();
 });
 
+test('an overlap warning names the pilot once', async ({ page, club }) => {
+  await club.peter.write([club.flight({ takeoff_at: minutesAgo(20), landing_at: null })]);
+  await startFlightWithTom(page, club);
+  await expect(text(page, 'Tom Okafor has not landed yet: D-1234 · ')).toBeVisible();
+});
+
 for (const [description, delayMs] of [
   ['three minutes', 3 * MINUTE_MS],
   ['a week', 7 * DAY_MS + HOUR_MS],

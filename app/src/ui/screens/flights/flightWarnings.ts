@@ -15,7 +15,12 @@ export function describeOverlap(club: ClubView, { other, memberId, cause }: Over
     landing_missing: `${subject} has not landed yet`,
     unknown: `${subject} is on another flight then`,
   }[cause];
-  return `${summary}: ${club.nameOf(other.pilot_id)} · ${registrationOf(club, other)} · ${timesText(club, other)}`;
+  const details = [
+    club.nameOf(other.pilot_id),
+    registrationOf(club, other),
+    timesText(club, other),
+  ].filter((detail) => cause === 'duplicate' || detail !== subject);
+  return `${summary}: ${details.join(' · ')}`;
 }
 
 export function getAirfieldWarning(
