@@ -44,3 +44,13 @@ test('a grade goes from the tap to the server', async () => {
   fireEvent.press(screen.getByText('Save 1 grade'));
   await waitFor(() => expect(club.rows.all('grades')).toMatchObject([{ grade: 'S' }]));
 });
+
+test('the launch URL is not followed again for the next account', async () => {
+  await openApp(club, club.ruth, 'settings');
+  fireEvent.press(await screen.findByText('Sign out'));
+  fireEvent.press(await screen.findByText('Use a password instead'));
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), club.tom.email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'any');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  expect(await screen.findByText('Path to licence')).toBeOnTheScreen();
+});
