@@ -38,5 +38,6 @@ export function recordedLanding(
 }
 
 /** The instructor who answers for this flight, on board or on the ground. */
-export const responsibleInstructor = (flight: Flight): string | null =>
-  flight.instructor_id ?? flight.supervisor_id;
+export const responsibleInstructor = (
+  flight: Pick<Flight, 'instructor_id' | 'supervisor_id'>,
+): string | null => flight.instructor_id ?? flight.supervisor_id;

@@ -1,7 +1,12 @@
 import type { Club, Member, Table } from '@yawstring/contract';
 import { getClubDate, getClubTime, toMillis } from '@yawstring/format';
 import { isHead } from '../club/roles.ts';
-import { byTakeoff, CLOCK_ERROR_MS, isInTheAir } from '../flights/flightTimes.ts';
+import {
+  byTakeoff,
+  CLOCK_ERROR_MS,
+  isInTheAir,
+  responsibleInstructor,
+} from '../flights/flightTimes.ts';
 import { getTimeZone, type Problem, type Revision, type WriteContext } from './context.ts';
 import { flightProblems } from './flightValidation.ts';
 import type { RowSet } from './rowSet.ts';
@@ -68,10 +73,7 @@ function* memberMergeProblems(
   if (
     rows
       .all('flights')
-      .some(
-        (flight) =>
-          isEither(flight.pilot_id) && isEither(flight.instructor_id ?? flight.supervisor_id),
-      )
+      .some((flight) => isEither(flight.pilot_id) && isEither(responsibleInstructor(flight)))
   ) {
     yield { code, message: 'They are on a flight together, so they cannot be one person.' };
   }

@@ -1,6 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
-import { instructs, mayGrade, overlapsOf } from '@yawstring/domain';
+import { instructs, mayGrade, overlapsOf, responsibleInstructor } from '@yawstring/domain';
 import { getClubDate, isWholeDate, weekdayDate } from '@yawstring/format';
 import { useState } from 'react';
 import { adding, editing } from '../../../application/records/writes.ts';
@@ -81,7 +81,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
       !wasLanded &&
       !landingOnly &&
       !!flight.landing_at &&
-      !!(flight.instructor_id ?? flight.supervisor_id) &&
+      !!responsibleInstructor(flight) &&
       mayGrade(club.me, flight.pilot_id);
     return form.submit({
       writes: [
