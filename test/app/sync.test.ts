@@ -296,8 +296,8 @@ describe('an offline edit of a row that another device deleted', () => {
     await editDeletedRow('flight_days', day, [write], deletionDelayMs);
     return day;
   }
-  async function restoreDayAsHead({ id }) {
-    club.seed('flight_days', { id, deleted: false, updated_at: toIso(Date.now()) });
+  async function restoreAsHead(table, { id }, fields = {}) {
+    club.seed(table, { id, deleted: false, updated_at: toIso(Date.now()), ...fields });
     await wait(MINUTE_MS);
   }
 
@@ -308,14 +308,32 @@ describe('an offline edit of a row that another device deleted', () => {
 
   test('leaves the outbox when another member restores the row with that edit', async () => {
     const day = await editDeletedDay(-1000);
-    await restoreDayAsHead(day);
+    await restoreAsHead('flight_days', day);
     expect(space().outbox).toMatchObject({ parked: [], waiting: [] });
     expect(club.rows.find('flight_days', day.id).student_ids).toEqual([club.tom.id]);
   });
 
-  test('becomes an ordinary conflict when another member restores the row without it', async () => {
-    await restoreDayAsHead(await editDeletedDay(1000));
-    expect(getProblemCodes()).toEqual(['superseded']);
+  test('can be sent again when another member restores the row without it', async () => {
+    const day = await editDeletedDay(1000);
+    await restoreAsHead('flight_days', day);
+    expect(getProblemCodes()).toEqual(['row_restored']);
+
+    await sendAgain(space(), space().outbox.parked[0]);
+    await wait();
+    expect(club.rows.find('flight_days', day.id).student_ids).toEqual([club.tom.id]);
+  });
+
+  test('stays parked when the row is created again with other values', async () => {
+    await restoreAsHead('flight_days', await editDeletedDay(-1000), { student_ids: [] });
+    expect(getProblemCodes()).toEqual(['row_restored']);
+  });
+
+  test('a grade that is still refused after its flight is restored gives the new reason', async () => {
+    const flight = club.flight();
+    await editDeletedRow('flights', flight, [createGradeWrite(flight)]);
+    club.grade(flight, 'A1', 'U', { instructor_id: club.peter.id });
+    await restoreAsHead('flights', flight);
+    expect(getProblemCodes()).toEqual(['forbidden']);
   });
 
   test('a grade for a deleted flight is sent when another member restores the flight', async () => {
@@ -323,8 +341,7 @@ describe('an offline edit of a row that another device deleted', () => {
     await editDeletedRow('flights', flight, [createGradeWrite(flight)]);
     expect(getProblemCodes()).toEqual(['flight_deleted']);
 
-    club.seed('flights', { id: flight.id, deleted: false, updated_at: toIso(Date.now()) });
-    await wait(MINUTE_MS);
+    await restoreAsHead('flights', flight);
     expect(club.rows.all('grades')).toMatchObject([{ flight_id: flight.id, grade: 'S' }]);
   });
 

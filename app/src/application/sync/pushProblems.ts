@@ -16,8 +16,11 @@ const ROW_DELETED: Problem = {
 };
 const ROW_NOT_RESTORABLE: Problem = { ...ROW_DELETED, code: 'row_not_restorable' };
 
+export const isRowDeleted = (problem: Problem | undefined): boolean =>
+  problem?.code === ROW_DELETED.code || problem?.code === ROW_NOT_RESTORABLE.code;
+
 /** Whether `row` already has every value that `item` sets, so that nothing was lost. */
-function matchesRow({ op, payload }: PushItem, row: Row): boolean {
+export function matchesRow({ op, payload }: PushItem, row: Row): boolean {
   const { updated_at, created_at, ...expectedFields } = (
     op === 'delete' ? { deleted: true } : payload
   ) as Record<string, unknown>;

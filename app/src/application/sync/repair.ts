@@ -23,38 +23,22 @@ const asWrite = ({ table, op, before, payload }: OutboxItem): Write => ({
   fields: payload,
 });
 
-const isRowMissing = (problem: Problem | undefined) =>
-  /^(unknown_.+|incomplete|not_found|flight_deleted)$/.test(problem?.code ?? '');
+/** Whether resending would overwrite another member's version, which only the author may decide. */
+export const isEditConflict = (problem: Problem | undefined): boolean =>
+  problem?.code === 'superseded' || problem?.code === 'row_restored';
 
-export const isRowDeleted = (problem: Problem | undefined): boolean =>
-  problem?.code === 'row_deleted' || problem?.code === 'row_not_restorable';
-
-async function loadWriteContext(space: ClubSpace, items: OutboxItem[]): Promise<WriteContext> {
+export async function loadWriteContext(
+  space: ClubSpace,
+  items: OutboxItem[],
+): Promise<WriteContext> {
   const rows = await rowsConsulted(space, items.map(asWrite));
   return { actor: space.records.directory().me, now: space.backend.now(), rows };
-}
-
-/** Requeues, unchanged, the parked items whose row another device has since sent or restored. */
-export async function requeueUnblockedItems(space: ClubSpace): Promise<void> {
-  const blocked = space.outbox.parked.filter(
-    ({ problem }) => isRowMissing(problem) || isRowDeleted(problem),
-  );
-  if (blocked.length === 0) return;
-  const context = await loadWriteContext(space, blocked);
-  const isUnblocked = (item: OutboxItem) =>
-    isRowDeleted(item.problem)
-      ? context.rows.find(item.table, item.payload.id)?.deleted === false
-      : decideWrite(item, context).status !== 'refused';
-  await space.outbox.update(
-    blocked.filter(isUnblocked).map(({ id }) => id),
-    (item) => ({ ...item, problem: undefined }),
-  );
 }
 
 /** Requeues the items that were parked because `rowId` was missing or deleted. */
 export async function releaseDependants(space: ClubSpace, rowId: string): Promise<void> {
   const depends = (item: OutboxItem) =>
-    item.problem?.code !== 'superseded' &&
+    !isEditConflict(item.problem) &&
     ((item.payload.id === rowId &&
       ['incomplete', 'row_deleted'].includes(item.problem?.code ?? '')) ||
       referencesOf(item.table, intendedRow(item, space.clubId)).some(([, id]) => id === rowId));

@@ -8,7 +8,7 @@ import { setReserveAside } from '../storageReserve.ts';
 import { ignoreFailure } from '../storedJson.ts';
 import { fetchSummaries, pullRows } from './pullRows.ts';
 import { pushWrites } from './pushWrites.ts';
-import { requeueUnblockedItems } from './repair.ts';
+import { reassessParkedItems } from './reassessParkedItems.ts';
 import { retryDelay } from './retryDelays.ts';
 import { keepSentWrites } from './sentWrites.ts';
 
@@ -100,7 +100,7 @@ export class SyncLoop {
       await space.outbox.remove(taken.map(({ id }) => id));
       await ignoreFailure(setReserveAside(space.device.storage));
     }
-    if (space.cache.position !== position) await requeueUnblockedItems(space);
+    if (space.cache.position !== position) await reassessParkedItems(space);
 
     if (!this.hasServerSummaries && position && this.listsLargeClub()) {
       await fetchSummaries(space);

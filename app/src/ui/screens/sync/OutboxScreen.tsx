@@ -3,9 +3,10 @@ import { recentMoment } from '@yawstring/format';
 import type { ReactNode } from 'react';
 import type { SaveResult } from '../../../application/records/save.ts';
 import type { OutboxItem } from '../../../application/sync/outbox.ts';
+import { isRowDeleted } from '../../../application/sync/pushProblems.ts';
 import {
   intendedRow,
-  isRowDeleted,
+  isEditConflict,
   restoreFlightOf,
   restoreRow,
   sendAgain,
@@ -114,7 +115,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
         onPress: () => navigation.navigate('NewFlight', { repairs: item.id }),
       };
     return {
-      label: item.problem?.code === 'superseded' ? 'Use mine' : 'Try again',
+      label: isEditConflict(item.problem) ? 'Use mine' : 'Try again',
       onPress: () => sendAgain(space, item).then(createResultHandler('Saved again')),
     };
   };
