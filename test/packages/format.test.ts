@@ -133,6 +133,7 @@ test.each([
   ['Weiß', 'Anna Weiss', true],
   ['soren', 'Søren Kjær', true],
   ['yildiz', 'Elif Yıldız', true],
+  ['o’neill', "Seán O'Neill", true],
   ['νικος', 'Νίκος Παπάς', true],
   ['lukas weiss', 'Łukasz Wałęsa', false],
 ])('searching for %j in %j gives %s', (query, name, isMatch) => {

@@ -24,7 +24,7 @@ export const folded = (text: string): string =>
     .trim();
 
 /** Also maps letters such as ß, ł and ø. `folded` cannot: stored import answers are keyed by it. */
-const normaliseForSearch = (text: string) => deburr(folded(text));
+const normaliseForSearch = (text: string) => deburr(folded(text)).replaceAll('’', "'");
 
 /** Whether the text holds every word of the query. */
 export function matchesSearch(text: string, query: string): boolean {
