@@ -46,11 +46,20 @@ async function fillWithLongNames(club) {
 const getScreensOf = (who) => EVERY_SCREEN.filter(([, opener]) => opener === who);
 
 /** Opens `address` through the app's history listener, which is faster than loading the page. */
-const navigateInApp = (page, address) =>
-  page.evaluate((url) => {
+async function navigateInApp(page, address) {
+  const previousTitle = await title(page).elementHandle();
+  await page.evaluate((url) => {
     history.replaceState(history.state, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
   }, `/${address}`);
+  // Two screens can show the same words, so the previous one must be gone.
+  await previousTitle.waitForElementState('hidden');
+}
+
+async function expectScreenLoaded(page, words) {
+  await expect(text(page, words).first()).toBeVisible();
+  await expect(page).toHaveTitle(`${await title(page).textContent()} · Yawstring`);
+}
 
 for (const who of ['tom', 'head']) {
   test(`every screen loads from its address, for ${who}`, async ({ page, club }) => {
@@ -59,7 +68,7 @@ for (const who of ['tom', 'head']) {
     await signIn(page, club[who]);
     for (const [path, , words] of getScreensOf(who)) {
       await page.goto(addressOf(path, records));
-      await expect(text(page, words).first()).toBeVisible();
+      await expectScreenLoaded(page, words);
     }
   });
 }
@@ -78,8 +87,7 @@ for (const [theme, axeSize] of [
     test.setTimeout(480_000);
     const records = await fillWithLongNames(club);
     const check = async (name, words) => {
-      await expect(text(page, words).first()).toBeVisible();
-      await expect(page).toHaveTitle(`${await title(page).textContent()} · Yawstring`);
+      await expectScreenLoaded(page, words);
       await checkScreen(page, `${theme} ${name}`, axeSize);
     };
 
