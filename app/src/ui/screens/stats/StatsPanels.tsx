@@ -73,7 +73,7 @@ export function WeeksPanel({ weeks }: Pick<Stats, 'weeks'>) {
               ),
           )}
         </Inline>
-        {weeksPerColumn > 1 && <Text as="secondary">Each column is {columnPeriod}.</Text>}
+        {weeksPerColumn > 1 && <Text as="secondary">Each column is up to {columnPeriod}.</Text>}
       </Section>
       <Fold title="Week by week">
         <FirstFew
