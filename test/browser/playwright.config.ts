@@ -14,7 +14,8 @@ export default defineConfig({
     // A service worker would hide requests from a test's routes, and precache the app in every test.
     serviceWorkers: 'block',
     actionTimeout: 15_000,
-    launchOptions: chromiumOptions(),
+    // GPU emulation and V8's optimising compilers cost a short-lived page more CPU than they save.
+    launchOptions: chromiumOptions('--disable-gpu', '--js-flags=--no-opt --no-maglev'),
     screenshot: 'only-on-failure',
   },
 });
