@@ -15,7 +15,9 @@ export const hasLanded = (flight: Flight): flight is LandedFlight =>
 export const isInTheAir = (flight: Flight): boolean =>
   !flight.deleted && flight.landing_at === null;
 
-export const byTakeoff = (a: Flight, b: Flight): number =>
+type TakeoffSortKey = Pick<Flight, 'id' | 'takeoff_at'>;
+
+export const byTakeoff = (a: TakeoffSortKey, b: TakeoffSortKey): number =>
   compareText(a.takeoff_at, b.takeoff_at) || compareText(a.id, b.id);
 
 export const minutesBetween = (takeoff: Instant, landing: Instant): number =>

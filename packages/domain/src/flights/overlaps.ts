@@ -1,7 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import { toMillis } from '@yawstring/format';
-import { compareText } from '../ordering.ts';
-import { CLOCK_ERROR_MS } from './flightTimes.ts';
+import { byTakeoff, CLOCK_ERROR_MS } from './flightTimes.ts';
 
 export interface Overlap {
   other: Flight;
@@ -50,7 +49,7 @@ export function findOverlappingFlights<F extends Timed & { landing_at: string }>
   const overlapping = new Set<F>();
   // Maps an aircraft or member id to its flight with the latest landing so far.
   const lastToLand = new Map<string, F>();
-  for (const flight of [...flights].sort((a, b) => compareText(a.takeoff_at, b.takeoff_at))) {
+  for (const flight of [...flights].sort(byTakeoff)) {
     for (const id of [flight.aircraft_id, ...crewOf(flight)]) {
       const previous = lastToLand.get(id);
       if (previous && startsBeforeEndOf(flight, previous)) overlapping.add(previous).add(flight);
