@@ -23,8 +23,11 @@ export const folded = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** Also maps letters such as ß, ł and ø. `folded` cannot: stored import answers are keyed by it. */
-const normaliseForSearch = (text: string) => deburr(folded(text)).replaceAll('’', "'");
+/** Removes combining accents, and maps the curly apostrophe and letters such as ß and ł to ASCII. */
+export const transliterateLatin = (text: string): string => deburr(text).replaceAll('’', "'");
+
+/** Separate from `folded`, which must not change because stored import answers are keyed by it. */
+const normaliseForSearch = (text: string) => transliterateLatin(folded(text));
 
 /** Whether the text holds every word of the query. */
 export function matchesSearch(text: string, query: string): boolean {

@@ -1,7 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import type { Track } from '@yawstring/contract/tracks';
-import { toIso } from '@yawstring/format';
-import deburr from 'es-toolkit/compat/deburr';
+import { toIso, transliterateLatin } from '@yawstring/format';
 import type { RowSet } from '../writes/rowSet.ts';
 import { pointsOf, type TrackPoint } from './track.ts';
 
@@ -40,8 +39,7 @@ const fixRecord = ({ time, lat, lon, alt_m }: TrackPoint) =>
 
 /** The format is printable ASCII, and a line break in a name would start a new record. */
 const toAsciiLine = (text: string) =>
-  deburr(text.normalize('NFKD'))
-    .replaceAll('’', "'")
+  transliterateLatin(text.normalize('NFKD'))
     .replace(/\s+/g, ' ')
     .replace(/[^ -~]/g, '?');
 
