@@ -1,4 +1,3 @@
-import { chromiumOptions } from '../../dev/chromium.ts';
 import { UnreadableAudio } from '../../server/src/application/ports.ts';
 import { remove } from '../support/testClub.ts';
 import {
@@ -14,6 +13,7 @@ import {
   text,
   title,
 } from './fixtures.ts';
+import { getLaunchOptions } from './launchOptions.ts';
 import { checkScreen } from './screenChecks.ts';
 
 const RAW_TRANSCRIPT = 'um, the the round out was late. do not turn right';
@@ -22,7 +22,7 @@ const CLEANED_TEXT = 'The round-out was late. Do not turn right.';
 let transcribeSpeech;
 test.beforeEach(() => void (transcribeSpeech = async () => RAW_TRANSCRIPT));
 test.use({
-  launchOptions: chromiumOptions(
+  launchOptions: getLaunchOptions(
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',
   ),

@@ -1,8 +1,8 @@
-import { chromiumOptions } from '../../dev/chromium.ts';
 import { button, expect, field, signIn, test, text } from './fixtures.ts';
+import { getLaunchOptions } from './launchOptions.ts';
 
 test.use({
-  launchOptions: chromiumOptions(
+  launchOptions: getLaunchOptions(
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream=deny',
   ),

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from '../../dev/chromium.ts';
+import { getLaunchOptions } from './launchOptions.ts';
 
 export default defineConfig({
   outputDir: '../../test-results',
@@ -14,8 +14,7 @@ export default defineConfig({
     // A service worker would hide requests from a test's routes, and precache the app in every test.
     serviceWorkers: 'block',
     actionTimeout: 15_000,
-    // GPU emulation and V8's optimising compilers cost a short-lived page more CPU than they save.
-    launchOptions: chromiumOptions('--disable-gpu', '--js-flags=--no-opt --no-maglev'),
+    launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
   },
 });
