@@ -18,13 +18,13 @@ type TimetableRow = [
   registration: string,
   launch: LaunchMethod,
   minutes: number,
-  status: 'airborne' | 'ungraded' | 'graded',
+  status: 'ungraded' | 'graded',
 ];
 
-/** Latest first. No member with a login is airborne, so each of them can start a flight. */
+/** Latest first. The first two are still airborne, with no test login on board, so each login can start a flight. */
 const TIMETABLE: TimetableRow[] = [
-  [2, 'Ben Carter', 'Marta Kowalska', 'G-CJDG', 'winch', 6, 'airborne'],
-  [11, 'Sam Idris', 'Gareth Lloyd', 'G-DEKE', 'aerotow', 24, 'airborne'],
+  [2, 'Ben Carter', 'Marta Kowalska', 'G-CJDG', 'winch', 6, 'ungraded'],
+  [11, 'Sam Idris', 'Gareth Lloyd', 'G-DEKE', 'aerotow', 24, 'ungraded'],
   [19, 'Ben Carter', 'Marta Kowalska', 'G-CJDG', 'winch', 4, 'graded'],
   [26, 'Zoë Whitfield', 'Ruth Hale', 'G-CHKA', 'winch', 7, 'ungraded'],
   [42, 'Zoë Whitfield', 'Ruth Hale', 'G-CHKA', 'winch', 6, 'ungraded'],
@@ -68,7 +68,7 @@ export function planToday(
     const [minutesAgo, student, instructor, registration, launch, minutes, status] = row;
     const takeoffMs = endMs - minutesAgo * MINUTE_MS;
     if (takeoffMs < midnightMs) return [];
-    const isAirborne = status === 'airborne' && now <= lastLaunchMs;
+    const isAirborne = takeoffMs + minutes * MINUTE_MS > now;
     return buildFlight(
       context,
       { date, student, instructor, registration, launch, minutes, takeoffMs, isAirborne },

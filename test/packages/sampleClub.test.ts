@@ -12,10 +12,12 @@ import {
   applyPayload,
   groupBy,
 } from '@yawstring/domain';
-import { getClubDate, toMillis } from '@yawstring/format';
+import { getClubDate, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
 import { describe, expect, test } from 'vitest';
+import { seededDice } from '../../dev/dice.ts';
 import { CLUB, STUDENTS, ZONE } from '../../dev/sampleClub/cast.ts';
 import { planSeason } from '../../dev/sampleClub/season.ts';
+import { planToday } from '../../dev/sampleClub/today.ts';
 import { clubInMemory } from '../support/clubInMemory.ts';
 
 const { head, club, syllabus: getSyllabus } = clubInMemory();
@@ -91,4 +93,15 @@ describe.each([
       flights.filter((flight) => toMillis(flight.landing_at ?? flight.takeoff_at) > now),
     ).toEqual([]);
   });
+});
+
+test("today's sample flights have no future time, at any minute of the day", () => {
+  const context = { clubId: club.id, getId: derivedId, random: seededDice(1) };
+  const hasFutureTime = (now) =>
+    planToday(context, now, new Map())
+      .filter(({ item }) => item.table === 'flights')
+      .some(({ item: { payload } }) => toMillis(payload.landing_at ?? payload.takeoff_at) > now);
+  const midnight = Date.parse('2027-01-09T00:00Z');
+  const instants = Array.from({ length: 24 * 60 }, (_, minute) => midnight + minute * MINUTE_MS);
+  expect(instants.filter(hasFutureTime).map(toIso)).toEqual([]);
 });
