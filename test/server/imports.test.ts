@@ -148,6 +148,34 @@ test('an undo removes what the import added, except what has been worked on sinc
   expect(await imported(SATURDAY)).toMatchObject({ flights: 2 });
 });
 
+test('an undo keeps a member who was edited after the import', async () => {
+  const list = await imported(SATURDAY);
+  const { id } = await member('Anna Muster');
+  await head.write([upsert('members', { id, display_name: 'Anna Meister' })]);
+  await list.undo();
+  expect(await member('Anna Meister')).toMatchObject({ id });
+});
+
+test('an undo keeps an aircraft that was edited after the import', async () => {
+  const list = await imported(SATURDAY);
+  const { id } = (await live('aircraft')).find(({ registration }) => registration === 'D-9999');
+  await head.write([upsert('aircraft', { id, type: 'Duo Discus' })]);
+  await list.undo();
+  expect(await live('aircraft')).toContainEqual(expect.objectContaining({ id }));
+});
+
+test('a file that is imported again after an undo can be undone again', async () => {
+  await (await imported(SATURDAY)).undo();
+  expect(await (await imported(SATURDAY)).undo()).toMatchObject({ flights: 0 });
+});
+
+test('an undo removes a flight whose pilot was merged into another member', async () => {
+  const list = await imported(SATURDAY);
+  const { id } = await member('Anna Muster');
+  await head.write([upsert('members', { id, merged_into: tom.member.id })]);
+  expect(await list.undo()).toMatchObject({ flights: 0 });
+});
+
 test("an undo ignores the write-up of another club's flight with the same id", async () => {
   const list = await imported(SATURDAY);
   const [{ id }] = await live('flights');
@@ -197,16 +225,31 @@ test('two copies of a long list sent at once are imported once, and badges follo
   expect(await imported(SEASON)).toMatchObject({ flights: 2_400 });
 });
 
-test('an import that is cut short goes on where it stopped', async () => {
+/** Imports `SEASON`, and fails after the first batch. */
+async function importFirstBatch() {
   const list = await uploadList(head, SEASON);
   await site.sql('alter table imports add constraint fault check (progress < 0.5) not valid');
   await expect(list.save()).rejects.toThrow('500');
   await site.sql('alter table imports drop constraint fault');
+  return list;
+}
+
+test('an import that is cut short goes on where it stopped', async () => {
+  const list = await importFirstBatch();
   expect((await head.call('GET', `${head.clubPath}/imports`)).imports).toMatchObject([
     { state: 'saving', flights: 1_000 },
   ]);
   expect(await list.save()).toMatchObject({ state: 'saved', flights: 2_400 });
   expect(await live('members')).toHaveLength(5);
+});
+
+test('an undo keeps a flight that was edited before the import was resumed', async () => {
+  const list = await importFirstBatch();
+  const [{ id }] = await live('flights');
+  await head.write([upsert('flights', { id, remarks: 'Cable break' })]);
+  await list.save();
+  await list.undo();
+  expect(await live('flights')).toMatchObject([{ id }]);
 });
 
 test('a flight joins the flight day of its date', async () => {

@@ -11,7 +11,7 @@ import { UnreadableList } from '@yawstring/domain/flightLists/limits';
 import { Questions } from '@yawstring/domain/flightLists/questions';
 import { selectByIds } from '../../infrastructure/postgres/bulk.ts';
 import type { Sql } from '../../infrastructure/postgres/database.ts';
-import { selectFlightsAround, selectImport } from '../../infrastructure/postgres/imports.ts';
+import { selectFlightsAround, selectImportFile } from '../../infrastructure/postgres/imports.ts';
 import { ALL_ROWS, selectClub, selectTables } from '../../infrastructure/postgres/records.ts';
 import { Refusal } from '../refusal.ts';
 import { readListFile } from './listFile.ts';
@@ -32,7 +32,7 @@ export function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
 /** Plans upload `importId` against the club's current rows. `plan` is undefined if decoding fails. */
 export async function planImport(sql: Sql, head: Member, importId: string, answers: ImportAnswers) {
   const clubId = head.club_id;
-  const { gzipped } = (await selectImport(sql, { clubId, importId })) ?? {};
+  const gzipped = await selectImportFile(sql, { clubId, importId });
   if (!gzipped)
     throw new Refusal('missing', 'not_found', 'This file is no longer here. Choose it again.');
 

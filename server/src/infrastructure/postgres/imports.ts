@@ -1,3 +1,4 @@
+import type { Table } from '@yawstring/contract';
 import type { ImportRecord } from '@yawstring/contract/imports';
 import type { TimedFlight } from '@yawstring/domain/flightLists/sameFlight';
 import { run, type Sql } from './database.ts';
@@ -31,13 +32,17 @@ export async function upsertDraft(
   return stored.length > 0;
 }
 
-export async function selectImport(sql: Sql, { clubId, importId }: ImportKey) {
-  const [found] = await run<Pick<ImportRecord, 'state'> & { gzipped: Buffer | null }>(
+/** The uploaded file, gzipped. Undefined once the import has finished or expired. */
+export async function selectImportFile(
+  sql: Sql,
+  { clubId, importId }: ImportKey,
+): Promise<Buffer | undefined> {
+  const [row] = await run<{ gzipped: Buffer }>(
     sql,
-    'select state, gzipped from imports where club_id = $1 and id = $2',
+    'select gzipped from imports where club_id = $1 and id = $2 and gzipped is not null',
     [clubId, importId],
   );
-  return found;
+  return row?.gzipped;
 }
 
 /** Newest first. */
@@ -101,33 +106,39 @@ export const selectFlightsAround = (
     [clubId, memberIds, from, to],
   );
 
+/** A condition: no edit has changed the row's `updated_at` since any version that matches `versionFilter`. */
+const buildUneditedCondition = (table: Table, versionFilter = 'true') =>
+  `updated_at = all(
+    select (version->>'updated_at')::timestamptz from history
+    where row_id = ${table}.id and club_id = $1 and outcome = 'replaced' and ${versionFilter})`;
+
 /** A condition: the flight came with import `$3`, and nobody has added to it or changed it since. */
 export const UNTOUCHED_SINCE_IMPORT = `import_id = $3 and not deleted and track_path is null
-  and updated_at <= (select saved_at from imports where club_id = $1 and id = $3)
+  and ${buildUneditedCondition('flights', "(version->>'import_id')::uuid = $3")}
   and not exists (select from grades where flight_id = flights.id and club_id = $1 and not deleted)
   and not exists (select from comments where flight_id = flights.id and club_id = $1 and not deleted)
   and not exists (select from flights merged where merged.merged_into = flights.id and club_id = $1)`;
 
-/** The members and aircraft that an import added, and that nothing refers to any more. */
+/** The members and aircraft that an import added, that nobody has edited, and that no row refers to. */
 export function selectUnusedNewcomers(sql: Sql, { clubId, importId }: ImportKey) {
-  const named = (table: string, ids: string) =>
+  const exceptReferences = (table: Table, ids: string) =>
     `except select unnest(${ids}) from ${table} where club_id = $1 and not deleted`;
-  const unusedBut = (...uses: string[]) =>
-    `not deleted and id = any(array(
-      select unnest(newcomer_ids) from imports where club_id = $1 and id = $2 ${uses.join(' ')}))`;
+  const buildCondition = (table: Table, exceptClauses: string[]) =>
+    `not deleted and ${buildUneditedCondition(table)} and id = any(array(
+      select unnest(newcomer_ids) from imports where club_id = $1 and id = $2 ${exceptClauses.join(' ')}))`;
   return selectTables(
     sql,
     clubId,
     {
-      aircraft: unusedBut(named('flights', 'array[aircraft_id]')),
-      members: `user_id is null and earlier_experience is null and ${unusedBut(
-        named('flights', 'array[pilot_id, instructor_id, supervisor_id]'),
-        named('grades', 'array[student_id]'),
-        named('comments', 'array[student_id]'),
-        named('flight_days', 'student_ids || instructor_ids'),
+      aircraft: buildCondition('aircraft', [exceptReferences('flights', 'array[aircraft_id]')]),
+      members: `user_id is null and earlier_experience is null and ${buildCondition('members', [
+        exceptReferences('flights', 'array[pilot_id, instructor_id, supervisor_id]'),
+        exceptReferences('grades', 'array[student_id]'),
+        exceptReferences('comments', 'array[student_id]'),
+        exceptReferences('flight_days', 'student_ids || instructor_ids'),
         'except select member_id from invites where club_id = $1 and not revoked',
         'except select merged_into from members where club_id = $1',
-      )}`,
+      ])}`,
     },
     [importId],
   );
