@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { edit, makeClub, minutesAgo, remove } from '../support/testClub.ts';
+import { edit, makeClub, minutesAgo, remove, upsert } from '../support/testClub.ts';
 import { startTestSite } from '../support/testSite.ts';
 
 let site, club, head, ruth, peter;
@@ -56,6 +56,18 @@ test('a missed flight is added after the day was closed, and both histories show
     changedTo('debrief'),
     late,
     changedTo('closed'),
+    { kind: 'added' },
+  ]);
+});
+
+test("a retired member's rejoining is a separate event, attributed to that member", async () => {
+  const retirement = upsert('members', { id: peter.member.id, active: false });
+  await head.write([retirement]);
+  await head.admit(peter, 'Peter Brandt', { role: 'student' });
+
+  expect(await eventsOf(retirement)).toMatchObject([
+    { kind: 'changed', member_id: peter.member.id, after: { active: true, roles: ['student'] } },
+    { kind: 'changed', member_id: head.member.id, after: { active: false, roles: ['instructor'] } },
     { kind: 'added' },
   ]);
 });

@@ -197,13 +197,16 @@ export function joinClub(
       assertInviteOpen(invite);
 
       const ledger = await lockLedger(sql, invite.club_id);
-      const member = joiningMember(
-        invite,
-        await selectRows(sql, 'members', invite.club_id),
-        user,
-        request.display_name,
-      );
-      await commit(sql, ledger, { rows: new RowSet({ members: [member] }) });
+      const members = await selectRows(sql, 'members', invite.club_id);
+      const member = joiningMember(invite, members, user, request.display_name);
+      const replacedVersion = members.find(({ id }) => id === member.id);
+      await commit(sql, ledger, {
+        rows: new RowSet({ members: [member] }),
+        authorId: member.id,
+        history: replacedVersion && [
+          { table: 'members', version: replacedVersion, outcome: 'replaced', member_id: member.id },
+        ],
+      });
       await markInviteUsed(sql, invite.code, member.id);
       return {
         club: seenBy(member, 'clubs', await selectClub(sql, invite.club_id)) as Club,
