@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS, toIso } from '@yawstring/format';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { Account } from '../../app/src/application/account.ts';
+import { deleteAccount } from '../../app/src/application/files/deleteAccount.ts';
 import { pilotShelf } from '../../app/src/application/records/shelves.ts';
 import { adding, editing, removing } from '../../app/src/application/records/writes.ts';
+import { signOut } from '../../app/src/application/signOut.ts';
 import { fileRecording } from '../../app/src/application/tracks/fileRecording.ts';
 import { ownerOf, Recorder } from '../../app/src/application/tracks/recorder.ts';
 import { loadTrack } from '../../app/src/application/tracks/trackFiles.ts';
@@ -134,6 +136,30 @@ test("the device's next user records without touching the flight of the last", a
   expect(recorder.store.getState().recordings).toMatchObject({
     [owner]: { running: false, flights: [BOTH_TIMES] },
     'someone/else': { running: true, flights: [] },
+  });
+});
+
+test('signing out stops GPS and keeps the recorded flight', async () => {
+  await gps.feed(readings);
+  await signOut(account, recorder);
+  expect(gps.isOn()).toBe(false);
+  expect(recording()).toMatchObject({ running: false, flights: [BOTH_TIMES] });
+});
+
+describe('deleting the account during a recording', () => {
+  beforeEach(async () => {
+    await gps.feed(readings.slice(0, 200));
+    vi.spyOn(account.backend, 'call').mockResolvedValue({});
+    await deleteAccount(account, { ...device, recorder }, []);
+  });
+
+  test('stops GPS', () => {
+    expect(gps.isOn()).toBe(false);
+  });
+
+  test('leaves no position in storage, even if more readings arrive', async () => {
+    await recorder.take(readings.slice(200));
+    expect(await storedKeys()).toEqual([]);
   });
 });
 

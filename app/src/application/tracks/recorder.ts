@@ -118,6 +118,24 @@ export class Recorder {
     return this.inTurn(() => this.revise(this.logOf(owner), { running: false }));
   }
 
+  /** Stops the recordings of `userId` in every club, and keeps their flights. */
+  stopForUser(userId: string): Promise<void> {
+    return this.inTurn(async () => {
+      for (const log of this.getUserLogs(userId)) await this.revise(log, { running: false });
+    });
+  }
+
+  /** Stops the recordings of `userId` in every club, and erases them with their flights. */
+  eraseForUser(userId: string): Promise<void> {
+    return this.inTurn(async () => {
+      const userLogs = this.getUserLogs(userId);
+      this.logs = this.logs.filter((log) => !userLogs.includes(log));
+      await this.matchGps();
+      for (const log of userLogs) await log.erase();
+      this.device.siblings.announce(HEADING_CHANGED);
+    });
+  }
+
   redirect(owner: string, entry: Entry): Promise<void> {
     return this.inTurn(() => this.revise(this.logOf(owner), { entry }));
   }
@@ -144,6 +162,10 @@ export class Recorder {
 
   private logOf(owner: string): RecordingLog | undefined {
     return this.logs.find((log) => log.owner === owner);
+  }
+
+  private getUserLogs(userId: string): RecordingLog[] {
+    return this.logs.filter((log) => log.owner.startsWith(`${userId}/`));
   }
 
   private async revise(log: RecordingLog | undefined, changes: Partial<Heading>): Promise<void> {

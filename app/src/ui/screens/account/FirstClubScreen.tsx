@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { signOut } from '../../../application/signOut.ts';
 import { ignoreFailure } from '../../../application/storedJson.ts';
 import { EmptyState, Frame, ListRow, Panel, TextButton } from '../../components/index.ts';
 import { useApp } from '../../state/app.ts';
@@ -31,7 +32,7 @@ export function FirstClubScreen() {
   };
   const accountButtons = (
     <>
-      <TextButton label="Sign out" onPress={() => account.signOut()} />
+      <TextButton label="Sign out" onPress={() => signOut(account, services.recorder)} />
       <TextButton label="Delete account" onPress={() => setDeleting(true)} />
     </>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { countUnsent } from '../../../application/clubSpace.ts';
+import { signOut } from '../../../application/signOut.ts';
 import {
   Button,
   Columns,
@@ -44,21 +45,22 @@ function TextSizePanel() {
 }
 
 function SignOut() {
-  const { account } = useApp();
+  const { account, services } = useApp();
   const { device, userId } = useSpace();
-  const [unsent, setUnsent] = useState(0);
-  const signOut = async () => {
+  const [unsentCount, setUnsentCount] = useState(0);
+  const confirmSignOut = () => signOut(account, services.recorder);
+  const requestSignOut = async () => {
     const count = await countUnsent(device, userId);
-    return count > 0 ? setUnsent(count) : account.signOut();
+    return count > 0 ? setUnsentCount(count) : confirmSignOut();
   };
-  if (unsent === 0)
-    return <Button look="danger" icon="log-out" label="Sign out" onPress={signOut} />;
+  if (unsentCount === 0)
+    return <Button look="danger" icon="log-out" label="Sign out" onPress={requestSignOut} />;
   return (
     <Notice
       ink="caution"
-      title={`${counted(unsent, 'save')} not sent yet`}
+      title={`${counted(unsentCount, 'save')} not sent yet`}
       text="Unsent work stays on this device, and is sent when you next sign in here."
-      action={{ label: 'Sign out anyway', onPress: () => account.signOut() }}
+      action={{ label: 'Sign out anyway', onPress: confirmSignOut }}
     />
   );
 }
