@@ -5,18 +5,23 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+const PHONE_SERVER_URL = 'https://phone-build.example';
+
 const outputDirectory = mkdtempSync(join(tmpdir(), 'yawstring-bundles-'));
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
-function readSourcePaths(platform) {
+function readBundleFiles(platform, extension) {
   const scriptDirectory = join(outputDirectory, '_expo/static/js', platform);
   return readdirSync(scriptDirectory)
-    .filter((name) => name.endsWith('.map'))
-    .flatMap((name) => JSON.parse(readFileSync(join(scriptDirectory, name), 'utf8')).sources);
+    .filter((name) => name.endsWith(extension))
+    .map((name) => readFileSync(join(scriptDirectory, name), 'utf8'));
 }
 
+const readSourcePaths = (platform) =>
+  readBundleFiles(platform, '.map').flatMap((sourceMap) => JSON.parse(sourceMap).sources);
+
 /** Exports the production bundles, and returns the paths in their source maps by platform. */
-async function exportBundles(platforms, flags) {
+async function exportBundles(platforms, flags, environment = {}) {
   const options = [
     ...platforms.map((platform) => `--platform=${platform}`),
     `--output-dir=${outputDirectory}`,
@@ -27,7 +32,7 @@ async function exportBundles(platforms, flags) {
   await promisify(execFile)('npx', ['expo', 'export', ...options], {
     cwd: 'app',
     maxBuffer: 2 ** 26,
-    env: { ...process.env, NODE_ENV: 'production' },
+    env: { ...process.env, NODE_ENV: 'production', ...environment },
   });
   return Object.fromEntries(platforms.map((platform) => [platform, readSourcePaths(platform)]));
 }
@@ -38,7 +43,7 @@ beforeAll(async () => {
     // Source maps need neither step, and the Hermes compiler has no build for Linux on Arm.
     ...(await exportBundles(['android', 'ios'], ['--no-bytecode', '--no-minify'])),
     // The default flags let `npm run build` reuse this export's transform cache.
-    ...(await exportBundles(['web'], [])),
+    ...(await exportBundles(['web'], [], { EXPO_PUBLIC_SERVER_URL: PHONE_SERVER_URL })),
   };
 });
 
@@ -62,4 +67,9 @@ describe.each(['android', 'ios', 'web'])('the %s bundle', (platform) => {
   test('does not contain zod', () => {
     expect(sources.filter((path) => path.includes('node_modules/zod/'))).toEqual([]);
   });
+});
+
+test('the web bundle ignores EXPO_PUBLIC_SERVER_URL', () => {
+  const scripts = readBundleFiles('web', '.js');
+  expect(scripts.some((script) => script.includes(PHONE_SERVER_URL))).toBe(false);
 });

@@ -16,10 +16,10 @@ function browserServices(serverUrl: string) {
   return { ...device, recorder, mapFiles: browserMapFiles };
 }
 
-/** The real adapters for this platform. A browser build talks to the server that served it. */
+/** The real adapters for this platform. */
 export async function realServices(configuredUrl: string | undefined): Promise<Services> {
   const inBrowser = Platform.OS === 'web';
-  const serverUrl = configuredUrl?.replace(/\/$/, '') || (inBrowser ? location.origin : undefined);
+  const serverUrl = configuredUrl?.replace(/\/$/, '');
   if (!serverUrl)
     throw new Error(
       'This build of Yawstring has no server address. Set EXPO_PUBLIC_SERVER_URL and build it again.',
