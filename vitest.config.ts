@@ -8,6 +8,8 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 4),
     // A worker loads the server's modules once, so each file must restore any global that it changes.
     isolate: false,
+    // Keeps requests to the tests' own servers away from a developer's `http_proxy`.
+    env: { no_proxy: '127.0.0.1' },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -33,8 +33,9 @@ export const databaseExists = async (name: string): Promise<boolean> =>
 export const createDatabase = (name: string) =>
   administer(`create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`);
 
+// `with (force)` fails for a role that is no superuser while autovacuum is running in the database.
 export const dropDatabase = (name: string) =>
-  administer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  administer(`drop database if exists ${pg.escapeIdentifier(name)}`);
 
 export const renameDatabase = (from: string, to: string) =>
   administer(`alter database ${pg.escapeIdentifier(from)} rename to ${pg.escapeIdentifier(to)}`);

@@ -19,6 +19,7 @@ export async function launchServer(
     MAIL_FROM: 'club@club.example',
     HOST: '127.0.0.1',
     PORT: String(port),
+    LOG_LEVEL: 'info',
     ...settings,
   };
   const child = spawn(process.execPath, ['--max-old-space-size=1024', '--import', 'tsx', entry], {

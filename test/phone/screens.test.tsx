@@ -2,16 +2,18 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getClubDate } from '@yawstring/format';
 import { SCREENS } from '../../app/src/ui/navigation/screenTable.ts';
 import { TABS } from '../../app/src/ui/navigation/tabTable.ts';
+import { getAfternoonZone } from '../../dev/afternoonZone.ts';
 import { clubInMemory } from '../support/clubInMemory.ts';
 import { addressOf, EVERY_SCREEN } from '../support/everyScreen.ts';
 import { openApp } from './openApp.tsx';
 
 const club = clubInMemory(Date.now());
+const { time_zone } = club.seed('clubs', { id: club.club.id, time_zone: getAfternoonZone() });
 const flight = club.flight();
 const records = {
   flight,
   date: club.seed('flight_days', {
-    date: getClubDate(Date.now(), club.club.time_zone),
+    date: getClubDate(Date.now(), time_zone),
     state: 'active',
   }).date,
   grade: club.grade(flight, 'A1', 'U'),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dayIdFor, gradeIdFor, syllabusOf } from '@yawstring/domain';
 import { getClubDate, DAY_MS, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
+import { getAfternoonZone } from '../../dev/afternoonZone.ts';
 import { ApiUser, upsert } from '../../dev/apiUser.ts';
 import { SAMPLE_PASSWORD } from '../../dev/logins.ts';
 
@@ -14,12 +15,6 @@ export const edit = (item, fields) => upsert(item.table, { id: item.payload.id, 
 
 export const newAddress = () => `${randomUUID().slice(0, 8)}@club.example`;
 export const newUser = (site) => ApiUser.signUp(site, newAddress(), SAMPLE_PASSWORD);
-
-/** A zone where it is now mid-afternoon, so that this morning's times are past whenever tests run. */
-function afternoonZone() {
-  const hoursAhead = ((15 - new Date().getUTCHours() + 36) % 24) - 12;
-  return `Etc/GMT${hoursAhead > 0 ? '-' : '+'}${Math.abs(hoursAhead)}`;
-}
 
 /** A club with a head, two instructors, a student and two gliders, and makers of its push items. */
 export async function makeClub(site) {
@@ -36,7 +31,7 @@ export async function makeClub(site) {
   await head.admit(tom, 'Tom Okafor', { role: 'student' });
 
   const id = head.member.club_id;
-  const zone = afternoonZone();
+  const zone = getAfternoonZone();
   const twoSeater = upsert('aircraft', { registration: 'D-1234', type: 'ASK 21', seats: 2 });
   const singleSeater = upsert('aircraft', { registration: 'D-5678', type: 'Ka 8', seats: 1 });
   await head.write([upsert('clubs', { id, time_zone: zone }), twoSeater, singleSeater]);
