@@ -1,4 +1,5 @@
-import { movedBy, RADIANS, type Position } from '@yawstring/domain/tracks/geometry';
+import { RADIANS, type Position } from '@yawstring/domain/tracks/geometry';
+import { offsetPosition } from './offsetPosition.ts';
 
 /** A stretch of flight. Speed and height change evenly to the values given, and keep those left out. */
 export interface Leg {
@@ -26,7 +27,7 @@ export function simulate(legs: Leg[], start: Omit<SimulatedReading, 'speed'>): S
       const metres = (last.speed + partWay(from.speed, speed)) / 2;
       course += (turn * RADIANS) / seconds;
       last = {
-        ...movedBy(last, metres * Math.sin(course), metres * Math.cos(course)),
+        ...offsetPosition(last, metres * Math.sin(course), metres * Math.cos(course)),
         time: last.time + 1000,
         speed: partWay(from.speed, speed),
         alt_m: partWay(from.alt_m, alt_m + height),

@@ -1,8 +1,8 @@
 import { byTakeoff, hasLanded, trackPathOf } from '@yawstring/domain';
-import { movedBy } from '@yawstring/domain/tracks/geometry';
 import { trackOf } from '@yawstring/domain/tracks/track';
 import { toMillis } from '@yawstring/format';
 import type { ApiUser } from '../apiUser.ts';
+import { offsetPosition } from '../gps/offsetPosition.ts';
 import { circuit, simulate, standing } from '../gps/simulatedFlight.ts';
 import { SAMPLE_LOGINS } from '../logins.ts';
 import { CLUB } from './cast.ts';
@@ -23,7 +23,7 @@ export async function addSampleTracks(head: ApiUser): Promise<void> {
   for (const { id, takeoff_at, duration_min } of new Set([...flights.slice(-6), ...own])) {
     const ground = standing(SECONDS_ON_THE_GROUND);
     const points = simulate([ground, ...circuit(duration_min * 60), ground], {
-      ...movedBy(CLUB, 450, 0),
+      ...offsetPosition(CLUB, 450, 0),
       alt_m: 130,
       time: toMillis(takeoff_at) - SECONDS_ON_THE_GROUND * 1000,
     });

@@ -1,8 +1,8 @@
 import { Detector, flightsIn } from '@yawstring/domain/tracks/detector';
-import { movedBy } from '@yawstring/domain/tracks/geometry';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { seededDice } from '../../dev/dice.ts';
+import { offsetPosition } from '../../dev/gps/offsetPosition.ts';
 import {
   circuit,
   landingAt,
@@ -43,7 +43,12 @@ function noisy(readings, seed = 1) {
   return readings.map((reading) => {
     [east, north, up] = [wandered(east, 0.6), wandered(north, 0.6), wandered(up, 1.5)];
     const speed = Math.abs(reading.speed + wandered(0, 0.5));
-    return { ...reading, ...movedBy(reading, east, north), alt_m: reading.alt_m + up, speed };
+    return {
+      ...reading,
+      ...offsetPosition(reading, east, north),
+      alt_m: reading.alt_m + up,
+      speed,
+    };
   });
 }
 
@@ -281,7 +286,7 @@ test.each([1, 4, 12])('stray positions of a parked logger at %i s are no takeoff
   const parked = logged(flown([standing(300)]), interval);
   const strayed = (strays) =>
     parked.map((each, index) =>
-      strays(index) ? { ...each, ...movedBy(each, 30 * interval, 0) } : each,
+      strays(index) ? { ...each, ...offsetPosition(each, 30 * interval, 0) } : each,
     );
   expect(flightsIn(strayed((index) => index === 9))).toEqual([]);
   expect(flightsIn(strayed((index) => index >= 9))).toEqual([]);
@@ -291,7 +296,7 @@ test('wild, repeated, missing and out-of-order readings change no flight, anywhe
   const faults = [
     (reading) => [{ ...reading, lat: 0, lon: 0 }],
     (reading) => [{ ...reading, lat: reading.lat + 1 }],
-    (reading) => [{ ...reading, ...movedBy(reading, 90, 0), speed: 0, accuracy_m: 900 }],
+    (reading) => [{ ...reading, ...offsetPosition(reading, 90, 0), speed: 0, accuracy_m: 900 }],
     (reading) => [{ ...reading, alt_m: 0 }],
     (reading) => [{ ...reading, alt_m: 9000 }],
     (reading) => [{ ...reading, speed: 900 }],

@@ -1,7 +1,7 @@
 import { Detector, flightsIn } from '@yawstring/domain/tracks/detector';
-import { movedBy } from '@yawstring/domain/tracks/geometry';
 import { expect, test } from 'vitest';
 import { seededDice } from '../../dev/dice.ts';
+import { offsetPosition } from '../../dev/gps/offsetPosition.ts';
 import {
   circuit,
   landingAt,
@@ -40,7 +40,7 @@ test('a landing is detected despite 4 m of position jitter', () => {
   const legs = circuit(300);
   const readings = simulateLogger(legs, 60).map((reading) => ({
     ...reading,
-    ...movedBy(reading, random.between(-4, 4), random.between(-4, 4)),
+    ...offsetPosition(reading, random.between(-4, 4), random.between(-4, 4)),
   }));
   expectSingleLanding(detectWhileRecording(readings), legs, 20);
 });
@@ -66,7 +66,7 @@ test('a field landing is detected at the end of a recording whose position drift
   const driftMetresPerSecond = 0.6;
   const readings = simulateLogger(FIELD_LANDING, 45).map((reading) => {
     const secondsOnGround = Math.max(0, reading.time - landingTime) / 1000;
-    return { ...reading, ...movedBy(reading, 0, driftMetresPerSecond * secondsOnGround) };
+    return { ...reading, ...offsetPosition(reading, 0, driftMetresPerSecond * secondsOnGround) };
   });
   expectSingleLanding(flightsIn(readings), FIELD_LANDING, 4);
 });

@@ -31,10 +31,9 @@ export const emailSchema = z
   .max(TEXT_LIMITS.email)
   .check(z.email('Enter an e-mail address, such as you@example.org'));
 
-export const errorSchema = z.object({
-  code: z.string(),
-  message: z.string(),
+export interface ErrorAnswer {
+  code: string;
+  message: string;
   /** The request's field that the message belongs beside. */
-  field: z.string().optional(),
-});
-export type ErrorAnswer = z.infer<typeof errorSchema>;
+  field?: string;
+}

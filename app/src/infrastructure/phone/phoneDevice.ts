@@ -9,7 +9,7 @@ import { phoneStorage } from './phoneStorage.ts';
 const TOKEN_KEY = 'token';
 
 // The system may empty the cache folder, and these files exist nowhere else until they are sent.
-export const storedFile = (name: string): File => new File(Paths.document, name);
+const storedFile = (name: string): File => new File(Paths.document, name);
 
 const files: Files = {
   read: async (name) => (storedFile(name).exists ? storedFile(name).bytes() : undefined),

@@ -4,7 +4,7 @@ import { capacityOf } from '../flights/totals.ts';
 import type { RowSet } from '../writes/rowSet.ts';
 import type { CsvColumns } from './csv.ts';
 
-export const homeField = (club: Club): string =>
+const homeField = (club: Club): string =>
   club.airfield_icao === NO_ICAO_CODE ? club.name : club.airfield_icao;
 
 const utcTime = (instant: string | null) => instant?.slice(11, 19).replace(/:00$/, '');

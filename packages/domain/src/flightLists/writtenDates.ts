@@ -20,7 +20,7 @@ function dateFrom(year = '', month = '', day = ''): string | undefined {
 }
 
 /** The `YYYY-MM-DD` that a cell means, if its day and month stand in this order. */
-export function readDate(cell: string, order: Order): string | undefined {
+function readDate(cell: string, order: Order): string | undefined {
   const text = cell.normalize('NFKC').replace(/[T ]\d\d?:\d\d.*/, '');
   if (/^\d{5}([.,]\d+)?$/.test(text)) return addDays(SERIAL_EPOCH, parseInt(text));
   if (/^\d{8}$/.test(text)) return dateFrom(text.slice(0, 4), text.slice(4, 6), text.slice(6));

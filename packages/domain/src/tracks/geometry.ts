@@ -18,9 +18,3 @@ export function metresBetween(a: Position, b: Position): number {
 /** The same meridian, written within half a turn of `near`. */
 export const longitudeNear = (lon: number, near: number): number =>
   lon - 360 * Math.round((lon - near) / 360);
-
-/** For offsets that are small beside the Earth. */
-export const movedBy = ({ lat, lon }: Position, east: number, north: number): Position => ({
-  lat: lat + north / EARTH_RADIUS_M / RADIANS,
-  lon: longitudeNear(lon + east / (EARTH_RADIUS_M * Math.cos(lat * RADIANS)) / RADIANS, 0),
-});

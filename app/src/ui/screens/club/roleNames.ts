@@ -1,7 +1,7 @@
 import type { Role } from '@yawstring/contract';
 import { ROLES } from '@yawstring/contract/terms';
 
-export const ROLE_NAMES: Record<Role, string> = {
+const ROLE_NAMES: Record<Role, string> = {
   student: 'Student',
   instructor: 'Instructor',
   head: 'Training head',
