@@ -69,6 +69,18 @@ describe('a flight', () => {
     expect(write(head, 'flights', { id: flight.id, pilot_id: mara.id })).toBe('applied');
   });
 
+  test('keeps its pilot until its comments are deleted', () => {
+    const flight = club.flight();
+    const comment = club.seed('comments', {
+      flight_id: flight.id,
+      student_id: tom.id,
+      text: 'Good',
+    });
+    expect(write(head, 'flights', { id: flight.id, pilot_id: mara.id })).toBe('commented');
+    write(head, 'comments', { id: comment.id }, deleting);
+    expect(write(head, 'flights', { id: flight.id, pilot_id: mara.id })).toBe('applied');
+  });
+
   test('does not take import_id from a push', () => {
     log({ import_id: randomUUID() }, tom);
     expect(club.rows.all('flights')).toMatchObject([{ import_id: null }]);
@@ -260,6 +272,28 @@ describe("a flight's day", () => {
     const { id } = club.flight({ day_id: seedClosedDay('2026-05-15') });
     expect(write(tom, 'flights', { id, landing_at: null })).toBe('applied');
     expect(club.rows.all('flight_days')).toMatchObject([{ state: 'closed' }]);
+  });
+});
+
+describe('a deleted flight day', () => {
+  const plan = { programme: 'Circuits', weather_json: { wind_kt: 10 } };
+  let id, date;
+  beforeEach(() => {
+    ({ id, date } = club.seed('flight_days', { date: '2026-05-16', deleted: true, ...plan }));
+  });
+
+  test('keeps its plan when it is restored', () => {
+    write(head, 'flight_days', { id, deleted: false });
+    expect(club.rows.find('flight_days', id)).toMatchObject({ deleted: false, ...plan });
+  });
+
+  test('passes nothing on to a new day of its date', () => {
+    write(head, 'flight_days', { id, date, deleted: false });
+    expect(club.rows.find('flight_days', id)).toMatchObject({ programme: '', weather_json: null });
+  });
+
+  test('cannot be added again with another date', () => {
+    expect(write(head, 'flight_days', { id, date: '2026-05-17', deleted: false })).toBe('fixed');
   });
 });
 

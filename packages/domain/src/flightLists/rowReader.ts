@@ -2,6 +2,7 @@ import type { LaunchMethod } from '@yawstring/contract';
 import type { ShownFlight } from '@yawstring/contract/imports';
 import { LAUNCH_METHODS, TEXT_LIMITS } from '@yawstring/contract/terms';
 import { addDays, capitalised, MINUTE_MS, toIso, toMillis } from '@yawstring/format';
+import { UNNAMED_GUEST } from '../flights/totals.ts';
 import {
   isAmong,
   keyOf,
@@ -66,7 +67,7 @@ const EMPTY_SEAT_KEYS = 'solo alleinflug na nan nil no x 0';
 function readSecondSeat(cell: string): { name: string; seating?: Seating } {
   const key = keyOf(cell);
   if (isAmong(key, 'gast guest passenger passagier pax'))
-    return { name: 'Guest', seating: 'passenger' };
+    return { name: UNNAMED_GUEST, seating: 'passenger' };
   const [, supervisor] = /^\((?:flugauftrag|supervisor):(.*)\)$/i.exec(cell) ?? [];
   if (supervisor) return { name: parsePersonName(supervisor), seating: 'supervisor' };
   const name = parsePersonName(cell);

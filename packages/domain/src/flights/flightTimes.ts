@@ -15,6 +15,10 @@ export const hasLanded = (flight: Flight): flight is LandedFlight =>
 export const isInTheAir = (flight: Flight): boolean =>
   !flight.deleted && flight.landing_at === null;
 
+/** False once more than the longest flight has passed since `takeoff`. */
+export const canBeAirborne = (takeoff: Instant, now: number): boolean =>
+  now - toMillis(takeoff) <= LONGEST_FLIGHT_MS;
+
 type TakeoffSortKey = Pick<Flight, 'id' | 'takeoff_at'>;
 
 export const byTakeoff = (a: TakeoffSortKey, b: TakeoffSortKey): number =>

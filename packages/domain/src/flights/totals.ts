@@ -20,6 +20,9 @@ export function capacityOf(flight: Flight, memberId: string): Capacity | undefin
   return flight.instructor_id === memberId ? 'instructing' : undefined;
 }
 
+/** The `guest_name` of a flight whose guest was not named. */
+export const UNNAMED_GUEST = 'Guest';
+
 /** The pilot was alone on board. The `solo` capacity also covers a flight with a guest. */
 export const isSoloFlight = (flight: Flight): boolean =>
   !flight.instructor_id && !flight.guest_name;

@@ -87,13 +87,13 @@ const shapes: { [T in Table]: TableShape<T> } = {
   },
   flight_days: {
     required: ['date'],
-    defaults: () => ({
+    defaults: (_, author) => ({
       state: 'planned',
       programme: '',
       weather_json: null,
       weather_fetched_at: null,
       debrief: null,
-      instructor_ids: [],
+      instructor_ids: [author.id],
       student_ids: [],
     }),
   },
@@ -159,9 +159,9 @@ export const withDerivedFields = <T extends Table>(
 export const missingFields = <T extends Table>({ table, payload }: PushItem<T>): string[] =>
   shapes[table].required.filter((field) => payload[field] === undefined).map(String);
 
-/** A grade's id is derived, so grading again what was once removed makes a new grade in its row. */
+/** Grades and days have derived ids, so adding one again replaces the deleted row with a new one. */
 export const startsAfresh = (item: PushItem, stored: Row | undefined): boolean =>
-  item.table === 'grades' &&
+  (item.table === 'grades' || item.table === 'flight_days') &&
   item.op === 'upsert' &&
   stored?.deleted === true &&
   item.payload.deleted === false &&

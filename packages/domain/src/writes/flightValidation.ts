@@ -2,7 +2,13 @@ import type { Flight } from '@yawstring/contract';
 import { toMillis } from '@yawstring/format';
 import { instructs } from '../club/roles.ts';
 import { CLOCK_ERROR_MS, LONGEST_FLIGHT_MS, SHORTEST_FLIGHT_MS } from '../flights/flightTimes.ts';
-import { hasGrades, type Problem, type Revision, type WriteContext } from './context.ts';
+import {
+  hasComments,
+  hasGrades,
+  type Problem,
+  type Revision,
+  type WriteContext,
+} from './context.ts';
 
 function* timeProblems({ takeoff_at, landing_at }: Flight, now: number): Iterable<Problem> {
   const latest = now + CLOCK_ERROR_MS;
@@ -40,7 +46,7 @@ function* crewProblems(
       yield {
         field,
         code: 'inactive_member',
-        message: `${member.display_name} is not an active member.`,
+        message: `${member.display_name} is not an active member. The training head can restore them.`,
       };
     else if (field !== 'pilot_id' && !instructs(member))
       yield {
@@ -63,13 +69,20 @@ function* crewProblems(
     };
   if (after.supervisor_id && after.instructor_id)
     yield { field: 'supervisor_id', code: 'not_a_solo', message: 'Only a solo has a supervisor.' };
-  if (before && before.pilot_id !== after.pilot_id && hasGrades(after.id, rows)) {
+  // Grades and comments cannot move, so they would stay in the previous pilot's record.
+  const isPilotChanged = before !== undefined && before.pilot_id !== after.pilot_id;
+  if (isPilotChanged && hasGrades(after.id, rows))
     yield {
       field: 'pilot_id',
       code: 'graded',
       message: "Remove this flight's grades before changing its pilot.",
     };
-  }
+  if (isPilotChanged && hasComments(after.id, rows))
+    yield {
+      field: 'pilot_id',
+      code: 'commented',
+      message: "Delete this flight's comments before changing its pilot.",
+    };
 }
 
 const peopleOnBoard = (flight: Flight) =>

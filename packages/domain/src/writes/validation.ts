@@ -114,7 +114,9 @@ function* dayProblems(
   { rows }: WriteContext,
 ): Iterable<Problem> {
   const field = 'date';
-  if (before && before.date !== after.date)
+  // Unlike `before`, `storedDay` is also set when a deleted day is added again.
+  const storedDay = rows.find('flight_days', after.id);
+  if (storedDay && storedDay.date !== after.date)
     yield { field, code: 'fixed', message: "A flight day's date cannot change." };
   if (
     !after.deleted &&
