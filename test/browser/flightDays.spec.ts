@@ -1,5 +1,5 @@
 import { addDays, getClubTime, HOUR_MS, instantAt, wallClock } from '@yawstring/format';
-import { minutesAgo, upsert } from '../support/testClub.ts';
+import { edit, minutesAgo, upsert } from '../support/testClub.ts';
 import {
   button,
   choose,
@@ -16,6 +16,7 @@ import {
   test,
   text,
 } from './fixtures.ts';
+import { checkScreen } from './screenChecks.ts';
 
 /** Counts the taps that reach the page while the steps run. */
 async function countTaps(page, steps) {
@@ -168,6 +169,8 @@ test('an aircraft launched again 12 minutes later asks for the missing landing',
   await button(page, 'Save as in the air').click();
 
   await expect(text(page, 'When did this flight land?')).toBeVisible();
+  await expect(text(page, 'D-1234 has launched again')).toBeVisible();
+  await checkScreen(page, 'missing landing', 'phone');
   await field(page, 'Landing').fill(getClubTime(minutesAgo(6), club.zone));
   await button(page, 'Save flight').click();
   await expect(row(page, /^Land /)).toHaveAccessibleName('Land Noah Feld');
@@ -305,4 +308,83 @@ test('Grade and Again stay one tap away after ten later circuits', async ({ page
   await expect(row(page, 'Show 2 more')).toBeVisible();
   await expect(button(page, 'Grade Tom Okafor')).toBeVisible();
   await expect(button(page, 'Launch Tom Okafor again')).toBeVisible();
+});
+
+test('an attendance edit keeps a student whom someone else added meanwhile', async ({
+  page,
+  club,
+}) => {
+  const day = club.day({ student_ids: [] });
+  const mara = upsert('members', { display_name: 'Mara Lind' });
+  await club.head.write([day, mara]);
+  await signIn(page, club.ruth, `/days/${club.today}`);
+  await row(page, 'Change who attends').click();
+  await page.getByRole('checkbox', { name: 'Tom Okafor' }).click();
+  await club.head.write([edit(day, { student_ids: [mara.payload.id] })]);
+  await expect(page.getByRole('checkbox', { name: 'Mara Lind' })).toBeChecked();
+  await button(page, 'Save day').click();
+  await expect
+    .poll(() => club.head.rows('flight_days'))
+    .toMatchObject([{ student_ids: [mara.payload.id, club.tom.member.id] }]);
+});
+
+test('an empty new day saved offline keeps the plan made on another device', async ({
+  page,
+  context,
+  club,
+}) => {
+  await signIn(page, club.head, '/days');
+  await context.setOffline(true);
+  const plan = {
+    programme: 'Circuits',
+    instructor_ids: [club.ruth.member.id],
+    student_ids: [club.tom.member.id],
+  };
+  await club.head.write([club.day(plan)]);
+  await button(page, 'New day').click();
+  await button(page, 'Save day').click();
+  await expect(button(page, 'Start day')).toBeVisible();
+  await context.setOffline(false);
+  await expectEmptyOutbox(page);
+  expect(await club.head.rows('flight_days')).toMatchObject([plan]);
+});
+
+test('Again is not offered for a retired aircraft', async ({ page, club }) => {
+  const day = await activeDay(club);
+  await club.head.write([
+    day.flight(),
+    upsert('aircraft', { id: club.twoSeaterId, active: false }),
+  ]);
+  await signIn(page, club.ruth, day.path);
+  await expect(button(page, 'Grade Tom Okafor')).toBeVisible();
+  await expect(button(page, 'Launch Tom Okafor again')).toBeHidden();
+});
+
+test('the Undo of a landing is not offered while grading', async ({ page, club }) => {
+  const day = await activeDay(club);
+  await club.ruth.write([day.flight({ landing_at: null })]);
+  await signIn(page, club.ruth, day.path);
+  await button(page, 'Land Tom Okafor').click();
+  await button(page, 'Grade Tom Okafor').click();
+  await giveGrade(page, 'A1', 'U');
+  // A retrying assertion would pass when the message times out.
+  expect(await button(page, 'Undo').count()).toBe(0);
+});
+
+test.describe('a missed flight from last week', () => {
+  test.beforeEach(async ({ page, club }) => {
+    const date = addDays(club.today, -6);
+    await signIn(page, club.ruth, `/new-flight?pilotId=${club.tom.member.id}&date=${date}`);
+    await field(page, 'Takeoff').fill('1000');
+  });
+
+  test('needs a landing time', async ({ page }) => {
+    await button(page, 'Save flight').click();
+    await expect(text(page, 'Enter the landing time.')).toBeVisible();
+    await checkScreen(page, 'landing required', 'phone');
+  });
+
+  test('offers no Now for its landing', async ({ page }) => {
+    await expect(button(page, 'Landing now')).toBeHidden();
+  });
 });

@@ -270,3 +270,14 @@ test('a logbook scrolled to its end mounts only the rows near the viewport', asy
   }).toPass({ intervals: [50] });
   expect(await row(page, /^D-1234/).count()).toBeLessThan(75);
 });
+
+test('the path to licence says that a flight with a guest does not count', async ({
+  page,
+  club,
+}) => {
+  await club.tom.write([club.flight({ instructor_id: null, guest_name: 'Gran' })]);
+  await signIn(page, club.tom);
+  await expect(panel(page, 'Path to licence')).toContainText(
+    'Flights with a guest are in the logbook',
+  );
+});

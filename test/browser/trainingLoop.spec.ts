@@ -26,6 +26,7 @@ import {
   text,
   title,
 } from './fixtures.ts';
+import { checkScreen } from './screenChecks.ts';
 
 async function startFlightWithTom(page, club) {
   await signIn(page, club.ruth);
@@ -346,4 +347,37 @@ test("a pinned comment stays above the card's latest five", async ({ page, club 
   await button(page, 'Back').click();
   await expect(panel(page, 'Pinned')).toContainText('Note 7.');
   await expect(text(page, /^Note \d/)).toHaveText([7, 1, 2, 3, 4, 5].map((age) => `Note ${age}.`));
+});
+
+test.describe("after Tom's draft was changed to another pilot", () => {
+  test.beforeEach(async ({ page, club }) => {
+    await club.head.write([upsert('members', { display_name: 'Mara Lind' })]);
+    await startFlightWithTom(page, club);
+    await row(page, /^Pilot/).click();
+    await choose(page, 'Mara Lind');
+    await field(page, 'Remarks').fill('Trial lesson');
+    await button(page, 'Back').click();
+    await button(page, 'Start flight').click();
+    await expect(title(page)).toHaveText('New flight');
+  });
+
+  test("Start flight on Tom's card presets Tom", async ({ page }) => {
+    await expect(row(page, 'Pilot Tom Okafor')).toBeVisible();
+  });
+
+  test("the draft opens from the other pilot's card", async ({ page }) => {
+    await button(page, 'Back').click();
+    await expect(title(page)).toHaveText('Tom Okafor');
+    await button(page, 'Back').click();
+    await row(page, 'Mara Lind').click();
+    await button(page, 'Start flight').click();
+    await expect(field(page, 'Remarks')).toHaveValue('Trial lesson');
+  });
+});
+
+test("a retired student's card says why it has no Start flight", async ({ page, club }) => {
+  await club.head.write([upsert('members', { id: club.tom.member.id, active: false })]);
+  await signIn(page, club.ruth, `/students/${club.tom.member.id}`);
+  await expect(text(page, 'The training head must restore them')).toBeVisible();
+  await checkScreen(page, 'retired student', 'phone');
 });

@@ -18,7 +18,7 @@ export type Routes = {
   PilotLogbook: { pilotId: string };
   Flight: { pilotId: string; flightId: string };
   NewFlight: { pilotId?: string; date?: string; repairs?: string } | undefined;
-  EditFlight: { pilotId: string; flightId: string; asks?: 'landing' };
+  EditFlight: { pilotId: string; flightId: string; asks?: 'landing'; relaunchedId?: string };
   Grades: { studentId: string; flightId?: string };
   Day: { date: string };
   PlanDay: { date?: string; only?: 'students' } | undefined;

@@ -15,10 +15,12 @@ export interface Draft<Values> {
   finish(): Promise<void>;
 }
 
+export const getDraftKey = (name: string): string => `draft/${name}`;
+
 /** A form's values, stored at every change so that they survive going back or closing the app. */
 export function useDraft<Values extends object>(name: string, initial: Values): Draft<Values> {
   const { memos } = useSpace();
-  const key = `draft/${name}`;
+  const key = getDraftKey(name);
   const [changes, setChanges] = useState(() => (memos.get(key) ?? {}) as Partial<Values>);
   const [restored, setRestored] = useState(() => memos.get(key) !== undefined);
   const latest = useRef(changes);

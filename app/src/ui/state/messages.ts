@@ -21,3 +21,7 @@ export function say(message: Message | undefined): void {
   if (!message || message.failed) return;
   timer = setTimeout(() => say(undefined), message.undo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
 }
+
+export function dismissUndoMessage(): void {
+  if (useMessage.getState().message?.undo) say(undefined);
+}

@@ -11,7 +11,8 @@ interface Props {
   label: string;
   value: string;
   onChange: (typed: string) => void;
-  onNow: () => void;
+  /** Omit it to hide the Now button. */
+  onNow?: () => void;
   error?: string;
   /** A way out of the error. */
   children?: ReactNode;
@@ -37,25 +38,27 @@ export function TimeField({ label, value, onChange, onNow, error, children }: Pr
             onChangeText={(typed) => onChange(withTimeColon(typed))}
           />
         </Stack>
-        <Inline>
-          {time !== null && (
-            <>
-              <IconButton
-                outlined
-                icon="minus"
-                label={`${label} a minute earlier`}
-                onPress={() => onChange(shiftTime(time, -1))}
-              />
-              <IconButton
-                outlined
-                icon="plus"
-                label={`${label} a minute later`}
-                onPress={() => onChange(shiftTime(time, 1))}
-              />
-            </>
-          )}
-          <Button label="Now" spoken={`${label} now`} onPress={onNow} />
-        </Inline>
+        {(time !== null || onNow) && (
+          <Inline>
+            {time !== null && (
+              <>
+                <IconButton
+                  outlined
+                  icon="minus"
+                  label={`${label} a minute earlier`}
+                  onPress={() => onChange(shiftTime(time, -1))}
+                />
+                <IconButton
+                  outlined
+                  icon="plus"
+                  label={`${label} a minute later`}
+                  onPress={() => onChange(shiftTime(time, 1))}
+                />
+              </>
+            )}
+            {onNow && <Button label="Now" spoken={`${label} now`} onPress={onNow} />}
+          </Inline>
+        )}
       </Inline>
       <FieldError>{error}</FieldError>
       {children}

@@ -72,6 +72,7 @@ export function LandedPanel({
   const canLaunchAgain = (flight: Flight) =>
     isActiveToday &&
     latestFlightByPilot.get(flight.pilot_id) === flight &&
+    !!club.rows.find('aircraft', flight.aircraft_id)?.active &&
     (instructs(club.me) || flight.pilot_id === club.me.id);
   const hasActions = (flight: Flight) => isWriteUpDue(flight) || canLaunchAgain(flight);
   // Rows with Grade or Again are never collapsed, so that neither costs an extra tap on a busy day.

@@ -1,5 +1,5 @@
 import type { Flight } from '@yawstring/contract';
-import { LONGEST_FLIGHT_MS, minutesBetween, overlapsOf, recordedLanding } from '@yawstring/domain';
+import { canBeAirborne, minutesBetween, overlapsOf, recordedLanding } from '@yawstring/domain';
 import { spokenDuration, toIso, toMillis } from '@yawstring/format';
 import { adding, editing } from '../../../application/records/writes.ts';
 import { useRoutes } from '../../navigation/routes.ts';
@@ -19,7 +19,7 @@ export function useLaunchPoint() {
 
   async function land(flight: Flight) {
     const now = space.backend.now();
-    if (now - toMillis(flight.takeoff_at) > LONGEST_FLIGHT_MS) return askForLanding(routes, flight);
+    if (!canBeAirborne(flight.takeoff_at, now)) return askForLanding(routes, flight);
     const { landing_at, lengthened } = recordedLanding(flight.takeoff_at, now);
     const length = lengthened
       ? 'in under a minute, recorded as 1 min'

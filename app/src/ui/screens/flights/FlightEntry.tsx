@@ -1,6 +1,12 @@
 import type { Flight } from '@yawstring/contract';
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
-import { instructs, mayGrade, overlapsOf, responsibleInstructor } from '@yawstring/domain';
+import {
+  instructs,
+  mayGrade,
+  overlapsOf,
+  responsibleInstructor,
+  type Problem,
+} from '@yawstring/domain';
 import { getClubDate, isWholeDate, weekdayDate } from '@yawstring/format';
 import { useState } from 'react';
 import { adding, editing } from '../../../application/records/writes.ts';
@@ -9,6 +15,7 @@ import { Notice, Panel, Section, TextField } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { Screen } from '../../navigation/Screen.tsx';
 import { useSpace } from '../../state/app.ts';
+import { useClock } from '../../state/clock.ts';
 import { useDay, useFlightsOn } from '../../state/days.ts';
 import { useForm } from '../../state/forms.ts';
 import { useClub } from '../../state/records.ts';
@@ -18,7 +25,7 @@ import { ShowsRecording } from '../tracks/RecordingBar.tsx';
 import { useTracing } from '../tracks/useTracing.ts';
 import { AircraftPanel } from './AircraftPanel.tsx';
 import { CrewPanel } from './CrewPanel.tsx';
-import { readFlightForm, type FlightForm } from './flightForm.ts';
+import { mustHaveLanded, readFlightForm, type FlightForm } from './flightForm.ts';
 import { describeOverlap, getAirfieldWarning, useFirstSoloWarning } from './flightWarnings.ts';
 import { registrationOf } from './flightWords.ts';
 import { rememberLaunch } from './lastLaunch.ts';
@@ -35,6 +42,12 @@ const FIELDS_WITH_OWN_ERROR = [
   'takeoff_at',
   'landing_at',
 ];
+
+const LANDING_REQUIRED: Problem = {
+  field: 'landing_at',
+  code: 'required',
+  message: 'Enter the landing time.',
+};
 
 interface Props {
   draftName: string;
@@ -53,6 +66,8 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
   const club = useClub();
   const routes = useRoutes();
   const [wasLanded] = useState(!!stored?.landing_at);
+  // An open flight stays editable while nobody knows its landing time.
+  const wasAirborne = !initial.takeoff_at.open && initial.landing_at.text === '';
   const draftForm = useForm(draftName, initial);
   const tracing = useTracing(useRunningTakeoff(draftForm), entry, !!landingOnly);
   const { form } = tracing;
@@ -71,8 +86,14 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
   const igcFlight = tracing.igc?.flights[tracing.igc.chosen];
   const airfieldWarning = getAirfieldWarning(club.club, form.values, igcFlight?.points[0]);
   const firstSoloWarning = useFirstSoloWarning(form.values);
+  const isLandingEmpty = form.values.landing_at.text === '';
+  const isLandingRequired = useClock(
+    (now) => !wasAirborne && mustHaveLanded(form.values, club.zone, now),
+  );
 
   function saveFlight() {
+    if (isLandingEmpty && isLandingRequired)
+      return form.submit({ problems: [...problems, LANDING_REQUIRED], writes: [] });
     if (!flight) return form.submit({ problems, writes: [] });
     if (tracing.asksFirst()) return undefined;
     const keepsDayId =
@@ -118,7 +139,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
     </TimesPanel>
   );
   const airborneLabel = landingOnly && !wasLanded ? 'Still in the air' : 'Save as in the air';
-  const saveLabel = form.values.landing_at.text === '' ? airborneLabel : 'Save flight';
+  const saveLabel = isLandingEmpty && !isLandingRequired ? airborneLabel : 'Save flight';
 
   return (
     <ShowsRecording value={tracing.isRecorded}>

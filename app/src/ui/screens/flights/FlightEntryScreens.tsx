@@ -11,6 +11,8 @@ import { useClub } from '../../state/records.ts';
 import { FlightEntry } from './FlightEntry.tsx';
 import { blankFlightForm, formOfFlight } from './flightForm.ts';
 import { findLastLaunch } from './lastLaunch.ts';
+import { describeMissingLanding } from './missingLanding.ts';
+import { getNewFlightDraftName } from './newFlightDraft.ts';
 import { useFlight } from './useFlight.ts';
 
 export function NewFlightScreen({ route, navigation }: ScreenProps<'NewFlight'>) {
@@ -66,18 +68,19 @@ export function NewFlightScreen({ route, navigation }: ScreenProps<'NewFlight'>)
     date,
     last: findLastLaunch(space, flightsToday ?? [], club.me.id),
   });
+  const isToday = initial.date === club.today;
   return (
     <FlightEntry
-      draftName={`flight/new/${initial.pilot_id ?? 'anyone'}${initial.date === club.today ? '' : initial.date}`}
+      draftName={getNewFlightDraftName(initial.pilot_id, isToday ? undefined : initial.date)}
       initial={initial}
-      entry={initial.date === club.today ? { pilotId: initial.pilot_id } : undefined}
+      entry={isToday ? { pilotId: initial.pilot_id } : undefined}
     />
   );
 }
 
 export function EditFlightScreen({ route }: ScreenProps<'EditFlight'>) {
-  const { pilotId, flightId, asks } = route.params;
-  const { zone } = useClub();
+  const { pilotId, flightId, asks, relaunchedId } = route.params;
+  const club = useClub();
   const found = useFlight(pilotId, flightId);
   if (!found || found.flight.deleted)
     return <AbsentScreen title="Edit flight" loading={found === undefined} />;
@@ -91,7 +94,7 @@ export function EditFlightScreen({ route }: ScreenProps<'EditFlight'>) {
     );
   const asked = asks && {
     title: 'When did this flight land?',
-    text: 'It has no landing time yet.',
+    text: describeMissingLanding(club, relaunchedId),
   };
   const limited =
     rights.edit === 'landing'
@@ -100,7 +103,7 @@ export function EditFlightScreen({ route }: ScreenProps<'EditFlight'>) {
   return (
     <FlightEntry
       draftName={`flight/${flight.id}`}
-      initial={formOfFlight(flight, zone)}
+      initial={formOfFlight(flight, club.zone)}
       stored={flight}
       entry={flight.landing_at ? undefined : { pilotId, flightId }}
       landingOnly={asked ?? limited}

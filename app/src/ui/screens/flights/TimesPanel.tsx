@@ -3,9 +3,16 @@ import { DAY_MS, toMillis } from '@yawstring/format';
 import type { ReactNode } from 'react';
 import { Button, DateField, Panel, TimeField } from '../../components/index.ts';
 import { useSpace } from '../../state/app.ts';
+import { useClock } from '../../state/clock.ts';
 import type { Form } from '../../state/forms.ts';
 import { useClub } from '../../state/records.ts';
-import { enteredTime, movedToDate, type EnteredFlight, type FlightForm } from './flightForm.ts';
+import {
+  enteredTime,
+  movedToDate,
+  mustHaveLanded,
+  type EnteredFlight,
+  type FlightForm,
+} from './flightForm.ts';
 
 interface Props {
   form: Form<FlightForm>;
@@ -41,13 +48,15 @@ function LandingFix({ form, entered }: Props) {
 export function LandingField({ form, entered }: Props) {
   const { zone } = useClub();
   const { backend } = useSpace();
+  const canLandNow = useClock((now) => !mustHaveLanded(form.values, zone, now));
+  const landNow = () => form.change({ landing_at: enteredTime(backend.now(), zone) });
   return (
     <TimeField
       label="Landing"
       value={form.values.landing_at.text}
       error={form.errorAt('landing_at')}
       onChange={(text) => form.change({ landing_at: { text } })}
-      onNow={() => form.change({ landing_at: enteredTime(backend.now(), zone) })}
+      onNow={canLandNow ? landNow : undefined}
     >
       <LandingFix form={form} entered={entered} />
     </TimeField>

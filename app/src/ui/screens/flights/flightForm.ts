@@ -1,10 +1,12 @@
 import type { Flight, FlightDay, LaunchMethod } from '@yawstring/contract';
 import {
+  canBeAirborne,
   formatLandingTime,
   instructs,
   isStudent,
   minutesBetween,
   responsibleInstructor,
+  UNNAMED_GUEST,
   type Problem,
 } from '@yawstring/domain';
 import {
@@ -160,6 +162,13 @@ function readTimes({ date, takeoff_at: takeoff, landing_at: landing }: FlightFor
   };
 }
 
+/** Whether the flight is too old to be airborne. With no takeoff time yet, its date decides. */
+export function mustHaveLanded(form: FlightForm, zone: string, now: number): boolean {
+  if (!isWholeDate(form.date)) return false;
+  const takeoff = readTimes(form, zone).takeoff_at ?? instantAt(form.date, '23:59', zone);
+  return !canBeAirborne(takeoff, now);
+}
+
 /** Another date keeps the times as they read and drops their instants. */
 export const movedToDate = (
   { takeoff_at, landing_at }: FlightForm,
@@ -206,7 +215,7 @@ export function readFlightForm(
       place,
       instructor_id: crew === 'dual' ? form.instructor_id : null,
       supervisor_id: crew === 'solo' ? form.instructor_id : null,
-      guest_name: crew === 'guest' ? form.guest_name.trim() || 'Guest' : null,
+      guest_name: crew === 'guest' ? form.guest_name.trim() || UNNAMED_GUEST : null,
       remarks: form.remarks.trim(),
       // A flight from another airfield is no part of the day at home.
       day_id: (!place && day?.id) || null,

@@ -1,6 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import { LAUNCH_METHODS } from '@yawstring/contract/terms';
-import { formatLandingTime, type Tally } from '@yawstring/domain';
+import { formatLandingTime, UNNAMED_GUEST, type Tally } from '@yawstring/domain';
 import {
   capitalised,
   getClubTime,
@@ -19,6 +19,7 @@ export const registrationOf = ({ rows }: ClubView, flight: Pick<Flight, 'aircraf
 /** "with R. Hale", "solo · watched by P. Brandt". */
 export function crewText({ nameOf }: ClubView, flight: Flight): string {
   if (flight.instructor_id) return `with ${abbreviateName(nameOf(flight.instructor_id))}`;
+  if (flight.guest_name === UNNAMED_GUEST) return 'with a guest';
   if (flight.guest_name) return `guest: ${flight.guest_name}`;
   return flight.supervisor_id
     ? `solo · watched by ${abbreviateName(nameOf(flight.supervisor_id))}`

@@ -1,13 +1,14 @@
 import type { Exercise } from '@yawstring/contract';
 import { hasLanded, mayGrade, survivorOf, whyWriteUpIsLocked } from '@yawstring/domain';
 import { counted, recentMoment, spokenDuration } from '@yawstring/format';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { lengthProblems } from '../../../application/dictation/dictatedComment.ts';
 import { EmptyState, Panel } from '../../components/index.ts';
 import { useRoutes, type ScreenProps } from '../../navigation/routes.ts';
 import { AbsentScreen, Screen } from '../../navigation/Screen.tsx';
 import { useSpace } from '../../state/app.ts';
 import { useForm } from '../../state/forms.ts';
+import { dismissUndoMessage } from '../../state/messages.ts';
 import { useClub, usePilotRecord } from '../../state/records.ts';
 import { useDictation } from '../dictation/useDictation.ts';
 import { SyllabusTree } from '../progress/SyllabusTree.tsx';
@@ -27,6 +28,8 @@ function WriteUpForm({ sheet }: { sheet: GradeSheet }) {
   const form = useForm(draftNameOf(sheet), savedWriteUp(sheet));
   const dictation = useDictation(sheet, form);
   const writeUp = form.values;
+  // On this screen, the Undo of a landing would be mistaken for the Undo of a grade.
+  useEffect(dismissUndoMessage, []);
 
   const chosen = Object.fromEntries(
     syllabus.flatMap(({ id }) => {

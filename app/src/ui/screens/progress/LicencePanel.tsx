@@ -2,7 +2,12 @@ import type { Requirement } from '@yawstring/domain';
 import { hoursAndMinutes } from '@yawstring/format';
 import { Icon, Inline, Meter, Panel, Remark, Section, Text } from '../../components/index.ts';
 
-export function LicencePanel({ requirements }: { requirements: Requirement[] }) {
+interface Props {
+  requirements: Requirement[];
+  hasGuestFlights: boolean;
+}
+
+export function LicencePanel({ requirements, hasGuestFlights }: Props) {
   const metCount = requirements.filter(({ met }) => met).length;
   return (
     <Panel title="Path to licence" note={`${metCount} of ${requirements.length} met`}>
@@ -22,6 +27,9 @@ export function LicencePanel({ requirements }: { requirements: Requirement[] }) 
           <Meter label={title} share={have / need} />
         </Section>
       ))}
+      {hasGuestFlights && (
+        <Remark>Flights with a guest are in the logbook, but do not count here.</Remark>
+      )}
       {metCount === requirements.length && (
         <Remark>
           The club's minimums are met. The training head decides about the skill test.

@@ -63,6 +63,7 @@ function Progress({
         <>
           <LicencePanel
             requirements={pathToLicence(trainingTotals, club.licence_minimums, syllabus, grades)}
+            hasGuestFlights={timeline.flights.some((flight) => flight.guest_name)}
           />
           <SyllabusTree
             grades={grades}

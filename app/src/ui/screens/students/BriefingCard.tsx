@@ -135,12 +135,20 @@ export function BriefingCard({ student }: { student: ListedStudent }) {
 
   return (
     <>
-      <Notice
-        ink={LIGHT_INKS[light.colour]}
-        leading={<Light colour={light.colour} />}
-        title={reasonsText(light)}
-        text={lastFlightText(student, club)}
-      />
+      {member.active ? (
+        <Notice
+          ink={LIGHT_INKS[light.colour]}
+          leading={<Light colour={light.colour} />}
+          title={reasonsText(light)}
+          text={lastFlightText(student, club)}
+        />
+      ) : (
+        <Notice
+          ink="info"
+          title="Retired"
+          text="The training head must restore them before they fly again."
+        />
+      )}
       {lingering.length > 0 && (
         <Notice
           ink="caution"
