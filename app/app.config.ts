@@ -42,7 +42,7 @@ const config: ExpoConfig = {
   name: 'Yawstring',
   slug: 'yawstring',
   description: 'The training record for gliding clubs',
-  version: '1.2.0',
+  version: '1.3.0',
   scheme: 'yawstring',
   icon: './assets/icon.png',
   // In landscape a phone's keyboard, header and main action leave no height for a form. iPads still rotate.
