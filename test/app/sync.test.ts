@@ -244,6 +244,24 @@ test('a launch whose pull broke off does not hide the landing that follows it', 
   expect(await shownFlights()).toMatchObject([{ duration_min: 60 }]);
 });
 
+test('a pilot change that a comment blocked is sent once the comment is deleted', async () => {
+  const flight = club.flight();
+  await reconnect();
+  backend.fault = 'offline';
+  await space().save(editing('flights', flight, { pilot_id: club.mara.id }));
+  const { id } = club.seed('comments', {
+    flight_id: flight.id,
+    student_id: club.tom.id,
+    text: 'Good',
+  });
+  await reconnect();
+  expect(space().outbox.parked).toMatchObject([{ problem: { code: 'commented' } }]);
+
+  club.seed('comments', { id, deleted: true });
+  await wait(MINUTE_MS);
+  expect(club.rows.find('flights', flight.id).pilot_id).toBe(club.mara.id);
+});
+
 describe('an offline edit of a row that another device deleted', () => {
   /** Saves `writes` offline, deletes `row` on the server `deletionDelayMs` later, and reconnects. */
   async function editDeletedRow(table, row, writes, deletionDelayMs = 1000) {

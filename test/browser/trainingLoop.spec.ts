@@ -349,29 +349,42 @@ test("a pinned comment stays above the card's latest five", async ({ page, club 
   await expect(text(page, /^Note \d/)).toHaveText([7, 1, 2, 3, 4, 5].map((age) => `Note ${age}.`));
 });
 
-test.describe("after Tom's draft was changed to another pilot", () => {
+test.describe("after Tom's draft was changed to Mara", () => {
+  /** Leaves Flight entry unsaved, and opens it again from the card of `studentName`. */
+  async function restartFlight(page, studentName) {
+    await button(page, 'Back').click();
+    await expect(button(page, 'Start flight')).toBeVisible();
+    await button(page, 'Back').click();
+    await row(page, studentName).click();
+    await button(page, 'Start flight').click();
+    await expect(title(page)).toHaveText('New flight');
+  }
+
   test.beforeEach(async ({ page, club }) => {
     await club.head.write([upsert('members', { display_name: 'Mara Lind' })]);
     await startFlightWithTom(page, club);
     await row(page, /^Pilot/).click();
     await choose(page, 'Mara Lind');
     await field(page, 'Remarks').fill('Trial lesson');
-    await button(page, 'Back').click();
-    await button(page, 'Start flight').click();
-    await expect(title(page)).toHaveText('New flight');
   });
 
-  test("Start flight on Tom's card presets Tom", async ({ page }) => {
+  test("Tom's card presets Tom", async ({ page }) => {
+    await restartFlight(page, 'Tom Okafor');
     await expect(row(page, 'Pilot Tom Okafor')).toBeVisible();
   });
 
-  test("the draft opens from the other pilot's card", async ({ page }) => {
-    await button(page, 'Back').click();
-    await expect(title(page)).toHaveText('Tom Okafor');
-    await button(page, 'Back').click();
-    await row(page, 'Mara Lind').click();
-    await button(page, 'Start flight').click();
+  test("starting Tom's flight moves the draft to Mara's card", async ({ page }) => {
+    await restartFlight(page, 'Tom Okafor');
+    await restartFlight(page, 'Mara Lind');
     await expect(field(page, 'Remarks')).toHaveValue('Trial lesson');
+  });
+
+  test("starting Tom's flight keeps Mara's own draft", async ({ page }) => {
+    await restartFlight(page, 'Mara Lind');
+    await field(page, 'Remarks').fill('Check flight');
+    await restartFlight(page, 'Tom Okafor');
+    await restartFlight(page, 'Mara Lind');
+    await expect(field(page, 'Remarks')).toHaveValue('Check flight');
   });
 });
 

@@ -81,6 +81,12 @@ describe('a flight', () => {
     expect(write(head, 'flights', { id: flight.id, pilot_id: mara.id })).toBe('applied');
   });
 
+  test('can return to the pilot in whose record its comment is', () => {
+    const flight = club.flight({ pilot_id: mara.id });
+    club.seed('comments', { flight_id: flight.id, student_id: tom.id, text: 'Good' });
+    expect(write(head, 'flights', { id: flight.id, pilot_id: tom.id })).toBe('applied');
+  });
+
   test('does not take import_id from a push', () => {
     log({ import_id: randomUUID() }, tom);
     expect(club.rows.all('flights')).toMatchObject([{ import_id: null }]);
@@ -275,6 +281,32 @@ describe("a flight's day", () => {
   });
 });
 
+test('a new flight day lists its author as instructor by default', () => {
+  write(head, 'flight_days', { date: '2026-05-16' });
+  expect(club.rows.all('flight_days')).toMatchObject([{ instructor_ids: [head.id] }]);
+});
+
+describe("a deleted comment on Tom's flight", () => {
+  function restoreComment(flightFields) {
+    const flight = club.flight(flightFields);
+    const { id } = club.seed('comments', {
+      flight_id: flight.id,
+      student_id: tom.id,
+      text: 'Good',
+      deleted: true,
+    });
+    return write(head, 'comments', { id, deleted: false });
+  }
+
+  test('cannot be restored after the pilot was changed', () => {
+    expect(restoreComment({ pilot_id: mara.id })).toBe('wrong_pilot');
+  });
+
+  test('can be restored after the flight was deleted', () => {
+    expect(restoreComment({ deleted: true })).toBe('applied');
+  });
+});
+
 describe('a deleted flight day', () => {
   const plan = { programme: 'Circuits', weather_json: { wind_kt: 10 } };
   let id, date;
@@ -287,7 +319,7 @@ describe('a deleted flight day', () => {
     expect(club.rows.find('flight_days', id)).toMatchObject({ deleted: false, ...plan });
   });
 
-  test('passes nothing on to a new day of its date', () => {
+  test('is reset to the defaults when it is added again', () => {
     write(head, 'flight_days', { id, date, deleted: false });
     expect(club.rows.find('flight_days', id)).toMatchObject({ programme: '', weather_json: null });
   });

@@ -11,7 +11,9 @@ const ROW_RESTORED: Problem = {
 
 const isWaitingForRow = ({ problem }: OutboxItem) =>
   isRowDeleted(problem) ||
-  /^(unknown_.+|incomplete|not_found|flight_deleted)$/.test(problem?.code ?? '');
+  /^(unknown_.+|incomplete|not_found|flight_deleted|graded|commented|wrong_pilot)$/.test(
+    problem?.code ?? '',
+  );
 
 /** Returns the problem that `item` has in `context`, or undefined if it can be requeued. */
 function findCurrentProblem(item: OutboxItem, context: WriteContext): Problem | undefined {
@@ -26,7 +28,7 @@ function findCurrentProblem(item: OutboxItem, context: WriteContext): Problem | 
   return item.problem?.code === 'flight_deleted' ? verdict.problems[0] : item.problem;
 }
 
-/** Updates the parked items whose row another device has since sent or restored. */
+/** Updates the parked items that wait for a row which another device has since sent, restored or deleted. */
 export async function reassessParkedItems(space: ClubSpace): Promise<void> {
   const items = space.outbox.parked.filter(isWaitingForRow);
   if (items.length === 0) return;

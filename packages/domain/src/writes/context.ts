@@ -47,6 +47,3 @@ export const isOnDay = (instant: string, day: FlightDay, rows: RowSet): boolean 
 
 export const hasGrades = (flightId: string, rows: RowSet): boolean =>
   rows.all('grades').some((grade) => grade.flight_id === flightId && !grade.deleted);
-
-export const hasComments = (flightId: string, rows: RowSet): boolean =>
-  rows.all('comments').some((comment) => comment.flight_id === flightId && !comment.deleted);

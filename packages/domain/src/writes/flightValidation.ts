@@ -2,13 +2,8 @@ import type { Flight } from '@yawstring/contract';
 import { toMillis } from '@yawstring/format';
 import { instructs } from '../club/roles.ts';
 import { CLOCK_ERROR_MS, LONGEST_FLIGHT_MS, SHORTEST_FLIGHT_MS } from '../flights/flightTimes.ts';
-import {
-  hasComments,
-  hasGrades,
-  type Problem,
-  type Revision,
-  type WriteContext,
-} from './context.ts';
+import { hasGrades, type Problem, type Revision, type WriteContext } from './context.ts';
+import type { RowSet } from './rowSet.ts';
 
 function* timeProblems({ takeoff_at, landing_at }: Flight, now: number): Iterable<Problem> {
   const latest = now + CLOCK_ERROR_MS;
@@ -27,6 +22,13 @@ function* timeProblems({ takeoff_at, landing_at }: Flight, now: number): Iterabl
   else if (toMillis(landing_at) > latest)
     yield { field, code: 'in_future', message: 'Landing cannot be in the future.' };
 }
+
+const hasCommentOnPilot = ({ id, pilot_id }: Flight, rows: RowSet): boolean =>
+  rows
+    .all('comments')
+    .some(
+      (comment) => comment.flight_id === id && comment.student_id === pilot_id && !comment.deleted,
+    );
 
 function* crewProblems(
   { before, after }: Revision<'flights'>,
@@ -77,7 +79,7 @@ function* crewProblems(
       code: 'graded',
       message: "Remove this flight's grades before changing its pilot.",
     };
-  if (isPilotChanged && hasComments(after.id, rows))
+  if (isPilotChanged && hasCommentOnPilot(before, rows))
     yield {
       field: 'pilot_id',
       code: 'commented',

@@ -170,10 +170,13 @@ function* writeUpProblems(
       message: 'That student is not in this club.',
     };
   // Removing a grade, or changing a comment that is already on the card, needs no living flight.
-  if (after.flight_id === null || (before && (after.deleted || 'text' in after))) return;
+  const isStoredComment = before !== undefined && 'text' in after;
+  if (after.flight_id === null || (before && after.deleted) || (isStoredComment && !before.deleted))
+    return;
   const flight = rows.find('flights', after.flight_id);
   if (!flight) yield { code: 'unknown_flight', message: 'Its flight has not been saved.' };
-  else if (flight.deleted) yield { code: 'flight_deleted', message: 'Its flight was deleted.' };
+  else if (flight.deleted && !isStoredComment)
+    yield { code: 'flight_deleted', message: 'Its flight was deleted.' };
   else if (flight.pilot_id !== after.student_id)
     yield { code: 'wrong_pilot', message: 'Its flight has another pilot.' };
 }

@@ -106,7 +106,7 @@ export const selectFlightsAround = (
     [clubId, memberIds, from, to],
   );
 
-/** A condition: no edit has changed the row's `updated_at` since any version that matches `versionFilter`. */
+/** A condition: each replaced version that matches `versionFilter`, if any, has the row's `updated_at`. */
 const buildUneditedCondition = (table: Table, versionFilter = 'true') =>
   `updated_at = all(
     select (version->>'updated_at')::timestamptz from history

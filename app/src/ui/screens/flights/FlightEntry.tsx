@@ -66,7 +66,7 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
   const club = useClub();
   const routes = useRoutes();
   const [wasLanded] = useState(!!stored?.landing_at);
-  // An open flight stays editable while nobody knows its landing time.
+  // A flight saved as airborne stays editable while nobody knows its landing time.
   const wasAirborne = !initial.takeoff_at.open && initial.landing_at.text === '';
   const draftForm = useForm(draftName, initial);
   const tracing = useTracing(useRunningTakeoff(draftForm), entry, !!landingOnly);

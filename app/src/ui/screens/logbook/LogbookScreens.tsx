@@ -9,6 +9,7 @@ import { useClub, useHasHistory, useShelves } from '../../state/records.ts';
 import { useRecordOwnerName } from '../club/useRecordOwnerName.ts';
 import { LogbookDownloads } from '../files/LogbookDownloads.tsx';
 import { LAUNCH_OPTIONS, registrationOf } from '../flights/flightWords.ts';
+import { useStartFlight } from '../flights/newFlightDraft.ts';
 import { FlightLine } from './FlightLine.tsx';
 import { logbookLines, NO_FILTER } from './logbookLines.ts';
 import { periodOptions, periodsUntil } from './periods.ts';
@@ -21,6 +22,7 @@ const FILTER_CARD_WIDTH = 80;
 function Logbook({ member }: { member: Member }) {
   const club = useClub();
   const routes = useRoutes();
+  const startFlight = useStartFlight();
   const { zone, today } = club;
   const [filter, setFilter] = useState(NO_FILTER);
   const hasHistory = useHasHistory();
@@ -69,7 +71,7 @@ function Logbook({ member }: { member: Member }) {
         member.active && {
           label: 'Add flight',
           icon: 'plus',
-          onPress: () => routes.navigate('NewFlight', { pilotId: isMine ? undefined : member.id }),
+          onPress: () => (isMine ? routes.navigate('NewFlight') : startFlight(member.id)),
         }
       }
     >

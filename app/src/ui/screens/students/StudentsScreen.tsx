@@ -22,6 +22,7 @@ import { Screen } from '../../navigation/Screen.tsx';
 import { useDay, useFlightsOfDay } from '../../state/days.ts';
 import { useClub, useSummaries } from '../../state/records.ts';
 import { useIsDesk } from '../../theme/theme.ts';
+import { useStartFlight } from '../flights/newFlightDraft.ts';
 import { levelText } from '../progress/LevelPanel.tsx';
 import { BriefingCard } from './BriefingCard.tsx';
 import {
@@ -33,7 +34,7 @@ import {
 import { StudentRow } from './StudentRow.tsx';
 
 function CardBesideList({ student }: { student: ListedStudent }) {
-  const routes = useRoutes();
+  const startFlight = useStartFlight();
   return (
     <Scroller>
       <Inline>
@@ -47,7 +48,7 @@ function CardBesideList({ student }: { student: ListedStudent }) {
           look="filled"
           icon="arrow-up-right"
           label="Start flight"
-          onPress={() => routes.navigate('NewFlight', { pilotId: student.member.id })}
+          onPress={() => startFlight(student.member.id)}
         />
       </Inline>
       <BriefingCard student={student} />
