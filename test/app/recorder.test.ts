@@ -225,6 +225,16 @@ describe('a flight that a student saved before its launch', () => {
     expect((await shown()).duration_min).toBe(10);
   });
 
+  test('is not landed by readings that resume on the ground after a gap', async () => {
+    const afterGap = flown().map((reading) => ({
+      ...reading,
+      time: reading.time + 20 * MINUTE_MS,
+    }));
+    await file([...readings.slice(0, 140), ...afterGap]);
+    expect(recording().flights).toMatchObject([{ isLandingMissed: true }]);
+    expect((await shown()).landing_at).toBeNull();
+  });
+
   test('hands the recording back when it is deleted', async () => {
     await space.save(removing('flights', await shown()));
     await file(readings);

@@ -5,8 +5,9 @@ import { trackOf } from '@yawstring/domain/tracks/track';
 import { writeIgc } from '@yawstring/domain/tracks/writeIgc';
 import { getClubTime, MINUTE_MS, toIso } from '@yawstring/format';
 import { circuit, simulate, standing, triangle } from '../../dev/gps/simulatedFlight.ts';
+import { CLUB } from '../../dev/sampleClub/cast.ts';
 import { upsert } from '../support/testClub.ts';
-import { button, expect, field, figure, row, signIn, test, text } from './fixtures.ts';
+import { button, expect, field, figure, openTab, row, signIn, test, text } from './fixtures.ts';
 import { findAxeViolations } from './screenChecks.ts';
 
 const toggle = (page) => page.getByRole('switch', { name: /Record by GPS/ });
@@ -140,6 +141,53 @@ test.describe('with location access', () => {
     await storedFlights(club).toMatchObject([
       { takeoff_at: toIso(typed), duration_min: 6, source: 'manual', ...withTrack },
     ]);
+  });
+
+  test.describe('during a recording', () => {
+    let feed, readings;
+    test.beforeEach(async ({ page, club }) => {
+      feed = await handFeedGps(page);
+      readings = flown(circuit(300), minutesAgo(30));
+      await openSoloEntry(page, club);
+      await toggle(page).click();
+      await feed(readings.slice(0, 100));
+      await expect(text(page, /^In the air$/)).toBeVisible();
+    });
+
+    test('a gap over the landing leaves its time empty', async ({ page }) => {
+      await feed(flown([], minutesAgo(5)));
+      await expect(text(page, 'GPS missed the landing')).toBeVisible();
+      await expect(field(page, 'Landing')).toHaveValue('');
+    });
+
+    test('the flight still lands after its pilot is merged into another member', async ({
+      page,
+      club,
+    }) => {
+      await button(page, 'Save as in the air').click();
+      await storedFlights(club).toHaveLength(1);
+      const survivor = upsert('members', { display_name: 'Thomas Okafor' });
+      const merge = upsert('members', { id: club.tom.member.id, merged_into: survivor.payload.id });
+      await club.head.write([survivor, merge]);
+      await expect(text(page, 'Thomas Okafor')).toBeVisible();
+      await feed(readings.slice(100));
+      await storedFlights(club).toMatchObject([{ duration_min: 5 }]);
+    });
+
+    test('another club cannot take over GPS', async ({ page, club }) => {
+      await club.tom.createClub({ ...CLUB, name: 'Second Club', display_name: 'Tom Okafor' });
+      await club.tom.write([upsert('aircraft', { registration: 'D-1', type: 'LS4', seats: 1 })]);
+      await page.goto('/settings');
+      await button(page, 'Switch to Second Club').click();
+      await openTab(page, 'Logbook');
+      await button(page, 'Add flight').click();
+      await expect(toggle(page)).toBeDisabled();
+    });
+
+    test('GPS stops when the membership ends', async ({ page, club }) => {
+      await club.head.write([upsert('members', { id: club.tom.member.id, active: false })]);
+      await expect.poll(() => page.evaluate(() => 'hear' in window)).toBe(false);
+    });
   });
 });
 

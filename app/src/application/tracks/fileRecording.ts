@@ -1,11 +1,16 @@
 import type { Flight } from '@yawstring/contract';
 import { CLOCK_ERROR_MS, recordedLanding, survivorOf } from '@yawstring/domain';
-import { mayBeNoFlight, type DetectedFlight } from '@yawstring/domain/tracks/detector';
+import {
+  getObservedLanding,
+  mayBeNoFlight,
+  type DetectedFlight,
+} from '@yawstring/domain/tracks/detector';
 import { millisInCommon } from '@yawstring/domain/tracks/track';
 import { toIso, toMillis } from '@yawstring/format';
 import type { ClubSpace } from '../clubSpace.ts';
 import { pilotShelf } from '../records/shelves.ts';
 import { editing } from '../records/writes.ts';
+import { followMemberMerge } from './followMemberMerge.ts';
 import { ownerOf, type Recorder } from './recorder.ts';
 import { queueTrack } from './trackFiles.ts';
 
@@ -41,6 +46,7 @@ export function fileRecording(
 ): Promise<FiledLanding | undefined> {
   const owner = ownerOf(space);
   return space.device.siblings.exclusively(`filing/${owner}`, async () => {
+    await followMemberMerge(space, recorder);
     const { entry, flights: [traced] = [] } = recorder.store.getState().recordings[owner] ?? {};
     if (entry?.flightId === undefined) return undefined;
     const flights = await space.records.read(pilotShelf(entry.pilotId, 'flights'));
@@ -52,7 +58,7 @@ export function fileRecording(
       await recorder.redirect(owner, { pilotId: entry.pilotId });
       return undefined;
     }
-    const isCertain = traced?.settled && !mayBeNoFlight(traced);
+    const isCertain = traced?.settled && !traced.isLandingMissed && !mayBeNoFlight(traced);
     const filed =
       isCertain && !flight.landing_at
         ? await land(space, flight, traced, entry.presetTakeoff)
@@ -63,7 +69,7 @@ export function fileRecording(
     if (!landing_at) return undefined;
     if (traced) {
       // Where GPS missed the landing, the way home must not become part of the track.
-      const landing = traced.landing ?? toMillis(landing_at) + CLOCK_ERROR_MS;
+      const landing = getObservedLanding(traced) ?? toMillis(landing_at) + CLOCK_ERROR_MS;
       await queueTrack(space, flight, recorder.trackOf(owner, { ...traced, landing }));
     }
     await recorder.moveOn(owner, { pilotId: entry.pilotId });

@@ -29,6 +29,9 @@ export interface RecorderState {
 export const ownerOf = (space: { userId: string; clubId: string }): string =>
   `${space.userId}/${space.clubId}`;
 
+export const isOwnedByUser = (owner: string, userId: string): boolean =>
+  owner.startsWith(`${userId}/`);
+
 const HEADING_CHANGED = 'recording';
 const READINGS_ADDED = 'recording/readings';
 
@@ -165,7 +168,7 @@ export class Recorder {
   }
 
   private getUserLogs(userId: string): RecordingLog[] {
-    return this.logs.filter((log) => log.owner.startsWith(`${userId}/`));
+    return this.logs.filter((log) => isOwnedByUser(log.owner, userId));
   }
 
   private async revise(log: RecordingLog | undefined, changes: Partial<Heading>): Promise<void> {

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useStore } from 'zustand';
+import { ignoreFailure } from '../../application/storedJson.ts';
+import { ownerOf } from '../../application/tracks/recorder.ts';
 import { FirstClubScreen } from '../screens/account/FirstClubScreen.tsx';
 import { MailedLinkScreen } from '../screens/account/MailedLinkScreen.tsx';
 import { PasswordOfferScreen } from '../screens/account/PasswordOfferScreen.tsx';
@@ -11,7 +13,7 @@ import { ClubNavigator } from './ClubNavigator.tsx';
 
 /** Leads from signing in, through joining or creating a club, to the club's screens. */
 export function Entrance() {
-  const { account, preferences } = useApp();
+  const { account, preferences, services } = useApp();
   const { profile, space, offersPassword } = useStore(account.store);
   const [linkToken, setLinkToken] = useState<string>();
   const [isLaunchUrlStale, setLaunchUrlStale] = useState(false);
@@ -47,6 +49,13 @@ export function Entrance() {
       }),
     [account],
   );
+
+  // A former member has no screen from which to stop a recording.
+  useEffect(() => {
+    if (!profile) return;
+    for (const { id } of profile.former_clubs ?? [])
+      void ignoreFailure(services.recorder.stop(ownerOf({ userId: profile.user.id, clubId: id })));
+  }, [profile, services]);
 
   if (!profile)
     return linkToken ? (

@@ -8,6 +8,7 @@ import {
   isPositionJitter,
   isRollingOutAtEnd,
   LANDING_SECONDS,
+  LONGEST_ROLL_OUT_MS,
   type Field,
 } from './landing.ts';
 import { centreOf, heightOf, lastSeconds, type Moving } from './motion.ts';
@@ -22,6 +23,8 @@ export interface DetectedFlight {
   landing: number | null;
   /** False when the readings begin in the air, so that `takeoff` is only the first of them. */
   sawRoll: boolean;
+  /** True when the readings resume on the ground after a gap, so that `landing` is only an upper bound. */
+  isLandingMissed?: boolean;
   /** Unknown without heights. */
   climbed?: boolean;
   /** False while the landing is away from the field and so recent that it may yet prove a hover. */
@@ -32,11 +35,15 @@ export interface DetectedFlight {
 export const mayBeNoFlight = ({ takeoff, landing, climbed }: DetectedFlight): boolean =>
   landing !== null && !(climbed ?? landing - takeoff >= SHORTEST_FLIGHT_MS);
 
+export const getObservedLanding = ({ landing, isLandingMissed }: DetectedFlight): number | null =>
+  isLandingMissed ? null : landing;
+
 const TAKEOFF_SECONDS = 5;
 // Two readings further apart than this say nothing about the time between them.
 const MAX_SAMPLE_GAP_MS = 15_000;
 // Nobody is launched out of a strange field sooner than this.
 const QUICKEST_RETRIEVE_MS = 5 * MINUTE_MS;
+const MAX_LANDING_GAP_MS = 2 * MINUTE_MS;
 const REMEMBERED_SECONDS = 20 * 60;
 const LEAST_CLIMB_M = 15;
 const TRACK_MARGIN_MS = 40_000;
@@ -97,11 +104,11 @@ export class Detector {
   /** The flights, given that no more readings will come. */
   flightsOnStopping(): DetectedFlight[] {
     const landingTime = this.findLandingTimeAtEnd();
-    return this.flights.map((flight) => ({
-      ...flight,
-      landing: flight.landing ?? landingTime,
-      settled: true,
-    }));
+    return this.flights.map((flight) => {
+      if (flight.landing !== null || landingTime === null) return { ...flight, settled: true };
+      const isLandingMissed = this.followsGap(landingTime, flight);
+      return { ...flight, landing: landingTime, isLandingMissed, settled: true };
+    });
   }
 
   /** With enough of the ground at both ends for the times to be found in it again. */
@@ -116,6 +123,12 @@ export class Detector {
     if (!lastSample) return null;
     if (isLandedAtEnd(slow.samples, field)) return endOfRoll(recent, slow.samples, lastSample);
     return isRollingOutAtEnd(recent, field) ? lastSample.time : null;
+  }
+
+  private followsGap(landing: number, { takeoff }: DetectedFlight): boolean {
+    const rollStart = landing - LONGEST_ROLL_OUT_MS;
+    const previousTime = this.recent.filter(({ time }) => time < rollStart).at(-1)?.time ?? takeoff;
+    return landing - previousTime > MAX_LANDING_GAP_MS;
   }
 
   private processSample(sample: Moving): void {
@@ -139,7 +152,11 @@ export class Detector {
     const landingSamples = lastSeconds(slow.samples, LANDING_SECONDS);
     if (!isLandingConfirmed(landingSamples, field)) return;
     const landing = endOfRoll(this.recent, slow.samples, sample);
-    this.revise({ landing, settled: isOnField(landingSamples, field) });
+    this.revise({
+      landing,
+      isLandingMissed: this.followsGap(landing, flight),
+      settled: isOnField(landingSamples, field),
+    });
     this.recent = landingSamples;
   }
 
@@ -153,7 +170,7 @@ export class Detector {
       if (sample.time - previous.landing >= QUICKEST_RETRIEVE_MS) this.revise({ settled: true });
       else if (tookOff) {
         this.recent = [];
-        return this.revise({ landing: null });
+        return this.revise({ landing: null, isLandingMissed: false });
       }
     }
     if (!tookOff) return;

@@ -17,7 +17,12 @@ import { useSpace } from '../../state/app.ts';
 import { useClock } from '../../state/clock.ts';
 import { say } from '../../state/messages.ts';
 import { ACCESS_OFF, heightText, phaseOf } from './trackWords.ts';
-import { useGpsAccess, useRecorder, useRecording } from './useRecorder.ts';
+import {
+  useGpsAccess,
+  useIsRecordingInOtherClub,
+  useRecorder,
+  useRecording,
+} from './useRecorder.ts';
 import type { Tracing } from './useTracing.ts';
 
 const SILENT_AFTER_SECONDS = 15;
@@ -30,9 +35,10 @@ const TROUBLES = {
 
 function notesOn({ flights: [flight, ...later] }: Recording): string[] {
   if (!flight) return [];
-  const { takeoff, landing, sawRoll } = flight;
+  const { takeoff, landing, sawRoll, isLandingMissed = false } = flight;
   return [
     !sawRoll && 'GPS missed the ground roll, so check the takeoff time.',
+    isLandingMissed && 'GPS missed the landing, so enter its time.',
     mayBeNoFlight(flight) && 'GPS saw no climb. If this was a drive, discard the recording.',
     landing !== null &&
       recordedLanding(takeoff, landing).lengthened &&
@@ -54,7 +60,8 @@ function SignalAge({ heardAt }: { heardAt: number }) {
 }
 
 function Instruments({ recording: { latest, current: flight } }: { recording: Recording }) {
-  const until = flight?.landing ?? latest?.time;
+  const endTime = flight?.landing ?? latest?.time;
+  const durationMs = flight && endTime ? endTime - flight.takeoff : 0;
   return (
     <Figures
       figures={[
@@ -63,7 +70,7 @@ function Instruments({ recording: { latest, current: flight } }: { recording: Re
           value: latest?.speed === undefined ? '–' : Math.round(latest.speed * KMH_PER_MS),
         },
         { label: 'GPS height', value: heightText(latest?.height) },
-        { label: 'Flight time', value: stopwatch(flight && until ? until - flight.takeoff : 0) },
+        { label: 'Flight time', value: flight?.isLandingMissed ? '–' : stopwatch(durationMs) },
       ]}
     />
   );
@@ -120,6 +127,7 @@ function LivePanel() {
 export function GpsSection({ tracing: { canRecord, isRecorded, record } }: { tracing: Tracing }) {
   const owner = ownerOf(useSpace());
   const recorder = useRecorder();
+  const isUsedInOtherClub = useIsRecordingInOtherClub();
   const isDenied = useGpsAccess() === 'denied';
   const hasFailed = useStore(recorder.store, (state) => state.trouble === 'gps_failed');
   const on = !!useRecording(({ running }) => running) && isRecorded;
@@ -128,6 +136,7 @@ export function GpsSection({ tracing: { canRecord, isRecorded, record } }: { tra
 
   function getDetail() {
     if (isDenied) return ACCESS_OFF;
+    if (isUsedInOtherClub) return 'In use for a flight in your other club';
     if (!on) return isInUse ? 'In use for another flight' : 'Fills in both times for you';
     if (hasFailed) return 'Not recording yet';
     return recorder.gps.worksInBackground
@@ -141,7 +150,7 @@ export function GpsSection({ tracing: { canRecord, isRecorded, record } }: { tra
         title="Record by GPS"
         detail={getDetail()}
         on={on}
-        disabled={!on && (isDenied || isInUse)}
+        disabled={!on && (isDenied || isInUse || isUsedInOtherClub)}
         onChange={(enabled) => (enabled ? record() : recorder.stop(owner))}
       />
       {isRecorded && <LivePanel />}

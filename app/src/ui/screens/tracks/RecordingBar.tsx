@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { pilotShelf } from '../../../application/records/shelves.ts';
 import { ignoreFailure } from '../../../application/storedJson.ts';
 import { fileRecording } from '../../../application/tracks/fileRecording.ts';
+import { followMemberMerge } from '../../../application/tracks/followMemberMerge.ts';
 import { Icon, Inline, Text, Touchable } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { useSpace } from '../../state/app.ts';
@@ -73,13 +74,18 @@ function WayBack() {
 
 /** Under every screen's header: keeps a recording going, and leads back to it. */
 export function RecordingBar() {
-  const { presence } = useSpace().device;
+  const space = useSpace();
+  const { presence } = space.device;
+  const { members } = useClub();
   const recorder = useRecorder();
   const entry = useRecording((recording) => recording.entry);
   useEffect(() => {
     void recorder.resume();
     return presence.onChange(recorder.resume);
   }, [recorder, presence]);
+  useEffect(() => {
+    void ignoreFailure(followMemberMerge(space, recorder));
+  }, [space, recorder, entry, members]);
   return (
     <>
       {entry?.flightId !== undefined && <Filing pilotId={entry.pilotId} />}

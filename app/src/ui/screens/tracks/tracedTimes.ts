@@ -1,5 +1,5 @@
 import { recordedLanding } from '@yawstring/domain';
-import type { DetectedFlight } from '@yawstring/domain/tracks/detector';
+import { getObservedLanding, type DetectedFlight } from '@yawstring/domain/tracks/detector';
 import { getClubDate } from '@yawstring/format';
 import { enteredTime, toEnteredLanding, type FlightForm } from '../flights/flightForm.ts';
 
@@ -10,7 +10,8 @@ export function withTracedTimes(
   zone: string,
 ): FlightForm {
   if (!traced) return form;
-  const { takeoff, landing } = traced;
+  const { takeoff } = traced;
+  const landing = getObservedLanding(traced);
   const filled = { ...form };
   if (form.takeoff_at.open) {
     filled.date = getClubDate(takeoff, zone);
@@ -34,7 +35,7 @@ export function keepingOpen(
   traced: DetectedFlight | undefined,
 ): Partial<FlightForm> {
   const kept = { ...changes };
-  const found = { takeoff_at: traced?.takeoff, landing_at: traced?.landing };
+  const found = { takeoff_at: traced?.takeoff, landing_at: traced && getObservedLanding(traced) };
   for (const field of ['takeoff_at', 'landing_at'] as const) {
     const [before, after] = [form[field], changes[field]];
     if (!after || after.exact || found[field]) continue;

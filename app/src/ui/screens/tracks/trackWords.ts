@@ -1,5 +1,5 @@
 import { formatLandingTime } from '@yawstring/domain';
-import type { DetectedFlight } from '@yawstring/domain/tracks/detector';
+import { getObservedLanding, type DetectedFlight } from '@yawstring/domain/tracks/detector';
 import { getClubDate, getClubTime, shortDate } from '@yawstring/format';
 import type { Recording } from '../../../application/tracks/recorder.ts';
 import type { ClubView } from '../../state/records.ts';
@@ -14,8 +14,8 @@ export function phaseOf({ running, current, latest }: Recording): string {
 }
 
 export function tracedTimesText({ zone, today }: ClubView, flight: DetectedFlight): string {
-  const landing =
-    flight.landing === null ? '' : formatLandingTime(flight.takeoff, flight.landing, zone);
+  const landingTime = getObservedLanding(flight);
+  const landing = landingTime === null ? '' : formatLandingTime(flight.takeoff, landingTime, zone);
   return `${shortDate(getClubDate(flight.takeoff, zone), today)}, ${getClubTime(flight.takeoff, zone)}–${landing}`;
 }
 

@@ -2,7 +2,12 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { ignoreFailure } from '../../../application/storedJson.ts';
 import type { GpsAccess } from '../../../application/tracks/gps.ts';
-import { ownerOf, type Recorder, type Recording } from '../../../application/tracks/recorder.ts';
+import {
+  isOwnedByUser,
+  ownerOf,
+  type Recorder,
+  type Recording,
+} from '../../../application/tracks/recorder.ts';
 import { useApp, useSpace } from '../../state/app.ts';
 
 export const useRecorder = (): Recorder => useApp().services.recorder;
@@ -14,6 +19,16 @@ export function useRecording<Part>(read: (recording: Recording) => Part): Part |
     const recording = recordings[owner];
     return recording && read(recording);
   });
+}
+
+export function useIsRecordingInOtherClub(): boolean {
+  const space = useSpace();
+  return useStore(useRecorder().store, ({ recordings }) =>
+    Object.entries(recordings).some(
+      ([owner, { running }]) =>
+        running && isOwnedByUser(owner, space.userId) && owner !== ownerOf(space),
+    ),
+  );
 }
 
 /** Looked up again on coming back from the system's settings. */
