@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { gradeIdFor, recordedLanding } from '@yawstring/domain';
+import { carriedGradeId, gradeIdFor, isCarriedGrade, recordedLanding } from '@yawstring/domain';
 import { DAY_MS, MINUTE_MS, toIso } from '@yawstring/format';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -327,6 +327,56 @@ describe('a deleted flight day', () => {
   test('cannot be added again with another date', () => {
     expect(write(head, 'flight_days', { id, date: '2026-05-17', deleted: false })).toBe('fixed');
   });
+});
+
+describe('merging two entries of a flight', () => {
+  function mergeFlights(survivorFields, duplicateFields) {
+    const { id } = club.flight(survivorFields);
+    write(ruth, 'flights', { id: club.flight(duplicateFields).id, merged_into: id });
+    return club.rows.find('flights', id);
+  }
+
+  test.each([
+    ['', 'Stiff latch', 'Stiff latch'],
+    ['Gusty', 'Stiff latch', 'Gusty\nStiff latch'],
+    ['Gusty', 'Gusty', 'Gusty'],
+  ])('combines the remarks %j and %j', (first, second, expectedRemarks) => {
+    expect(mergeFlights({ remarks: first }, { remarks: second }).remarks).toBe(expectedRemarks);
+  });
+
+  test("keeps a solo's supervisor", () => {
+    const supervised = { instructor_id: null, supervisor_id: peter.id };
+    expect(mergeFlights({ instructor_id: null }, supervised).supervisor_id).toBe(peter.id);
+  });
+
+  test('gives a dual flight no supervisor', () => {
+    const supervised = { instructor_id: null, supervisor_id: peter.id };
+    expect(mergeFlights({}, supervised).supervisor_id).toBeNull();
+  });
+});
+
+test.each([
+  [0, 40],
+  [40, 0],
+  [40, 40],
+])('merging members with %i and %i earlier launches keeps 40', (survivorCount, duplicateCount) => {
+  const seedMember = (dual_launches) =>
+    club.seed('members', {
+      display_name: 'Ann Lee',
+      earlier_experience: { dual_launches, dual_min: 0, solo_launches: 0, solo_min: 0 },
+    });
+  const { id } = seedMember(survivorCount);
+  write(head, 'members', { id: seedMember(duplicateCount).id, merged_into: id });
+  expect(club.rows.find('members', id).earlier_experience.dual_launches).toBe(40);
+});
+
+test('a carried grade stays carried when its student is merged into another member', () => {
+  const { id: student_id } = club.seed('members', { display_name: 'T. Okafor' });
+  const exercise_id = club.exercise('A1').id;
+  const id = carriedGradeId(student_id, exercise_id);
+  club.seed('grades', { id, student_id, exercise_id, grade: 'S' });
+  write(head, 'members', { id: student_id, merged_into: tom.id });
+  expect(isCarriedGrade(club.rows.find('grades', id), club.rows)).toBe(true);
 });
 
 describe('a club', () => {

@@ -176,6 +176,29 @@ test('an undo removes a flight whose pilot was merged into another member', asyn
   expect(await list.undo()).toMatchObject({ flights: 0 });
 });
 
+test("importing again after a member merge does not restore that pilot's deleted flight", async () => {
+  await imported(SATURDAY);
+  const { id } = await member('Anna Muster');
+  const flight = (await live('flights')).find(({ pilot_id }) => pilot_id === id);
+  await head.write([
+    remove('flights', flight.id),
+    upsert('members', { id, merged_into: tom.member.id }),
+  ]);
+  expect(await imported(SATURDAY)).toMatchObject({ flights: 0 });
+});
+
+test('restoring a flight after an undo brings back its pilot and aircraft, retired', async () => {
+  const list = await imported(SATURDAY);
+  const { id } = await member('Anna Muster');
+  const flight = (await live('flights')).find(({ pilot_id }) => pilot_id === id);
+  await list.undo();
+  await ruth.write([upsert('flights', { id: flight.id, deleted: false })]);
+  expect(await member('Anna Muster')).toMatchObject({ id, active: false });
+  expect(await live('aircraft')).toContainEqual(
+    expect.objectContaining({ id: flight.aircraft_id, active: false }),
+  );
+});
+
 test("an undo ignores the write-up of another club's flight with the same id", async () => {
   const list = await imported(SATURDAY);
   const [{ id }] = await live('flights');

@@ -10,6 +10,7 @@ export * from './flights/overlaps.ts';
 export * from './flights/totals.ts';
 export * from './ordering.ts';
 export * from './training/badges.ts';
+export * from './training/carriedGrades.ts';
 export * from './training/licence.ts';
 export * from './training/progress.ts';
 export * from './training/record.ts';

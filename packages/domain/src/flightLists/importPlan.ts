@@ -3,7 +3,7 @@ import type { ImportAnswers, ImportQuestion, ShownFlight } from '@yawstring/cont
 import { getClubDate, HOUR_MS, toIso, toMillis } from '@yawstring/format';
 import { derivedId } from '../club/derivedIds.ts';
 import { NO_ICAO_CODE } from '../club/newClub.ts';
-import { compareText } from '../ordering.ts';
+import { compareText, groupBy } from '../ordering.ts';
 import { applyPayload } from '../writes/applyPayload.ts';
 import type { WriteContext } from '../writes/context.ts';
 import { decideWrite } from '../writes/decideWrite.ts';
@@ -23,12 +23,14 @@ const USUAL_BATCH = 1_000;
 /** A listed flight, with the ids of its crew and aircraft. */
 export interface PlannedFlight extends TimedFlight, Pick<Flight, 'supervisor_id' | 'aircraft_id'> {
   landing_at: string;
+  /** The ids that an earlier import gave it, before its pilot's records were merged. */
+  formerIds: string[];
   listed: ListedFlight;
 }
 
 /** What the club holds that bears on one batch. */
 export interface Held {
-  /** The flights that have a planned flight's id, deleted ones too. */
+  /** The flights that have a planned flight's `id` or one of its `formerIds`, deleted ones too. */
   sameIds: Flight[];
   /** Living flights with one of the batch's pilots on board, around its dates. */
   nearby: TimedFlight[];
@@ -104,8 +106,12 @@ export class ImportPlan {
   planBatch(batch: PlannedFlight[], { sameIds, nearby }: Held): RowSet {
     const { club, rows, importId } = this.context;
     const imported = new Set(sameIds.filter((flight) => !wasUndone(flight)).map(({ id }) => id));
-    const isNotImported = ({ id }: TimedFlight) => !imported.has(id);
-    const logged = alreadyLogged(batch.filter(isNotImported), nearby.filter(isNotImported));
+    const isImported = ({ id, formerIds }: PlannedFlight) =>
+      imported.has(id) || formerIds.some((formerId) => imported.has(formerId));
+    const logged = alreadyLogged(
+      batch.filter((flight) => !isImported(flight)),
+      nearby.filter(({ id }) => !imported.has(id)),
+    );
     const writeContext = {
       ...this.context,
       rows: new RowSet({
@@ -119,7 +125,7 @@ export class ImportPlan {
 
     const written = new RowSet();
     for (const flight of batch) {
-      if (imported.has(flight.id) || logged.has(flight.id)) {
+      if (isImported(flight) || logged.has(flight.id)) {
         this.alreadyLogged++;
         continue;
       }
@@ -165,6 +171,7 @@ export class ImportPlan {
     const { rows, questions } = this.context;
     const matchPerson = personRecogniser(flights, rows, questions);
     const matchAircraft = aircraftRecogniser(flights, rows, questions);
+    const membersBySurvivorId = groupBy(rows.all('members'), ({ merged_into }) => merged_into);
     const newRowIds = new Map<Recognised, string>();
     const lineByFlightId = new Map<string, number>();
 
@@ -190,7 +197,9 @@ export class ImportPlan {
       if (skipReason) return this.skip(listed, skipReason);
 
       // A deterministic id makes a repeated import idempotent, even after the flight is edited.
-      const id = derivedId('listed flight', pilot_id, aircraft_id, takeoff_at, landing_at);
+      const deriveFlightId = (pilotId: string) =>
+        derivedId('listed flight', pilotId, aircraft_id, takeoff_at, landing_at);
+      const id = deriveFlightId(pilot_id);
       const duplicateLine = lineByFlightId.get(id);
       if (duplicateLine) return this.skip(listed, `The same flight as on line ${duplicateLine}.`);
       lineByFlightId.set(id, listed.line);
@@ -202,6 +211,9 @@ export class ImportPlan {
         aircraft_id,
         takeoff_at,
         landing_at,
+        formerIds: (membersBySurvivorId.get(pilot_id) ?? []).map((member) =>
+          deriveFlightId(member.id),
+        ),
         listed,
       });
     });
@@ -236,7 +248,7 @@ export class ImportPlan {
   }
 
   private buildPayload(flight: PlannedFlight): Payload<'flights'> {
-    const { listed, ...plannedFields } = flight;
+    const { listed, formerIds, ...plannedFields } = flight;
     const { club } = this.context;
     return {
       updated_at: this.updatedAt,

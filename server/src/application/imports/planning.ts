@@ -60,7 +60,7 @@ export async function heldFor(sql: Sql, clubId: string, batch: PlannedFlight[]):
       sql,
       'flights',
       clubId,
-      batch.map(({ id }) => id),
+      batch.flatMap(({ id, formerIds }) => [id, ...formerIds]),
     ),
     nearby: await selectFlightsAround(sql, clubId, pilotIds, [takeoffs[0], takeoffs.at(-1)]),
   };

@@ -23,7 +23,7 @@ function RecordRow({ member }: { member: Member }) {
   const flights = useShelves(pilotShelf(member.id, 'flights'), ...instructorShelves(member.id));
   const flightCountText =
     hasHistory && flights
-      ? counted(logbookTotals(member.id, flights).all.launches, 'flight')
+      ? counted(logbookTotals(member.id, flights, member.earlier_experience).all.launches, 'flight')
       : 'Counting flights…';
   return (
     <ListRow title={member.display_name} detail={formatAccount(member)}>
@@ -91,6 +91,9 @@ export function MemberMergeScreen({ route, navigation }: ScreenProps<'MemberMerg
           <Remark>
             It keeps its name, and gains the flights, grades, comments, roles and account of the
             record that goes.
+            {duplicate.earlier_experience &&
+              survivor.earlier_experience &&
+              ' Both have earlier experience: the one with more launches stays.'}
           </Remark>
         </Panel>
       )}

@@ -35,9 +35,9 @@ const AMOUNTS = {
 };
 
 function ExperienceEntry({ member, timeline }: { member: Member; timeline: Timeline }) {
-  const { zone, today } = useClub();
+  const club = useClub();
   const form = useForm(`experience/${member.id}`, formOfExperience(member));
-  const carried = useMemo(() => carriedGrades(timeline), [timeline]);
+  const carried = useMemo(() => carriedGrades(timeline, club.rows), [timeline, club.rows]);
   const entered = {
     ...Object.fromEntries([...carried].map(([id, { grade }]) => [id, grade])),
     ...form.values.grades,
@@ -82,7 +82,7 @@ function ExperienceEntry({ member, timeline }: { member: Member; timeline: Timel
         label: 'Save experience',
         onPress: () =>
           form.submit({
-            ...readExperienceForm(form.values, member, timeline, zone),
+            ...readExperienceForm(form.values, member, timeline, club),
             text: 'Earlier experience saved',
           }),
       }}
@@ -111,7 +111,7 @@ function ExperienceEntry({ member, timeline }: { member: Member; timeline: Timel
         <DateField
           label="Last flight"
           value={form.values.last_flight_on}
-          today={today}
+          today={club.today}
           error={form.errorAt('last_flight_on')}
           onChange={(last_flight_on) => form.change({ last_flight_on })}
         />

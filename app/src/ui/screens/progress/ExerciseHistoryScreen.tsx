@@ -1,6 +1,6 @@
 import type { Exercise, GradeLetter } from '@yawstring/contract';
 import {
-  carriedGradeId,
+  isCarriedGrade,
   instructs,
   isHead,
   mayReadRecord,
@@ -45,7 +45,7 @@ function GivenGrade({
   const lockedBecause = whyWriteUpIsLocked(club.me, grade, space.backend.now());
   const occasion = flight
     ? `${registrationOf(club, flight)} · ${timesText(club, flight)}`
-    : grade.id === carriedGradeId(grade.student_id, exercise.id)
+    : isCarriedGrade(grade, club.rows)
       ? 'Carried over'
       : 'Ground lesson';
   const correct = (letter: GradeLetter | null) =>

@@ -1,5 +1,5 @@
 import type { Grade, GradeLetter, LaunchMethod, Member } from '@yawstring/contract';
-import { carriedGradeId, type Timeline } from '@yawstring/domain';
+import { carriedGradeId, isCarriedGrade, type RowSet, type Timeline } from '@yawstring/domain';
 import {
   getClubDate,
   hoursAndMinutes,
@@ -10,6 +10,7 @@ import {
 } from '@yawstring/format';
 import { adding, editing, removing } from '../../../application/records/writes.ts';
 import { fieldProblems } from '../../state/attempts.ts';
+import type { ClubView } from '../../state/records.ts';
 import { readAmounts } from '../club/amounts.ts';
 
 export interface ExperienceForm {
@@ -34,13 +35,10 @@ export const formOfExperience = ({ earlier_experience: earlier }: Member): Exper
 });
 
 /** By exercise id. */
-export const carriedGrades = ({ grades }: Timeline): Map<string, Grade> =>
+export const carriedGrades = ({ grades }: Timeline, rows: RowSet): Map<string, Grade> =>
   new Map(
     grades
-      .filter(
-        ({ grade, flight }) =>
-          !flight && grade.id === carriedGradeId(grade.student_id, grade.exercise_id),
-      )
+      .filter(({ grade }) => isCarriedGrade(grade, rows))
       .map(({ grade }) => [grade.exercise_id, grade]),
   );
 
@@ -48,11 +46,11 @@ export function readExperienceForm(
   { last_flight_on, launch, grades, ...typed }: ExperienceForm,
   member: Member,
   timeline: Timeline,
-  zone: string,
+  { zone, rows }: ClubView,
 ) {
   const { amounts, problems } = readAmounts(typed);
   const lastFlightOn = isWholeDate(last_flight_on) ? last_flight_on : null;
-  const carried = carriedGrades(timeline);
+  const carried = carriedGrades(timeline, rows);
   // Dated before anything flown or graded here, so that they override none of it.
   const starts = [
     instantAt(getClubDate(member.joined_at, zone), '00:01', zone),
