@@ -271,3 +271,14 @@ test('a past day that is still active prompts the head to close it', async ({ pa
   await button(page, 'Debrief and close').click();
   await expect(button(page, 'Close day')).toBeVisible();
 });
+
+test("a new exercise's draft keeps its phase when it is reopened from another", async ({
+  page,
+  club,
+}) => {
+  await signIn(page, club.head, '/club/exercise?phase=1');
+  await field(page, 'Title').fill('Trim');
+  await expect.poll(() => storedKeys(page, /exercise\/new$/)).toHaveLength(1);
+  await page.goto('/club/exercise?phase=2');
+  await expect(row(page, /^Phase/)).toContainText('Handling');
+});

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { ignoreFailure } from '../../application/storedJson.ts';
 import { useSpace } from './app.ts';
+import { addDraftChanges, getDraftChanges, type StoredDraft } from './storedDraft.ts';
 
 export interface Draft<Values> {
   values: Values;
@@ -21,9 +22,10 @@ export const getDraftKey = (name: string): string => `draft/${name}`;
 export function useDraft<Values extends object>(name: string, initial: Values): Draft<Values> {
   const { memos } = useSpace();
   const key = getDraftKey(name);
-  const [changes, setChanges] = useState(() => (memos.get(key) ?? {}) as Partial<Values>);
+  const [draft, setDraft] = useState(() => (memos.get(key) ?? {}) as StoredDraft<Values>);
   const [restored, setRestored] = useState(() => memos.get(key) !== undefined);
-  const latest = useRef(changes);
+  const latest = useRef(draft);
+  const changes = getDraftChanges(draft, initial);
   const finish = () => ignoreFailure(memos.set(key, undefined));
   return {
     values: { ...initial, ...changes },
@@ -31,11 +33,11 @@ export function useDraft<Values extends object>(name: string, initial: Values): 
     restored,
     finish,
     change(more) {
-      setChanges((latest.current = { ...latest.current, ...more }));
+      setDraft((latest.current = addDraftChanges(latest.current, more, initial)));
       void ignoreFailure(memos.set(key, latest.current));
     },
     discard() {
-      setChanges((latest.current = {}));
+      setDraft((latest.current = {}));
       setRestored(false);
       void finish();
     },

@@ -45,6 +45,8 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
 
   const fields = { ...form.values, code: form.values.code.trim(), title: form.values.title.trim() };
   const { code, phase } = fields;
+  // A new exercise's draft stores its preset phase, since it can be reopened from another phase.
+  const draftPhase = exercise ? {} : { phase };
   // A new or moved exercise goes to the end of its phase, whatever its code.
   const order =
     exercise?.phase === phase
@@ -95,6 +97,7 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
         <Section>
           <TextField
             {...form.textField('code')}
+            onChangeText={(text) => form.change({ ...draftPhase, code: text })}
             label="Code"
             as="code"
             maxLength={TEXT_LIMITS.code}
@@ -103,7 +106,12 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
           />
         </Section>
         <Section>
-          <TextField {...form.textField('title')} label="Title" maxLength={TEXT_LIMITS.title} />
+          <TextField
+            {...form.textField('title')}
+            onChangeText={(text) => form.change({ ...draftPhase, title: text })}
+            label="Title"
+            maxLength={TEXT_LIMITS.title}
+          />
         </Section>
         <Picker
           label="Phase"

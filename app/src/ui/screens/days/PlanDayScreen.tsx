@@ -20,7 +20,6 @@ import { useDay } from '../../state/days.ts';
 import { useForm } from '../../state/forms.ts';
 import { useClub, useShelves } from '../../state/records.ts';
 import { listMemberOptions, useAddingStudent } from '../club/memberChoices.ts';
-import { getEditedFields, type DayForm, type MemberList } from './dayForm.ts';
 
 const MOST_LISTED = 30;
 
@@ -35,40 +34,34 @@ function DayEditor({
 }) {
   const club = useClub();
   const routes = useRoutes();
-  const initialValues: DayForm = {
+  const form = useForm(`day/${day?.date ?? 'new'}`, {
     date: day?.date ?? freeDate,
     programme: day?.programme ?? '',
     instructor_ids: day?.instructor_ids ?? [club.me.id],
     student_ids: day?.student_ids ?? [],
-  };
-  const form = useForm(`day/${day?.date ?? 'new'}`, initialValues);
-  const editedFields = getEditedFields(form.changes, initialValues);
-  const values = { ...initialValues, ...editedFields };
-  const { date } = values;
+  });
+  const { date, student_ids } = form.values;
   const taken = useDay(date);
+  const addingStudent = useAddingStudent((id) =>
+    form.change({ student_ids: [...student_ids, id] }),
+  );
 
-  const toggleMember = (list: MemberList, id: string) =>
-    form.change({
-      [list]: toggleItem(values[list], id),
-      baseLists: { ...form.changes.baseLists, [list]: initialValues[list] },
-    });
-  const addingStudent = useAddingStudent((id) => toggleMember('student_ids', id));
-  const getChoiceProps = (list: MemberList, isEligible: (member: Member) => boolean) => ({
+  const choices = (list: 'instructor_ids' | 'student_ids', fits: (member: Member) => boolean) => ({
     options: listMemberOptions(
       club,
       club.members.filter(
-        (member) => (member.active && isEligible(member)) || day?.[list].includes(member.id),
+        (member) => (member.active && fits(member)) || day?.[list].includes(member.id),
       ),
       day?.[list],
     ),
-    value: values[list],
-    onChoose: (id: string) => toggleMember(list, id),
+    value: form.values[list],
+    onChoose: (id: string) => form.change({ [list]: toggleItem(form.values[list], id) }),
     most: MOST_LISTED,
   });
   const save = () =>
     form.submit(
       day
-        ? { writes: [editing('flight_days', day, editedFields)], text: 'Day saved' }
+        ? { writes: [editing('flight_days', day, form.changes)], text: 'Day saved' }
         : {
             problems: fieldProblems({
               date: isWholeDate(date)
@@ -77,7 +70,7 @@ function DayEditor({
             }),
             // Defaults are omitted, since another device may have planned this date meanwhile.
             writes: [
-              adding('flight_days', { ...editedFields, date, id: dayIdFor(club.club.id, date) }),
+              adding('flight_days', { ...form.changes, date, id: dayIdFor(club.club.id, date) }),
             ],
             next: () => routes.replace('Day', { date }),
           },
@@ -112,17 +105,17 @@ function DayEditor({
               />
             </Section>
           </Panel>
-          <Panel title="Instructors" note={values.instructor_ids.length}>
+          <Panel title="Instructors" note={form.values.instructor_ids.length}>
             <ChoiceList
-              {...getChoiceProps('instructor_ids', instructs)}
+              {...choices('instructor_ids', instructs)}
               searchLabel="Find an instructor"
             />
           </Panel>
         </>
       )}
-      <Panel title="Students" note={values.student_ids.length}>
+      <Panel title="Students" note={student_ids.length}>
         <ChoiceList
-          {...getChoiceProps('student_ids', isStudent)}
+          {...choices('student_ids', isStudent)}
           searchLabel="Find or add a student"
           adding={addingStudent}
         />

@@ -11,6 +11,7 @@ import { Button, FieldError, Input, Panel, Section, Text } from '../../component
 import { useRoutes } from '../../navigation/routes.ts';
 import { useSpace } from '../../state/app.ts';
 import { useAttempt } from '../../state/attempts.ts';
+import { getDraftKey } from '../../state/drafts.ts';
 import { useClub, usePilotRecord } from '../../state/records.ts';
 import { saveForm } from '../../state/saving.ts';
 import { gradeSheet, writesOfWriteUp, type GradeSheet } from '../grading/gradeSheet.ts';
@@ -87,7 +88,7 @@ export function ReviewCard({ recording, onSaved }: Props) {
   const transcript = transcriptOf(recording);
   const isOrphan = !!flight_id && !flight;
   // Saving that draft later would overwrite whatever was saved here.
-  const draft = drafts.get(`draft/${draftNameOf(sheet)}`) as Partial<WriteUpDraft> | undefined;
+  const draft = drafts.get(getDraftKey(draftNameOf(sheet))) as Partial<WriteUpDraft> | undefined;
   const occasion = flight ? 'Flight' : isOrphan ? 'Flight removed' : 'Ground lesson';
   const when = recentMoment(flight?.takeoff_at ?? recording.created_at, club.zone, club.today);
 

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { getEditedFields, rebaseList } from '../../app/src/ui/screens/days/dayForm.ts';
+import { addDraftChanges, getDraftChanges } from '../../app/src/ui/state/storedDraft.ts';
 import { holds } from '../support/properties.ts';
 
 const MEMBER_IDS = ['ann', 'bob', 'cem', 'dan'];
 
-test('a rebased list follows the edit for toggled members, and the current list for the others', () => {
+test('a list follows the draft for toggled items, and the current record for the others', () => {
   const list = fc.shuffledSubarray(MEMBER_IDS);
   holds(
     fc.property(list, list, list, (baseIds, editedIds, currentIds) => {
@@ -13,12 +13,13 @@ test('a rebased list follows the edit for toggled members, and the current list 
         const isToggled = baseIds.includes(id) !== editedIds.includes(id);
         return isToggled ? editedIds.includes(id) : currentIds.includes(id);
       });
-      expect(rebaseList(baseIds, editedIds, currentIds).sort()).toEqual(expectedIds);
+      const draft = addDraftChanges({}, { ids: editedIds }, { ids: baseIds });
+      expect(getDraftChanges(draft, { ids: currentIds }).ids.sort()).toEqual(expectedIds);
     }),
   );
 });
 
 test('a stored draft without baseLists keeps its list', () => {
   const draft = { student_ids: ['ann'] };
-  expect(getEditedFields(draft, { student_ids: ['bob'] })).toEqual(draft);
+  expect(getDraftChanges(draft, { student_ids: ['bob'] })).toEqual(draft);
 });
