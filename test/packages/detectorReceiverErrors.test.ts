@@ -1,5 +1,5 @@
 import { Detector, flightsIn } from '@yawstring/domain/tracks/detector';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { seededDice } from '../../dev/dice.ts';
 import { offsetPosition } from '../../dev/gps/offsetPosition.ts';
 import {
@@ -79,4 +79,34 @@ test('a field landing is detected at the end of a recording whose height lags', 
     return { ...reading, alt_m: filteredHeight };
   });
   expectSingleLanding(flightsIn(readings), FIELD_LANDING, 4);
+});
+
+describe('a circuit recorded with speeds', () => {
+  const legs = circuit(900);
+  const landingTime = getLandingTime(legs);
+  const TOW_BACK = [standing(60), { seconds: 10, speed: 6 }, { seconds: 120 }, standing(10)];
+  const recordCircuit = (groundLegs) =>
+    simulate([standing(SECONDS_BEFORE_TAKEOFF), ...legs, ...groundLegs, standing(900)], START);
+
+  test.each([
+    ['on final approach', -25, false],
+    ['at rest', 20, true],
+    ['while the glider is towed back', 100, true],
+  ])(
+    'is flagged correctly when a 10-minute gap ends %s',
+    (_, secondsAfterLanding, isLandingMissed) => {
+      const gapEnd = landingTime + secondsAfterLanding * 1000;
+      const readings = recordCircuit(TOW_BACK).filter(
+        ({ time }) => time < gapEnd - 600_000 || time >= gapEnd,
+      );
+      expect(flightsIn(readings)).toMatchObject([{ isLandingMissed }]);
+    },
+  );
+
+  test('lands at its stop when the receiver reports only every 30 s at rest', () => {
+    const readings = recordCircuit([]).filter(
+      ({ time }) => time <= landingTime || time % 30_000 === 0,
+    );
+    expectSingleLanding(flightsIn(readings), legs, 4);
+  });
 });

@@ -81,7 +81,7 @@ describe('a flight', () => {
     expect(write(head, 'flights', { id: flight.id, pilot_id: mara.id })).toBe('applied');
   });
 
-  test('can return to the pilot in whose record its comment is', () => {
+  test('can change its pilot when its only comment is about another student', () => {
     const flight = club.flight({ pilot_id: mara.id });
     club.seed('comments', { flight_id: flight.id, student_id: tom.id, text: 'Good' });
     expect(write(head, 'flights', { id: flight.id, pilot_id: tom.id })).toBe('applied');
@@ -349,6 +349,18 @@ describe('merging two entries of a flight', () => {
     expect(mergeFlights({ instructor_id: null }, supervised).supervisor_id).toBe(peter.id);
   });
 
+  test('adds no remarks beyond the length limit', () => {
+    const remarks = 'x'.repeat(1998);
+    expect(mergeFlights({ remarks }, { remarks: 'Gusty' }).remarks).toBe(remarks);
+  });
+
+  test('sets no supervisor on a flight that the actor may not edit', () => {
+    const { id } = club.flight({ instructor_id: null });
+    const duplicate = { instructor_id: null, supervisor_id: peter.id, merged_into: id };
+    expect(log(duplicate, peter)).toBe('applied');
+    expect(club.rows.find('flights', id).supervisor_id).toBeNull();
+  });
+
   test('gives a dual flight no supervisor', () => {
     const supervised = { instructor_id: null, supervisor_id: peter.id };
     expect(mergeFlights({}, supervised).supervisor_id).toBeNull();
@@ -370,7 +382,7 @@ test.each([
   expect(club.rows.find('members', id).earlier_experience.dual_launches).toBe(40);
 });
 
-test('a carried grade stays carried when its student is merged into another member', () => {
+test('isCarriedGrade recognises a grade whose student was merged into another member', () => {
   const { id: student_id } = club.seed('members', { display_name: 'T. Okafor' });
   const exercise_id = club.exercise('A1').id;
   const id = carriedGradeId(student_id, exercise_id);

@@ -187,7 +187,7 @@ test("importing again after a member merge does not restore that pilot's deleted
   expect(await imported(SATURDAY)).toMatchObject({ flights: 0 });
 });
 
-test('restoring a flight after an undo brings back its pilot and aircraft, retired', async () => {
+test('restoring a flight after an undo undeletes its pilot and aircraft as inactive', async () => {
   const list = await imported(SATURDAY);
   const { id } = await member('Anna Muster');
   const flight = (await live('flights')).find(({ pilot_id }) => pilot_id === id);

@@ -9,11 +9,23 @@ const ROW_RESTORED: Problem = {
   message: 'This was deleted, and has come back without your change.',
 };
 
+/** Refusals that a change to another row can resolve. */
+const RETRYABLE_CODES = [
+  'unknown_aircraft',
+  'unknown_day',
+  'unknown_exercise',
+  'unknown_flight',
+  'unknown_member',
+  'incomplete',
+  'not_found',
+  'flight_deleted',
+  'graded',
+  'commented',
+  'wrong_pilot',
+];
+
 const isWaitingForRow = ({ problem }: OutboxItem) =>
-  isRowDeleted(problem) ||
-  /^(unknown_.+|incomplete|not_found|flight_deleted|graded|commented|wrong_pilot)$/.test(
-    problem?.code ?? '',
-  );
+  isRowDeleted(problem) || RETRYABLE_CODES.includes(problem?.code ?? '');
 
 /** Returns the problem that `item` has in `context`, or undefined if it can be requeued. */
 function findCurrentProblem(item: OutboxItem, context: WriteContext): Problem | undefined {

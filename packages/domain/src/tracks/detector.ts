@@ -8,10 +8,9 @@ import {
   isPositionJitter,
   isRollingOutAtEnd,
   LANDING_SECONDS,
-  LONGEST_ROLL_OUT_MS,
   type Field,
 } from './landing.ts';
-import { centreOf, heightOf, lastSeconds, type Moving } from './motion.ts';
+import { centreOf, heightOf, lastSeconds, trailing, type Moving } from './motion.ts';
 import { FLYING_SPEED, LANDED_SPEED, Sieve, type Reading, type Sample } from './readings.ts';
 import { isClimbingAway, leadsSomewhere, startOfRoll } from './takeoff.ts';
 import type { TrackPoint } from './track.ts';
@@ -106,7 +105,7 @@ export class Detector {
     const landingTime = this.findLandingTimeAtEnd();
     return this.flights.map((flight) => {
       if (flight.landing !== null || landingTime === null) return { ...flight, settled: true };
-      const isLandingMissed = this.followsGap(landingTime, flight);
+      const isLandingMissed = this.isLandingAfterGap(landingTime, flight);
       return { ...flight, landing: landingTime, isLandingMissed, settled: true };
     });
   }
@@ -121,14 +120,27 @@ export class Detector {
     const { recent, slow, field } = this;
     const lastSample = recent.at(-1);
     if (!lastSample) return null;
-    if (isLandedAtEnd(slow.samples, field)) return endOfRoll(recent, slow.samples, lastSample);
-    return isRollingOutAtEnd(recent, field) ? lastSample.time : null;
+    if (!isLandedAtEnd(slow.samples, field))
+      return isRollingOutAtEnd(recent, field) ? lastSample.time : null;
+    // A receiver that reports rarely at rest restarts the `slow` streak with every sample.
+    const restSamples = trailing(recent, ({ speed }) => speed < LANDED_SPEED);
+    return endOfRoll(
+      recent,
+      restSamples.length > slow.samples.length ? restSamples : slow.samples,
+      lastSample,
+    );
   }
 
-  private followsGap(landing: number, { takeoff }: DetectedFlight): boolean {
-    const rollStart = landing - LONGEST_ROLL_OUT_MS;
-    const previousTime = this.recent.filter(({ time }) => time < rollStart).at(-1)?.time ?? takeoff;
-    return landing - previousTime > MAX_LANDING_GAP_MS;
+  /** Whether the samples have a gap between the last one at flying speed and `landing`. */
+  private isLandingAfterGap(landing: number, { takeoff }: DetectedFlight): boolean {
+    let hasGap = false;
+    let previousTime = takeoff;
+    for (const { time, speed } of this.recent.filter((sample) => sample.time <= landing)) {
+      if (speed > FLYING_SPEED) hasGap = false;
+      else if (time - previousTime > MAX_LANDING_GAP_MS) hasGap = true;
+      previousTime = time;
+    }
+    return hasGap || landing - previousTime > MAX_LANDING_GAP_MS;
   }
 
   private processSample(sample: Moving): void {
@@ -154,7 +166,7 @@ export class Detector {
     const landing = endOfRoll(this.recent, slow.samples, sample);
     this.revise({
       landing,
-      isLandingMissed: this.followsGap(landing, flight),
+      isLandingMissed: this.isLandingAfterGap(landing, flight),
       settled: isOnField(landingSamples, field),
     });
     this.recent = landingSamples;

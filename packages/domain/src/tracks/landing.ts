@@ -29,7 +29,7 @@ const FIELD_HEIGHT_M = 30;
 const DRIFT_M = 5;
 const HEIGHT_DRIFT_M = 10;
 const JITTER_RADIUS_M = 15;
-export const LONGEST_ROLL_OUT_MS = 20_000;
+const LONGEST_ROLL_OUT_MS = 20_000;
 // In the air, losing this much speed in a straight line would gain about 15 m of height.
 const MIN_ROLL_SPEED_LOSS = 10;
 const MAX_ROLL_HEIGHT_CHANGE_M = 6;

@@ -1,9 +1,9 @@
-import type { EarlierExperience, Flight, Row, Table } from '@yawstring/contract';
-import { TABLES, TEXT_LIMITS } from '@yawstring/contract/terms';
+import type { Flight, Row, Table } from '@yawstring/contract';
+import { TABLES } from '@yawstring/contract/terms';
 import { isInTheAir } from '../flights/flightTimes.ts';
-import { isSoloFlight } from '../flights/totals.ts';
 import { withDerivedFields } from './applyPayload.ts';
-import { isOnDay, type Revision } from './context.ts';
+import { isOnDay, type Revision, type WriteContext } from './context.ts';
+import { chooseLargerExperience, getInheritedFields } from './mergedFields.ts';
 import { referencesOf, repointed } from './references.ts';
 import type { RowSet } from './rowSet.ts';
 
@@ -29,23 +29,12 @@ function handOver(merged: Table, from: string, to: string, rows: RowSet): Revisi
   );
 }
 
-/** The fields that `survivor` takes from the entry that is merged into it. */
-function getInheritedFields(survivor: Flight, duplicate: Flight): Partial<Flight> {
-  const fields: Partial<Flight> = {};
-  if (duplicate.track_path && !survivor.track_path) fields.track_path = trackPathOf(survivor.id);
-  if (duplicate.supervisor_id && !survivor.supervisor_id && isSoloFlight(survivor))
-    fields.supervisor_id = duplicate.supervisor_id;
-  if (duplicate.remarks && !survivor.remarks.includes(duplicate.remarks))
-    fields.remarks = `${survivor.remarks}\n${duplicate.remarks}`
-      .trim()
-      .slice(0, TEXT_LIMITS.remarks);
-  return fields;
-}
-
-function afterFlight(flight: Flight, rows: RowSet): Revision[] {
+function afterFlight(flight: Flight, context: WriteContext): Revision[] {
+  const { rows } = context;
   const survivor = rows.find('flights', flight.merged_into);
   if (survivor) {
-    const fields = getInheritedFields(survivor, flight);
+    const fields = getInheritedFields(survivor, flight, context);
+    if (flight.track_path && !survivor.track_path) fields.track_path = trackPathOf(survivor.id);
     return [
       ...handOver('flights', flight.id, survivor.id, rows),
       ...(Object.keys(fields).length > 0 ? [revised('flights', survivor, fields)] : []),
@@ -55,21 +44,6 @@ function afterFlight(flight: Flight, rows: RowSet): Revision[] {
   return day?.state === 'closed' && isInTheAir(flight) && isOnDay(flight.takeoff_at, day, rows)
     ? [revised('flight_days', day, { state: 'debrief' })]
     : [];
-}
-
-/** Two records of one person describe the same old logbook, so their totals must not be summed. */
-function chooseLargerExperience(
-  preferred: EarlierExperience | null,
-  other: EarlierExperience | null,
-) {
-  if (!preferred || !other) return preferred ?? other;
-  const countLaunches = ({ dual_launches, solo_launches }: EarlierExperience) =>
-    dual_launches + solo_launches;
-  const countMinutes = ({ dual_min, solo_min }: EarlierExperience) => dual_min + solo_min;
-  const difference =
-    countLaunches(other) - countLaunches(preferred) ||
-    countMinutes(other) - countMinutes(preferred);
-  return difference > 0 ? other : preferred;
 }
 
 function afterMember({ before, after: duplicate }: Revision<'members'>, rows: RowSet): Revision[] {
@@ -112,10 +86,11 @@ function restoreReferences({ table, before, after }: Revision, rows: RowSet): Re
 }
 
 /** What else changes because of this revision. */
-export function consequencesOf(revision: Revision, rows: RowSet): Revision[] {
+export function consequencesOf(revision: Revision, context: WriteContext): Revision[] {
+  const { rows } = context;
   if (revision.table === 'members') return afterMember(revision as Revision<'members'>, rows);
   return [
     ...restoreReferences(revision, rows),
-    ...(revision.table === 'flights' ? afterFlight(revision.after as Flight, rows) : []),
+    ...(revision.table === 'flights' ? afterFlight(revision.after as Flight, context) : []),
   ];
 }

@@ -102,6 +102,6 @@ export function decideWrite(pushed: PushItem, context: WriteContext): Verdict {
   if (problem) return { status: 'refused', problems: [problem, ...more] };
   return {
     status: 'applied',
-    revisions: [{ table, before: stored, after }, ...consequencesOf(revision, context.rows)],
+    revisions: [{ table, before: stored, after }, ...consequencesOf(revision, context)],
   };
 }

@@ -99,6 +99,11 @@ export async function selectWriteContext(
 
   for (const { table, payload } of items)
     referencesOf(table, rows.find(table, payload.id) ?? {}).forEach(want);
+  // The right to edit a merge's surviving flight depends on its day.
+  for (const { merged_into } of payloads('flights')) {
+    const dayId = rows.find('flights', merged_into)?.day_id;
+    if (dayId) want(['flight_days', dayId]);
+  }
   // A day that cannot close names the crew and aircraft of its open flights.
   for (const flight of dayIds.length > 0 ? rows.all('flights') : []) {
     if (flight.landing_at === null) referencesOf('flights', flight).forEach(want);

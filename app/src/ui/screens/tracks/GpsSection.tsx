@@ -16,7 +16,7 @@ import {
 import { useSpace } from '../../state/app.ts';
 import { useClock } from '../../state/clock.ts';
 import { say } from '../../state/messages.ts';
-import { ACCESS_OFF, heightText, phaseOf } from './trackWords.ts';
+import { ACCESS_OFF, heightText, LANDING_MISSED, phaseOf } from './trackWords.ts';
 import {
   useGpsAccess,
   useIsRecordingInOtherClub,
@@ -38,7 +38,7 @@ function notesOn({ flights: [flight, ...later] }: Recording): string[] {
   const { takeoff, landing, sawRoll, isLandingMissed = false } = flight;
   return [
     !sawRoll && 'GPS missed the ground roll, so check the takeoff time.',
-    isLandingMissed && 'GPS missed the landing, so enter its time.',
+    isLandingMissed && LANDING_MISSED,
     mayBeNoFlight(flight) && 'GPS saw no climb. If this was a drive, discard the recording.',
     landing !== null &&
       recordedLanding(takeoff, landing).lengthened &&

@@ -3,7 +3,7 @@ import { Button, FieldError, Icon, IconButton, ListRow } from '../../components/
 import { useApp } from '../../state/app.ts';
 import { useAttempt } from '../../state/attempts.ts';
 import { useClub } from '../../state/records.ts';
-import { tracedTimesText } from './trackWords.ts';
+import { LANDING_MISSED, tracedTimesText } from './trackWords.ts';
 import type { Tracing } from './useTracing.ts';
 
 /** Flight entry's way to take times and track from the glider's logger. */
@@ -25,7 +25,7 @@ export function IgcRow({ tracing: { igc, setIgc } }: { tracing: Tracing }) {
             ? `IGC flight ${chosen + 1} of ${flights.length}`
             : 'Track from the IGC file'
         }
-        detail={tracedTimesText(club, flight)}
+        detail={flight.isLandingMissed ? LANDING_MISSED : tracedTimesText(club, flight)}
         actions={
           <>
             {flights.length > 1 && (

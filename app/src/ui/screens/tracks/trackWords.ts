@@ -5,6 +5,7 @@ import type { Recording } from '../../../application/tracks/recorder.ts';
 import type { ClubView } from '../../state/records.ts';
 
 export const ACCESS_OFF = 'Location access off — enter times manually';
+export const LANDING_MISSED = 'GPS missed the landing, so enter its time.';
 export const TRACK_NOT_KEPT = "The track was not saved: this device's storage is full.";
 
 export function phaseOf({ running, current, latest }: Recording): string {
