@@ -197,7 +197,7 @@ export function readFlightForm(
     landing_at:
       form.landing_at.text !== '' &&
       !readTime(form.landing_at.text) &&
-      'Enter a time, such as 10:47, or leave it empty.',
+      'Enter a time, such as 10:47.',
   });
   if (problems.length > 0 || !pilot_id || !aircraft_id || !takeoff_at) return { problems };
 
