@@ -77,7 +77,11 @@ test('the second of three writes is refused: it is kept with its reason, and the
   expect(club.rows.all('flights')).toHaveLength(2);
   expect(space().outbox.waiting).toEqual([]);
   expect(space().outbox.parked).toMatchObject([
-    { problem: { message: expect.stringContaining('Mara Lind is not an active member.') } },
+    {
+      problem: {
+        message: 'Mara Lind is not an active member. The training head can restore them.',
+      },
+    },
   ]);
 });
 

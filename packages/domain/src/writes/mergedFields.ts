@@ -1,21 +1,17 @@
 import type { EarlierExperience, Flight } from '@yawstring/contract';
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
 import { isSoloFlight } from '../flights/totals.ts';
-import { hasGrades, type WriteContext } from './context.ts';
-import { flightRights } from './permissions.ts';
+import type { WriteContext } from './context.ts';
+import { getActorFlightRights } from './permissions.ts';
 
 /** The editable fields that `survivor` takes from the entry that is merged into it. */
 export function getInheritedFields(
   survivor: Flight,
   duplicate: Flight,
-  { actor, rows }: WriteContext,
+  context: WriteContext,
 ): Partial<Flight> {
   // A merge needs only the right to edit `duplicate`, and a supervisor gains the right to edit.
-  const rights = flightRights(actor, survivor, {
-    day: rows.find('flight_days', survivor.day_id),
-    graded: hasGrades(survivor.id, rows),
-  });
-  if (rights.edit !== 'all') return {};
+  if (getActorFlightRights(survivor, context).edit !== 'all') return {};
 
   const fields: Partial<Flight> = {};
   if (duplicate.supervisor_id && !survivor.supervisor_id && isSoloFlight(survivor))

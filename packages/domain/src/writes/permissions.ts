@@ -127,7 +127,14 @@ export function flightRights(
     : all;
 }
 
-function getFlightRefusal(revision: Revision<'flights'>, { actor, rows }: WriteContext): Refusal {
+export const getActorFlightRights = (flight: Flight, { actor, rows }: WriteContext): FlightRights =>
+  flightRights(actor, flight, {
+    day: rows.find('flight_days', flight.day_id),
+    graded: hasGrades(flight.id, rows),
+  });
+
+function getFlightRefusal(revision: Revision<'flights'>, context: WriteContext): Refusal {
+  const { actor } = context;
   const { before, after } = revision;
   if (!instructs(actor)) {
     if (after.pilot_id !== actor.id) return 'You can log and change only your own flights.';
@@ -137,10 +144,7 @@ function getFlightRefusal(revision: Revision<'flights'>, { actor, rows }: WriteC
   // An instructor whose grade arrived after the flight was deleted must be able to bring it back.
   if (instructs(actor) && before.deleted && changesOnly(revision, 'deleted')) return undefined;
 
-  const rights = flightRights(actor, before, {
-    day: rows.find('flight_days', before.day_id),
-    graded: hasGrades(before.id, rows),
-  });
+  const rights = getActorFlightRights(before, context);
   if (rights.edit === 'all') return undefined;
   // A flight without a landing time counts for nothing, so clearing it would void the grades.
   if (rights.edit === 'landing' && before.landing_at && !after.landing_at)

@@ -169,10 +169,11 @@ function* writeUpProblems(
       code: 'unknown_member',
       message: 'That student is not in this club.',
     };
+  if (after.flight_id === null) return;
   // Removing a grade, or changing a comment that is already on the card, needs no living flight.
+  const isRemoval = before !== undefined && after.deleted;
   const isStoredComment = before !== undefined && 'text' in after;
-  if (after.flight_id === null || (before && after.deleted) || (isStoredComment && !before.deleted))
-    return;
+  if (isRemoval || (isStoredComment && !before.deleted)) return;
   const flight = rows.find('flights', after.flight_id);
   if (!flight) yield { code: 'unknown_flight', message: 'Its flight has not been saved.' };
   else if (flight.deleted && !isStoredComment)

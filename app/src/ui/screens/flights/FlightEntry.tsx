@@ -1,12 +1,6 @@
 import type { Flight } from '@yawstring/contract';
 import { TEXT_LIMITS } from '@yawstring/contract/terms';
-import {
-  instructs,
-  mayGrade,
-  overlapsOf,
-  responsibleInstructor,
-  type Problem,
-} from '@yawstring/domain';
+import { instructs, mayGrade, overlapsOf, responsibleInstructor } from '@yawstring/domain';
 import { getClubDate, isWholeDate, weekdayDate } from '@yawstring/format';
 import { useState } from 'react';
 import { adding, editing } from '../../../application/records/writes.ts';
@@ -15,6 +9,7 @@ import { Notice, Panel, Section, TextField } from '../../components/index.ts';
 import { useRoutes } from '../../navigation/routes.ts';
 import { Screen } from '../../navigation/Screen.tsx';
 import { useSpace } from '../../state/app.ts';
+import { fieldProblems } from '../../state/attempts.ts';
 import { useClock } from '../../state/clock.ts';
 import { useDay, useFlightsOn } from '../../state/days.ts';
 import { useForm } from '../../state/forms.ts';
@@ -42,12 +37,6 @@ const FIELDS_WITH_OWN_ERROR = [
   'takeoff_at',
   'landing_at',
 ];
-
-const LANDING_REQUIRED: Problem = {
-  field: 'landing_at',
-  code: 'required',
-  message: 'Enter the landing time.',
-};
 
 interface Props {
   draftName: string;
@@ -92,9 +81,11 @@ export function FlightEntry({ draftName, initial, stored, landingOnly, entry, on
   );
 
   function saveFlight() {
-    if (isLandingEmpty && isLandingRequired)
-      return form.submit({ problems: [...problems, LANDING_REQUIRED], writes: [] });
-    if (!flight) return form.submit({ problems, writes: [] });
+    const landingProblems = fieldProblems({
+      landing_at: isLandingEmpty && isLandingRequired && 'Enter the landing time.',
+    });
+    if (!flight || landingProblems.length > 0)
+      return form.submit({ problems: [...problems, ...landingProblems], writes: [] });
     if (tracing.asksFirst()) return undefined;
     const keepsDayId =
       stored && getClubDate(stored.takeoff_at, club.zone) === date && stored.place === flight.place;
